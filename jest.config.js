@@ -1,0 +1,17 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const [modulePattern, ...otherPatterns] = transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  // The first test of a file loads React Native's modules, which is slow with a cold cache.
+  testTimeout: 30_000,
+  transformIgnorePatterns: [
+    modulePattern.replace('(?!(', '(?!(supercluster|kdbush|@formatjs|'),
+    ...otherPatterns,
+  ],
+};

@@ -1,0 +1,13 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: 'src/api',
+  logs: { file: false },
+  plugins: [
+    '@hey-api/typescript',
+    { name: '@hey-api/client-axios', throwOnError: true },
+    { name: 'zod', dates: { offset: true }, requests: false },
+    { name: '@hey-api/sdk', validator: { response: true } },
+  ],
+});
