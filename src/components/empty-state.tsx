@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { Illustration, type IllustrationName } from './artwork/illustration';
+import type { Action } from './banner';
+import { Button } from './button';
+import type { IconName } from './icon';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: Action & { icon?: IconName };
+  secondaryAction?: Action & { icon?: IconName };
+  /** A smaller illustration, for a sheet or a section of a page. */
+  compact?: boolean;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  secondaryAction,
+  compact = false,
+}: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <Illustration name={illustration} height={compact ? 108 : 172} />
+      <Text variant={compact ? 'price' : 'sectionTitle'} role="heading" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {(action ?? secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  message: { maxWidth: 310 },
+  actions: { minWidth: 232, maxWidth: '100%', gap: spacing.xs, marginTop: spacing.sm },
+});

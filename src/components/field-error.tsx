@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { Text } from './text';
+
+export function FieldError({ message }: { message: string | null | undefined }) {
+  if (!message) return null;
+  return (
+    <Text variant="caption" color="danger" role="alert" aria-live="polite" style={styles.message}>
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+
+import type { Option } from './chip-group';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View role="tablist" aria-label={accessibilityLabel} style={styles.control}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'accent' : 'textMuted';
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            accessibilityLabel={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              {option.icon && <Icon name={option.icon} size="sm" color={color} />}
+              <Text variant="chip" color={color} align="center" style={styles.label}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xxs,
+    borderRadius: radii.control,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xxs },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xxs,
+    borderRadius: radii.control - spacing.xxs,
+  },
+  selectedSegment: { backgroundColor: colors.surfaceRaised },
+  label: { flexShrink: 1 },
+});

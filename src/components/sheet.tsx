@@ -1,0 +1,160 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, opacities, radii, sizes, spacing } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/use-android-back';
+
+import { IconButton } from './icon-button';
+import { Row } from './row';
+import { Text } from './text';
+
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  /** Replaces the visible title, which still names the sheet for screen readers. */
+  header?: ReactNode;
+  /** Takes the full height, for content whose height changes, such as search results. */
+  fullHeight?: boolean;
+  /** Rendered in a portal: keep the state of a text field in a component inside the sheet. */
+  children: ReactNode;
+}
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+// The library's own backdrop, background and handle have English accessibility labels.
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={t('actions.close')}
+      accessibilityHint=""
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={opacities.scrim}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  return <View style={styles.handle} />;
+}
+
+export function Sheet({ visible, onClose, fullHeight = false, ...props }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  useAndroidBack(visible, onClose);
+
+  // The last visible content stays on screen during the closing animation.
+  const [content, setContent] = useState(props);
+  const hasChanged =
+    content.children !== props.children ||
+    content.header !== props.header ||
+    content.title !== props.title;
+  if (visible && hasChanged) setContent(props);
+
+  useEffect(() => {
+    if (visible === isPresentedRef.current) return;
+    isPresentedRef.current = visible;
+    Keyboard.dismiss();
+    if (visible) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [visible]);
+
+  function handleDismiss() {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      enableDynamicSizing={!fullHeight}
+      snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      topInset={insets.top + spacing.sm}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={content.title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          <Row>
+            <View style={styles.title}>
+              {content.header ?? (
+                <Text variant="sectionTitle" role="heading">
+                  {content.title}
+                </Text>
+              )}
+            </View>
+            <IconButton
+              variant="plain"
+              icon="close"
+              accessibilityLabel={t('actions.close')}
+              onPress={onClose}
+              style={styles.closeButton}
+            />
+          </Row>
+          <IsInSheetContext value>{content.children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    pointerEvents: 'none',
+    marginHorizontal: -sizes.border,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: sizes.border,
+    borderBottomWidth: 0,
+    borderColor: colors.borderAccent,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    width: 38,
+    height: spacing.xxs,
+    alignSelf: 'center',
+    marginVertical: spacing.panelGap,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderInput,
+  },
+  content: { gap: spacing.panelGap, paddingHorizontal: spacing.gutter },
+  title: { flex: 1 },
+  closeButton: { marginRight: -spacing.sm },
+});

@@ -1,0 +1,5 @@
+import type { alerts as french } from '../fr/alerts';
+
+export const alerts: typeof french = {
+  errors: {},
+};

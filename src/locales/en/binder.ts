@@ -1,0 +1,5 @@
+import type { binder as french } from '../fr/binder';
+
+export const binder: typeof french = {
+  errors: {},
+};

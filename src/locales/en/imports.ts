@@ -1,0 +1,5 @@
+import type { imports as french } from '../fr/imports';
+
+export const imports: typeof french = {
+  errors: {},
+};

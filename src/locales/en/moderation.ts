@@ -1,0 +1,5 @@
+import type { moderation as french } from '../fr/moderation';
+
+export const moderation: typeof french = {
+  errors: {},
+};

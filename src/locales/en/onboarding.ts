@@ -1,0 +1,5 @@
+import type { onboarding as french } from '../fr/onboarding';
+
+export const onboarding: typeof french = {
+  errors: {},
+};

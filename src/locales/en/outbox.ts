@@ -1,0 +1,5 @@
+import type { outbox as french } from '../fr/outbox';
+
+export const outbox: typeof french = {
+  errors: {},
+};

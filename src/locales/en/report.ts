@@ -1,0 +1,5 @@
+import type { report as french } from '../fr/report';
+
+export const report: typeof french = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { scan as french } from '../fr/scan';
+
+export const scan: typeof french = {
+  errors: {},
+};

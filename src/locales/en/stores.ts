@@ -1,0 +1,5 @@
+import type { stores as french } from '../fr/stores';
+
+export const stores: typeof french = {
+  errors: {},
+};
