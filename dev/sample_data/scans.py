@@ -1,0 +1,5 @@
+from arrivage.core.resources import Resources
+
+
+async def seed_scans(resources: Resources) -> None:
+    pass

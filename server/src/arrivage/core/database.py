@@ -1,0 +1,48 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from sqlalchemy import DateTime, Double, Enum, MetaData, Numeric, Text
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from arrivage.core.settings import Settings
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+
+
+def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "%(table_name)s_pkey",
+            "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+            "uq": "%(table_name)s_%(column_0_N_name)s_key",
+            "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+            "ck": "%(table_name)s_%(constraint_name)s_check",
+        }
+    )
+    type_annotation_map = {
+        str: Text,
+        float: Double,
+        Decimal: Numeric(10, 2),
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=list_enum_values),
+    }
+
+
+def create_engine(settings: Settings) -> AsyncEngine:
+    return create_async_engine(
+        # asyncpg parses the address itself, because the dialect refuses standard options such as sslmode.
+        "postgresql+asyncpg://",
+        # JIT compilation takes longer than any query of this server.
+        connect_args={"dsn": settings.database_url, "timeout": 5, "server_settings": {"jit": "off"}},
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+    )

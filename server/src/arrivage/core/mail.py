@@ -1,0 +1,44 @@
+from collections.abc import Awaitable, Callable
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid, parseaddr
+
+import aiosmtplib
+
+from arrivage.core.errors import UnavailableError
+from arrivage.core.settings import Settings
+
+MailSender = Callable[[EmailMessage], Awaitable[None]]
+
+SMTP_TIMEOUT_SECONDS = 10
+
+
+class MailUnavailableError(UnavailableError):
+    code = "mail_unavailable"
+
+
+def build_email(settings: Settings, *, recipient: str, subject: str, body: str) -> EmailMessage:
+    message = EmailMessage()
+    message["From"] = settings.mail_from
+    message["To"] = recipient
+    message["Subject"] = " ".join(subject.split())
+    message["Date"] = formatdate(usegmt=True)
+    message["Message-ID"] = make_msgid(domain=parseaddr(settings.mail_from)[1].partition("@")[2])
+    message.set_content(body)
+    return message
+
+
+async def send_smtp_message(settings: Settings, message: EmailMessage) -> None:
+    try:
+        await aiosmtplib.send(
+            message,
+            hostname=settings.smtp_host,
+            port=settings.smtp_port,
+            username=settings.smtp_username,
+            password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
+            use_tls=settings.smtp_security == "tls",
+            start_tls=settings.smtp_security == "starttls",
+            timeout=SMTP_TIMEOUT_SECONDS,
+        )
+    except (aiosmtplib.SMTPException, OSError) as error:
+        reason = f"The SMTP server did not accept the message: {type(error).__name__}"
+        raise MailUnavailableError(reason, retry_after_seconds=30) from error

@@ -1,0 +1,29 @@
+from enum import StrEnum
+
+from pydantic import BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
+
+
+class ApiModel(BaseModel):
+    """Base of every payload: snake_case in Python, camelCase in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class Country(StrEnum):
+    FR = "FR"
+    BE = "BE"
+    CH = "CH"
+    LU = "LU"
+
+
+class Language(StrEnum):
+    FR = "fr"
+    EN = "en"

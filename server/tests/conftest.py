@@ -1,0 +1,163 @@
+import os
+import secrets
+from contextlib import AsyncExitStack
+
+import httpx2
+import hypothesis
+import pytest
+from sqlalchemy import text
+from websockets.asyncio.client import connect
+
+import arrivage.worker  # noqa: F401  (registers the jobs)
+from arrivage.app import create_app
+from arrivage.core.migrations import apply_migrations
+from arrivage.core.resources import create_resources
+from arrivage.core.settings import Settings
+from arrivage.core.unit_of_work import open_unit_of_work
+from arrivage.models import metadata
+from arrivage.users.sessions import create_session_token
+from tests.factories.users import build_user
+from tests.support.databases import create_temporary_database
+from tests.support.fakes import FakeClock, FakeMailbox, InProcessJobQueue
+from tests.support.servers import SocketClient, serve_app
+
+hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis.settings.load_profile("seeded")
+
+DELETE_ALL_ROWS = "DO $$ BEGIN {} END $$".format(
+    " ".join(f'DELETE FROM "{table.name}";' for table in reversed(metadata.sorted_tables))
+)
+
+
+@pytest.fixture(scope="session")
+def anyio_backend():
+    return "asyncio"
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        apply_migrations(Settings(database_url=url))
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def shared_resources(database_url):
+    resources = create_resources(Settings(database_url=database_url))
+    yield resources
+    await resources.close()
+
+
+@pytest.fixture(scope="session")
+def app(shared_resources):
+    return create_app(shared_resources)
+
+
+@pytest.fixture
+async def resources(shared_resources, database_url, tmp_path):
+    """Real PostgreSQL and Redis, an empty database, and a fake clock, mailbox and job queue."""
+    shared_resources.settings = Settings(
+        environment="development",
+        database_url=database_url,
+        redis_prefix=f"arrivage-test-{os.getpid()}",
+        secret_key=secrets.token_hex(32),
+        media_directory=tmp_path / "media",
+    )
+    shared_resources.clock = FakeClock()
+    shared_resources.send_mail = FakeMailbox()
+    shared_resources.send_job = InProcessJobQueue(shared_resources)
+    async with shared_resources.engine.begin() as connection:
+        await connection.execute(text(DELETE_ALL_ROWS))
+    return shared_resources
+
+
+@pytest.fixture
+def clock(resources):
+    return resources.clock
+
+
+@pytest.fixture
+def mailbox(resources):
+    return resources.send_mail
+
+
+@pytest.fixture
+def job_queue(resources):
+    return resources.send_job
+
+
+@pytest.fixture
+def save_rows(resources):
+    """Insert or update ORM rows in the given order, and return the first."""
+
+    async def save(*rows):
+        async with open_unit_of_work(resources) as work:
+            for row in rows:
+                work.session.add(row)
+                await work.session.flush()
+        return rows[0]
+
+    return save
+
+
+@pytest.fixture
+def fetch_all(resources):
+    """Return the first column of a statement's rows."""
+
+    async def fetch(statement):
+        async with open_unit_of_work(resources) as work:
+            return list(await work.session.scalars(statement))
+
+    return fetch
+
+
+class ApiClient(httpx2.AsyncClient):
+    def __init__(self, app, user=None, token=None):
+        headers = {"Authorization": f"Bearer {token}"} if token else {}
+        super().__init__(transport=httpx2.ASGITransport(app), base_url="http://api", headers=headers)
+        self.user = user
+        self.token = token
+
+
+@pytest.fixture
+def client(app, resources):
+    """An anonymous client."""
+    return ApiClient(app)
+
+
+@pytest.fixture
+def create_client(app, resources):
+    """Return a client signed in as `.user`: the given user, or one built from `fields`."""
+
+    async def create(user=None, **fields):
+        async with open_unit_of_work(resources) as work:
+            if user is None:
+                user = build_user(**fields)
+                work.session.add(user)
+                await work.session.flush()
+            return ApiClient(app, user, create_session_token(work, user))
+
+    return create
+
+
+@pytest.fixture
+async def collector(create_client):
+    """A client signed in as an adult who lives in Lyon."""
+    return await create_client()
+
+
+@pytest.fixture
+async def open_socket(app, resources):
+    """Open a real WebSocket, authenticated as the given client unless it is None."""
+    async with serve_app(app) as address, AsyncExitStack() as stack:
+
+        async def open_for(api_client=None):
+            socket = SocketClient(
+                await stack.enter_async_context(connect(f"ws://{address}/socket", proxy=None))
+            )
+            if api_client is not None:
+                await socket.send_message(type="auth", token=api_client.token)
+                await socket.receive_event("ready")
+            return socket
+
+        yield open_for
