@@ -7,6 +7,7 @@ from arrivage.core.errors import ConflictError, ForbiddenError, NotFoundError, R
 from arrivage.core.geo import snap_to_grid
 from arrivage.core.rate_limits import RateLimit, consume_rate_limit
 from arrivage.core.unit_of_work import UnitOfWork
+from arrivage.core.word_filter import ensure_acceptable_text
 from arrivage.postcodes.service import get_nearest_place, get_place
 from arrivage.users import age
 from arrivage.users.blur import draw_offset_km, set_blurred_home
@@ -54,6 +55,7 @@ def build_profile(user: User, now: datetime) -> Profile:
 async def create_user(
     work: UnitOfWork, profile: NewProfile, *, email: str | None, apple_subject: str | None = None
 ) -> User:
+    ensure_acceptable_text(profile.display_name)
     offset_north_km, offset_east_km = draw_offset_km(random.SystemRandom())
     user = User(
         email=email,
@@ -75,7 +77,9 @@ async def create_user(
 
 
 def update_profile(user: User, update: ProfileUpdate) -> None:
-    user.display_name = update.display_name or user.display_name
+    if update.display_name is not None:
+        ensure_acceptable_text(update.display_name)
+        user.display_name = update.display_name
     user.language = update.language or user.language
 
 

@@ -1,0 +1,29 @@
+import pytest
+
+from arrivage.core.word_filter import ObjectionableTextError, ensure_acceptable_text
+
+
+@pytest.mark.parametrize(
+    "text", ["Espèce d’enculé", "CONNARDS", "c0nnard", "s.a.l.o.p.e", "Salope42", "gros_connard", "fuck you"]
+)
+def test_objectionable_text_is_refused(text):
+    with pytest.raises(ObjectionableTextError):
+        ensure_acceptable_text(text)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Je suis en retard",
+        "455 € fdp inclus",
+        "Dracaufeu V de Peter",
+        "Gengar H03, BS 4/102",
+        "Rendez-vous à Mâcon",
+        "Sucé-sur-Erdre",
+        "Montigny-sur-Chiers",
+        "J’habite à Chatte",
+        "Je bosse jusqu’à 18 h",
+    ],
+)
+def test_ordinary_text_is_accepted(text):
+    assert ensure_acceptable_text(text) is None
