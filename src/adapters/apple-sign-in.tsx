@@ -2,6 +2,8 @@ import * as AppleAuthentication from 'expo-apple-authentication';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { radii, sizes } from '@/constants/theme';
+
 export interface AppleCredential {
   identityToken: string;
   authorizationCode: string;
@@ -20,7 +22,7 @@ function AppleButton({ onPress }: { onPress: () => void }) {
     <AppleAuthentication.AppleAuthenticationButton
       buttonType={AppleAuthentication.AppleAuthenticationButtonType.CONTINUE}
       buttonStyle={AppleAuthentication.AppleAuthenticationButtonStyle.WHITE}
-      cornerRadius={13}
+      cornerRadius={radii.control}
       style={styles.button}
       onPress={onPress}
     />
@@ -56,4 +58,4 @@ export const nativeAppleSignIn: AppleSignInAdapter = {
   signIn,
 };
 
-const styles = StyleSheet.create({ button: { height: 48 } });
+const styles = StyleSheet.create({ button: { height: sizes.button } });

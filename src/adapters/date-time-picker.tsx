@@ -2,6 +2,8 @@ import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 
+import { colors, opacities, radii, sizes, spacing, typography } from '@/constants/theme';
+
 export interface DateTimePickerProps {
   /** The picker edits only this part of `value` and keeps the other. */
   mode: 'date' | 'time';
@@ -31,7 +33,7 @@ export function NativeDateTimePicker({
         {...pickerProps}
         display="compact"
         themeVariant="dark"
-        accentColor="#E2C58D"
+        accentColor={colors.accent}
         locale={i18n.language}
         accessibilityLabel={accessibilityLabel}
         onValueChange={onValueChange}
@@ -55,14 +57,14 @@ export function NativeDateTimePicker({
 
 const styles = StyleSheet.create({
   control: {
-    minHeight: 44,
+    minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: 12,
-    borderWidth: 1,
-    borderRadius: 13,
-    borderColor: '#7A7160',
-    backgroundColor: '#181C27',
+    paddingHorizontal: spacing.sm,
+    borderWidth: sizes.border,
+    borderRadius: radii.control,
+    borderColor: colors.borderInput,
+    backgroundColor: colors.surfaceInset,
   },
-  pressed: { opacity: 0.76 },
-  text: { color: '#F2E9DA' },
+  pressed: { opacity: opacities.pressed },
+  text: { ...typography.body, color: colors.textPrimary },
 });

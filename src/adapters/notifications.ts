@@ -29,7 +29,7 @@ const CHANNEL_ID = 'alerts';
 /** Android 13 shows the permission prompt only once a channel exists. This is a no-op on iOS. */
 async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t('alerts:channelName'),
+    name: t('channelName', { ns: 'alerts' }),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+import '@/locales/i18n';
+
 import fc from 'fast-check';
 
 fc.configureGlobal({ seed: 20270110 });

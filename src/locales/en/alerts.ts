@@ -1,5 +1,6 @@
 import type { alerts as french } from '../fr/alerts';
 
 export const alerts: typeof french = {
+  channelName: 'Alerts',
   errors: {},
 };

@@ -1,3 +1,4 @@
 export const alerts = {
+  channelName: 'Alertes',
   errors: {},
 };

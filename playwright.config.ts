@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ||
+  which.sync('chromium', { nothrow: true }) ||
+  which.sync('chromium-browser', { nothrow: true }) ||
+  undefined;
+
+export default defineConfig({
+  globalSetup: './e2e/support/global-setup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: Number(process.env.SCREEN_WIDTH || 390), height: 844 },
+    locale: 'fr-FR',
+    timezoneId: 'Europe/Paris',
+    hasTouch: true,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+});

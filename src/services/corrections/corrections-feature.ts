@@ -1,0 +1,3 @@
+import type { Feature } from '@/services/account/feature';
+
+export const correctionsFeature: Feature = {};
