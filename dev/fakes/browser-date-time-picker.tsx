@@ -15,8 +15,8 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
 
   function handleChange(event: ChangeEvent<HTMLInputElement>) {
     if (!event.target.value) return;
-    const { date, time } = { ...inputValues, [mode]: event.target.value };
-    onChange(new Date(`${date}T${time}`));
+    const newValues = { ...inputValues, [mode]: event.target.value };
+    onChange(new Date(`${newValues.date}T${newValues.time}`));
   }
 
   return (

@@ -20,7 +20,7 @@ interface BackendOptions {
 
 /** Returns the directory of the server's executables, so that signals reach them directly. */
 function findExecutableDirectory(): string {
-  const result = spawnSync('poetry', ['-C', 'server', 'env', 'info', '--executable'], {
+  const result = spawnSync('poetry', ['-P', 'server', 'env', 'info', '--executable'], {
     cwd: ROOT_DIRECTORY,
     encoding: 'utf8',
   });
@@ -56,17 +56,19 @@ export async function startBackend(group: ProcessGroup, options: BackendOptions)
     ...options.settings,
   };
 
-  function buildCommand(name: string, program: string, args: string[]): Command {
-    return { name, executable: path.join(executableDirectory, program), args, env };
+  const scriptPath = path.join(executableDirectory, 'arrivage');
+
+  function buildCommand(name: string, args: string[]): Command {
+    return { name, executable: path.join(executableDirectory, 'python'), args, env };
   }
 
   function buildCeleryCommand(name: string, args: string[]): Command {
-    return buildCommand(name, 'celery', ['--app=arrivage.worker', '--quiet', ...args]);
+    return buildCommand(name, ['-m', 'celery', '--app=arrivage.worker', '--quiet', ...args]);
   }
 
-  await group.run(buildCommand('migrate', 'arrivage', ['migrate']));
-  await group.run(buildCommand('seed', 'python', ['-m', 'dev.sample_data']));
-  group.start(buildCommand('api', 'arrivage', ['serve', `--host=${apiHost}`, `--port=${apiPort}`]));
+  await group.run(buildCommand('migrate', [scriptPath, 'migrate']));
+  await group.run(buildCommand('seed', ['-m', 'dev.sample_data']));
+  group.start(buildCommand('api', [scriptPath, 'serve', `--host=${apiHost}`, `--port=${apiPort}`]));
   group.start(buildCeleryCommand('worker', ['worker', '--pool=solo']));
   group.start(buildCeleryCommand('scans', ['worker', '--pool=solo', '--queues=scans']));
   if (beatSchedulePath) {

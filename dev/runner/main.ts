@@ -16,7 +16,8 @@ const STATE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache', 'dev');
 /** The key is kept between runs, so that sessions survive a restart. */
 function getSecretKey(): string {
   const keyPath = path.join(STATE_DIRECTORY, 'secret-key');
-  if (!existsSync(keyPath)) writeFileSync(keyPath, randomBytes(32).toString('hex'), { mode: 0o600 });
+  if (!existsSync(keyPath))
+    writeFileSync(keyPath, randomBytes(32).toString('hex'), { mode: 0o600 });
   return readFileSync(keyPath, 'utf8');
 }
 

@@ -78,11 +78,13 @@ export class ProcessGroup {
   }
 
   async stop(): Promise<void> {
+    this.exitController.abort(new SetupError('The process group was stopped.'));
     await Promise.all(this.children.map(stopProcess));
     for (const cleanup of this.cleanupFunctions.splice(0).reverse()) await cleanup();
   }
 
   private spawn({ name, executable, args, env, isInteractive }: Command): ChildProcess {
+    this.exitController.signal.throwIfAborted();
     const options: SpawnOptions = {
       cwd: ROOT_DIRECTORY,
       env: { ...process.env, ...env },

@@ -4,7 +4,8 @@ export const outbox = {
   failedTitle: 'À vérifier',
   pendingTitle: 'En attente',
   emptyTitle: 'Tout est envoyé',
-  emptyMessage: 'Sans réseau, vos signalements et vos modifications attendent ici, puis partent seuls.',
+  emptyMessage:
+    'Sans réseau, vos signalements et vos modifications attendent ici, puis partent seuls.',
   emptyAction: 'Voir les arrivages',
   offlineTitle: 'Hors ligne',
   offlineMessage: 'Tout partira dans l’ordre dès le retour du réseau.',

@@ -30,6 +30,8 @@ export function configureHttpClient({ apiUrl, tokenStorage, adapter }: HttpClien
     const { session } = useSessionStore.getState();
     if (session) request.headers.setAuthorization(BEARER_PREFIX + session.token, false);
     request.headers.set('Accept-Language', i18next.language);
+    // axios would default to a URL-encoded type, which Android refuses for a multipart body.
+    if (request.data instanceof FormData) request.headers.setContentType('multipart/form-data');
     return request;
   });
 

@@ -100,7 +100,7 @@ export class Outbox {
     const id = await this.insert(definition.kind, payload, applyLocalChange);
     if (!this.isRunning || !onlineManager.isOnline()) return { status: 'queued' };
 
-    const outcome = new Promise<SubmitOutcome<Result>>((resolve, reject) => {
+    const outcome = new Promise<SubmitOutcome<unknown>>((resolve, reject) => {
       this.waiters.set(id, { resolve, reject });
     });
     const timer = setTimeout(
@@ -108,7 +108,7 @@ export class Outbox {
       SUBMIT_TIMEOUT_MS,
     );
     this.flush();
-    return outcome.finally(() => clearTimeout(timer));
+    return (await outcome.finally(() => clearTimeout(timer))) as SubmitOutcome<Result>;
   }
 
   /** Sends the pending writes now, without waiting for the end of a backoff. */
