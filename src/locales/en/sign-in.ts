@@ -1,5 +1,49 @@
 import type { signIn as french } from '../fr/sign-in';
 
 export const signIn: typeof french = {
-  errors: {},
+  overline: 'Arrivage',
+  or: 'or',
+  failed: 'Couldn’t sign in',
+  email: {
+    title: 'Sign in',
+    message: 'No password: a code by email is all you need to sign in or sign up.',
+    label: 'Email address',
+    placeholder: 'you@example.com',
+    invalid: 'Enter a valid email address.',
+    submit: 'Send me a code',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a code to {{email}}. It is valid for 10 minutes.',
+    label: 'Six-digit code',
+    submit: 'Confirm',
+    resend: 'Resend the code',
+    resendIn: 'Resend the code in {{seconds}} s',
+    resent: 'A new code is on its way.',
+  },
+  name: {
+    title: 'Choose a display name',
+    message: 'This is the last step. You can change it from your profile.',
+    label: 'Display name',
+    hint: 'Avoid your full name.',
+    invalid: 'Enter 2 to 30 characters, including a letter or a digit.',
+    submit: 'Create my account',
+  },
+  noAccount: {
+    title: 'No account yet',
+    message: 'Your identity is verified. Answer a few questions to sign up.',
+    create: 'Sign up',
+    changeEmail: 'Use another address',
+  },
+  sessionExpired: 'Your session has expired. Sign in again.',
+  errors: {
+    code_incorrect: 'Incorrect code. Attempts left: {{count}}.',
+    code_expired: 'This code has expired. Ask for a new one.',
+    code_attempts_exhausted: 'Too many attempts with this code. Ask for a new one.',
+    mail_unavailable: 'The email couldn’t be sent. Try again in a moment.',
+    registration_expired: 'Your sign-up has expired. Sign in again to finish it.',
+    account_exists: 'Your account already exists. Sign in again.',
+    apple_token_invalid: 'Apple couldn’t confirm your identity. Start again.',
+    apple_unavailable: 'Sign in with Apple is unavailable. Use your email address.',
+  },
 };
