@@ -114,6 +114,7 @@ export const common: typeof french = {
     payload_too_large: 'This is too large to send.',
     invalid_request: 'Some details are incorrect. Check what you entered.',
     idempotency_key_reused: 'This was already saved with different content.',
+    objectionable_text: 'This text contains a word that isn’t allowed. Reword it.',
     rate_limited: 'Limit reached. Try again in {{retryAfterSeconds, duration}}.',
   },
 };

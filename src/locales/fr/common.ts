@@ -112,6 +112,7 @@ export const common = {
     payload_too_large: 'Cet envoi est trop volumineux.',
     invalid_request: 'Certaines informations sont incorrectes. Vérifiez votre saisie.',
     idempotency_key_reused: 'Cet envoi a déjà été enregistré avec un autre contenu.',
+    objectionable_text: 'Ce texte contient un mot qui n’est pas autorisé. Reformulez-le.',
     rate_limited: 'Limite atteinte. Réessayez dans {{retryAfterSeconds, duration}}.',
   },
 };

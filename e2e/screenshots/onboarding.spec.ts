@@ -1,0 +1,70 @@
+import { captureScreen, setOffline } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import {
+  clickButton,
+  createEmail,
+  enterAge,
+  enterCode,
+  enterIncorrectCode,
+  enterPostcode,
+  requestCode,
+  submitAge,
+} from '../support/onboarding';
+
+test('onboarding and sign-in', async ({ openApp, stack }) => {
+  const page = await openApp(null, '/', { position: { lat: 40.4168, lng: -3.7038 } });
+  await expect(page.getByRole('button', { name: 'Commencer' })).toBeVisible();
+  await captureScreen(page, 'onboarding-welcome');
+
+  await clickButton(page, 'Confidentialité');
+  await captureScreen(page, 'onboarding-privacy');
+  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
+
+  await enterAge(page, 18);
+  await page.getByRole('radio', { name: 'Pas encore' }).click();
+  await captureScreen(page, 'onboarding-age');
+
+  await clickButton(page, 'Continuer');
+  await clickButton(page, 'Utiliser ma position');
+  await expect(page.getByText('Saisissez plutôt votre code postal.')).toBeVisible();
+  await captureScreen(page, 'onboarding-location-fallback');
+  await enterPostcode(page, '69003');
+  await captureScreen(page, 'onboarding-location');
+
+  await clickButton(page, 'Continuer');
+  await captureScreen(page, 'onboarding-notifications');
+
+  await clickButton(page, 'Plus tard');
+  await captureScreen(page, 'sign-in-email');
+
+  const email = createEmail();
+  await setOffline(page, true);
+  await page.getByLabel('Adresse e-mail').fill(email);
+  await clickButton(page, 'Recevoir un code');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-unreachable');
+  await setOffline(page, false);
+
+  await requestCode(page, email);
+  await page.getByLabel('Code à six chiffres').fill('482');
+  await captureScreen(page, 'sign-in-code');
+  await enterIncorrectCode(page, stack, email);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-code-incorrect');
+
+  await enterCode(page, stack, email);
+  await page.getByLabel('Pseudo', { exact: true }).fill('Camille');
+  await captureScreen(page, 'sign-in-name');
+});
+
+test('refusal under 13', async ({ openApp }) => {
+  const page = await openApp(null);
+  await submitAge(page, 10);
+  await captureScreen(page, 'onboarding-refused');
+});
+
+test('unknown link', async ({ openApp }) => {
+  const page = await openApp(null, '/unknown/link');
+  await expect(page.getByText('Page introuvable')).toBeVisible();
+  await captureScreen(page, 'not-found');
+});

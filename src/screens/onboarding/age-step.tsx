@@ -1,0 +1,98 @@
+import { useForm, useStore } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+
+import { HeroIllustration } from '@/components/artwork/hero-illustration';
+import { Button } from '@/components/button';
+import { ChipGroup } from '@/components/chip-group';
+import { FieldError } from '@/components/field-error';
+import { Panel } from '@/components/panel';
+import { Text } from '@/components/text';
+import { TextField } from '@/components/text-field';
+import { getCurrentYear, isThresholdYear, parseBirthYear, type Birth } from '@/lib/age';
+
+import { StepLayout } from './step-layout';
+
+interface AgeStepProps {
+  initialBirth: Birth | null;
+  onNext: (birth: Birth) => void;
+  onBack: () => void;
+}
+
+type BirthdayAnswer = 'yes' | 'no' | null;
+
+function needsBirthdayAnswer(birthYearText: string): boolean {
+  return isThresholdYear(Number(birthYearText), getCurrentYear());
+}
+
+export function AgeStep({ initialBirth, onNext, onBack }: AgeStepProps) {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const form = useForm({
+    defaultValues: {
+      birthYear: initialBirth ? String(initialBirth.birthYear) : '',
+      birthdayAnswer: (initialBirth?.birthdayPassed ? 'yes' : null) as BirthdayAnswer,
+    },
+    onSubmit: ({ value }) =>
+      onNext({
+        birthYear: Number(value.birthYear),
+        birthdayPassed: needsBirthdayAnswer(value.birthYear) && value.birthdayAnswer === 'yes',
+      }),
+  });
+  const asksBirthday = useStore(form.store, ({ values }) => needsBirthdayAnswer(values.birthYear));
+  const submitForm = () => void form.handleSubmit();
+
+  return (
+    <StepLayout
+      step="age"
+      onBack={onBack}
+      illustration={<HeroIllustration name="safety" reservedHeight={620} />}
+      footer={<Button label={t('common:actions.continue')} onPress={submitForm} />}
+    >
+      <Text color="textSecondary">{t('age.message')}</Text>
+      <form.Field
+        name="birthYear"
+        validators={{
+          onSubmit: ({ value }) =>
+            parseBirthYear(value, getCurrentYear()) === null ? t('age.invalid') : undefined,
+        }}
+      >
+        {(field) => (
+          <TextField
+            label={t('age.label')}
+            placeholder={t('age.placeholder')}
+            hint={t('age.hint')}
+            inputMode="numeric"
+            autoComplete="birthdate-year"
+            returnKeyType="done"
+            maxLength={4}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            onSubmitEditing={submitForm}
+            error={field.state.meta.errors[0]}
+          />
+        )}
+      </form.Field>
+      {asksBirthday && (
+        <form.Field
+          name="birthdayAnswer"
+          validators={{ onSubmit: ({ value }) => (value ? undefined : t('age.birthdayRequired')) }}
+        >
+          {(field) => (
+            <Panel tone="accent">
+              <Text variant="rowTitle">{t('age.birthdayQuestion')}</Text>
+              <ChipGroup<BirthdayAnswer>
+                accessibilityLabel={t('age.birthdayQuestion')}
+                options={[
+                  { value: 'yes', label: t('age.birthdayPassed') },
+                  { value: 'no', label: t('age.birthdayAhead') },
+                ]}
+                value={field.state.value}
+                onChange={(answer: BirthdayAnswer) => field.handleChange(answer)}
+              />
+              <FieldError message={field.state.meta.errors[0]} />
+            </Panel>
+          )}
+        </form.Field>
+      )}
+    </StepLayout>
+  );
+}

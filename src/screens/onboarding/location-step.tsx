@@ -1,0 +1,61 @@
+import { useForm } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+
+import { HeroIllustration } from '@/components/artwork/hero-illustration';
+import { Button } from '@/components/button';
+import { FieldError } from '@/components/field-error';
+import { HomePicker, type HomeChoice } from '@/components/home/home-picker';
+import { Text } from '@/components/text';
+
+import { StepLayout } from './step-layout';
+
+interface LocationStepProps {
+  canUseGeolocation: boolean;
+  initialHome: HomeChoice | null;
+  onNext: (home: HomeChoice) => void;
+  onBack: () => void;
+}
+
+export function LocationStep({
+  canUseGeolocation,
+  initialHome,
+  onNext,
+  onBack,
+}: LocationStepProps) {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const form = useForm({
+    defaultValues: { home: initialHome },
+    onSubmit: ({ value }) => value.home && onNext(value.home),
+  });
+  return (
+    <StepLayout
+      step="location"
+      onBack={onBack}
+      illustration={
+        <HeroIllustration name="location" reservedHeight={canUseGeolocation ? 700 : 620} />
+      }
+      footer={
+        <Button label={t('common:actions.continue')} onPress={() => void form.handleSubmit()} />
+      }
+    >
+      <Text color="textSecondary">
+        {t(canUseGeolocation ? 'location.message' : 'location.postcodeOnlyMessage')}
+      </Text>
+      <form.Field
+        name="home"
+        validators={{ onSubmit: ({ value }) => (value ? undefined : t('location.required')) }}
+      >
+        {(field) => (
+          <>
+            <HomePicker
+              canUseGeolocation={canUseGeolocation}
+              value={field.state.value}
+              onChange={field.handleChange}
+            />
+            <FieldError message={field.state.meta.errors[0]} />
+          </>
+        )}
+      </form.Field>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/icon-button';
+import { LanguageButton } from '@/components/language-button';
+import { Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/use-android-back';
+
+const STEPS = ['welcome', 'age', 'location', 'notifications'] as const;
+
+interface StepLayoutProps {
+  step: (typeof STEPS)[number];
+  illustration: ReactNode;
+  children: ReactNode;
+  footer: ReactNode;
+  onBack?: () => void;
+}
+
+export function StepLayout({ step, illustration, children, footer, onBack }: StepLayoutProps) {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const stepIndex = STEPS.indexOf(step);
+  useAndroidBack(onBack !== undefined, () => onBack?.());
+
+  const header = (
+    <Row gap="sm">
+      {onBack && (
+        <IconButton
+          icon="chevron-back"
+          accessibilityLabel={t('common:actions.back')}
+          onPress={onBack}
+        />
+      )}
+      <Row
+        accessible
+        role="progressbar"
+        aria-label={t('common:stepProgress', { step: stepIndex + 1, stepCount: STEPS.length })}
+        gap="xxs"
+        style={styles.progress}
+      >
+        {STEPS.map((name, index) => (
+          <View key={name} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
+        ))}
+      </Row>
+      {!onBack && <LanguageButton />}
+    </Row>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {illustration}
+      <View style={styles.heading}>
+        <Text variant="overline">{t(`${step}.overline`)}</Text>
+        <Text variant="screenTitle" role="heading">
+          {t(`${step}.title`)}
+        </Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1 },
+  segment: { flex: 1, height: 3, borderRadius: radii.pill, backgroundColor: colors.border },
+  reachedSegment: { backgroundColor: colors.accent },
+  heading: { gap: spacing.xxs, marginBottom: spacing.xxs },
+});

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { Panel } from '@/components/panel';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import {
+  useCodeRequest,
+  useEmailSignIn,
+  type PendingRegistration,
+} from '@/services/auth/auth-mutations';
+import { showToast } from '@/stores/toast-store';
+
+import { CODE_LENGTH, CodeField } from './code-field';
+import { isRefusal, RequestError } from './request-error';
+import { SignInLayout } from './sign-in-layout';
+import { useCountdown } from './use-countdown';
+
+interface CodeStepProps {
+  email: string;
+  onResolved: (registration: PendingRegistration | null) => void;
+  onBack: () => void;
+}
+
+const RESEND_DELAY_SECONDS = 30;
+
+export function CodeStep({ email, onResolved, onBack }: CodeStepProps) {
+  const { t } = useTranslation('signIn');
+  const getErrorMessage = useErrorMessage();
+  const signIn = useEmailSignIn();
+  const codeRequest = useCodeRequest();
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const [code, setCode] = useState('');
+  const refusal = isRefusal(signIn.error) ? signIn.error : null;
+
+  function submitCode(digits: string) {
+    signIn.mutate(
+      { email, code: digits },
+      {
+        onSuccess: onResolved,
+        onError: (error) => {
+          if (isRefusal(error)) setCode('');
+        },
+      },
+    );
+  }
+
+  function changeCode(digits: string) {
+    if (signIn.isPending || digits === code) return;
+    setCode(digits);
+    signIn.reset();
+    if (digits.length === CODE_LENGTH) submitCode(digits);
+  }
+
+  function resendCode() {
+    codeRequest.mutate(email, {
+      onSuccess: () => {
+        setCode('');
+        signIn.reset();
+        restartCountdown();
+        showToast({ message: t('code.resent') });
+      },
+    });
+  }
+
+  return (
+    <SignInLayout
+      illustration="safety"
+      title={t('code.title')}
+      message={t('code.message', { email })}
+      onBack={onBack}
+    >
+      {!refusal && <RequestError error={signIn.error} onRetry={() => submitCode(code)} />}
+      <RequestError error={codeRequest.error} onRetry={resendCode} />
+      <Panel tone="accent">
+        <CodeField
+          label={t('code.label')}
+          value={code}
+          error={refusal && getErrorMessage(refusal)}
+          onChange={changeCode}
+        />
+        <Button
+          label={t('code.submit')}
+          loading={signIn.isPending}
+          disabled={code.length < CODE_LENGTH}
+          onPress={() => submitCode(code)}
+        />
+        <Button
+          variant="text"
+          label={
+            remainingSeconds > 0
+              ? t('code.resendIn', { seconds: remainingSeconds })
+              : t('code.resend')
+          }
+          loading={codeRequest.isPending}
+          disabled={remainingSeconds > 0}
+          onPress={resendCode}
+        />
+      </Panel>
+    </SignInLayout>
+  );
+}
