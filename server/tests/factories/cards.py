@@ -15,6 +15,7 @@ def build_card_set(**fields):
         "series_name_fr": "Écarlate et Violet",
         "series_name_en": "Scarlet & Violet",
         "official_card_count": 165,
+        "card_count": 207,
         "release_date": date(2023, 9, 22),
     }
     return CardSet(**defaults | fields)

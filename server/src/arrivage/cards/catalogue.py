@@ -58,6 +58,12 @@ class Catalogue:
     variants_by_card_id: dict[str, list[CatalogueVariant]]
 
 
+async def get_catalogue_version(work: UnitOfWork) -> str:
+    """Return a string that changes whenever a set, card, value or image does."""
+    revisions = (await work.session.execute(REVISION_STATEMENT)).one()
+    return ".".join(str(revision or 0) for revision in revisions)
+
+
 async def read_catalogue(work: UnitOfWork) -> Catalogue:
     # A concurrent load only adds rows, so reading cards first leaves none without its set or variants.
     card_rows = await work.session.execute(
@@ -87,7 +93,7 @@ class CatalogueIndexCache(Generic[IndexT]):
         self.lock = asyncio.Lock()
 
     async def get_index(self, work: UnitOfWork) -> IndexT:
-        revision = (work.settings.database_url, *(await work.session.execute(REVISION_STATEMENT)).one())
+        revision = (work.settings.database_url, await get_catalogue_version(work))
         async with self.lock:
             if self.entry is None or self.entry[0] != revision:
                 catalogue = await read_catalogue(work)

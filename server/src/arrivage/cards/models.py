@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from arrivage.core.database import Base
 
-# Increases whenever the loader writes the row, which invalidates each process's in-memory catalogue.
+# Increases whenever a loader changes the row, which invalidates the copies in processes and on phones.
 Revision = Annotated[int, mapped_column(BigInteger, Identity(), index=True)]
 
 
@@ -36,6 +36,7 @@ class CardSet(Base):
     online_code: Mapped[str | None]
     # The denominator printed on the cards; secret cards exceed it.
     official_card_count: Mapped[int]
+    card_count: Mapped[int]
     release_date: Mapped[date]
     revision: Mapped[Revision]
 
@@ -45,6 +46,8 @@ class Card(Base):
     __table_args__ = (Index(None, "set_id", "position"),)
 
     id: Mapped[str] = mapped_column(primary_key=True)
+    # A compact, stable stand-in for the id in arrays.
+    serial_number: Mapped[int] = mapped_column(Identity(), unique=True)
     set_id: Mapped[str] = mapped_column(ForeignKey("card_sets.id"))
     number: Mapped[str]
     position: Mapped[int]

@@ -23,7 +23,7 @@ async def search_cards(
 ) -> list[CardSummary]:
     """Search by French or English name, set, set abbreviation and number. The best match is first."""
     card_ids = await find_card_ids(work, query, limit)
-    return list((await service.get_card_summaries(work, card_ids)).values())
+    return await service.list_card_summaries(work, card_ids)
 
 
 @router.get("/cards/{card_id}")
@@ -33,7 +33,7 @@ async def get_card(work: Work, _: CurrentUser, card_id: CardId) -> CardDetail:
 
 @router.get("/sets")
 async def list_sets(work: Work, _: CurrentUser) -> list[SetSummary]:
-    """Every set that has cards, newest first."""
+    """The newest set is first."""
     return await service.list_sets(work)
 
 

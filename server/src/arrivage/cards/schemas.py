@@ -32,6 +32,8 @@ class CardSummary(ApiModel):
     set_name_en: str
     set_abbreviation: str | None
     set_official_card_count: int = Field(description="The printed denominator, or 0.")
+    set_card_count: int
+    set_release_date: date
     image_path: MediaPath
     thumbnail_path: MediaPath
     variants: list[VariantSummary] = Field(description="Never empty. The first is the default.")

@@ -40,7 +40,9 @@ def weigh_set_words(card_set: CatalogueSet) -> dict[str, float]:
     names = f"{card_set.name_fr} {card_set.name_en}"
     # The digits of "sv03.5" must not outrank a card number.
     code_weights = {word: 1.0 if word.isdigit() else SET_CODE_WEIGHT for word in split_words(codes)}
-    name_weights = {word: SET_CODE_WEIGHT if word.isdigit() else SET_NAME_WEIGHT for word in split_words(names)}
+    name_weights = {
+        word: SET_CODE_WEIGHT if word.isdigit() else SET_NAME_WEIGHT for word in split_words(names)
+    }
     return name_weights | code_weights
 
 
@@ -100,7 +102,11 @@ class SearchIndex:
         self._add_scores(scores, word, word + " ", 1)
         if not word.isdigit():
             self._add_scores(scores, word, word + "~", PREFIX_FACTOR)
-        if word.isalpha() and len(word) >= MIN_LENGTH_FOR_ONE_TYPO and (always_allow_typos or not scores.any()):
+        if (
+            word.isalpha()
+            and len(word) >= MIN_LENGTH_FOR_ONE_TYPO
+            and (always_allow_typos or not scores.any())
+        ):
             max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_TYPOS else 1
             for similar_word, distance, _ in process.extract(
                 word, self.alphabetic_words, scorer=OSA.distance, score_cutoff=max_distance, limit=10

@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, Text, any_, bindparam, func, select
+from sqlalchemy import CompoundSelect, Select, Text, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from arrivage.cards.images import ImageSize, build_image_url_path
@@ -27,6 +27,8 @@ SUMMARY_STATEMENT = (
         CardSet.name_en.label("set_name_en"),
         CardSet.abbreviation.label("set_abbreviation"),
         CardSet.official_card_count.label("set_official_card_count"),
+        CardSet.card_count.label("set_card_count"),
+        CardSet.release_date.label("set_release_date"),
         CardVariant.key,
         CardVariant.label_fr,
         CardVariant.label_en,
@@ -40,7 +42,7 @@ SUMMARY_STATEMENT = (
 )
 
 
-async def get_card_summaries(work: UnitOfWork, card_ids: Iterable[str]) -> dict[str, CardSummary]:
+async def list_card_summaries(work: UnitOfWork, card_ids: Iterable[str]) -> list[CardSummary]:
     """Return the summaries of the known `card_ids`, in the given order, with one query."""
     unique_ids = list(dict.fromkeys(card_ids))
     result = await work.session.execute(SUMMARY_STATEMENT, {"card_ids": unique_ids})
@@ -57,12 +59,12 @@ async def get_card_summaries(work: UnitOfWork, card_ids: Iterable[str]) -> dict[
                 variants=[],
             )
         summaries[card_id].variants.append(VariantSummary.model_validate(fields))
-    return {card_id: summaries[card_id] for card_id in unique_ids if card_id in summaries}
+    return [summaries[card_id] for card_id in unique_ids if card_id in summaries]
 
 
 async def get_card_detail(work: UnitOfWork, card_id: str) -> CardDetail:
-    summary = (await get_card_summaries(work, [card_id])).get(card_id)
-    if summary is None:
+    summaries = await list_card_summaries(work, [card_id])
+    if not summaries:
         raise NotFoundError(f"Card {card_id!r} does not exist")
     points = await work.session.scalars(
         select(CardValuePoint)
@@ -71,30 +73,26 @@ async def get_card_detail(work: UnitOfWork, card_id: str) -> CardDetail:
         .order_by(CardValuePoint.value_date, CardValuePoint.variant_key)
     )
     return CardDetail(
-        card=summary,
+        card=summaries[0],
         illustrator=await work.session.scalar(select(Card.illustrator).filter_by(id=card_id)),
         history=[ValuePoint.model_validate(point) for point in points],
     )
 
 
-async def list_sets(work: UnitOfWork, *conditions: ColumnElement[bool]) -> list[SetSummary]:
+async def list_sets(work: UnitOfWork) -> list[SetSummary]:
     rows = await work.session.execute(
-        select(CardSet.__table__, func.count().label("card_count"))
-        .join(Card)
-        .where(*conditions)
-        .group_by(CardSet.id)
-        .order_by(CardSet.release_date.desc(), CardSet.id)
+        select(CardSet.__table__).order_by(CardSet.release_date.desc(), CardSet.id)
     )
     return [SetSummary.model_validate(row) for row in rows]
 
 
 async def get_set_detail(work: UnitOfWork, set_id: str) -> SetDetail:
-    card_sets = await list_sets(work, CardSet.id == set_id)
-    if not card_sets:
+    card_set = await work.session.get(CardSet, set_id)
+    if card_set is None:
         raise NotFoundError(f"Set {set_id!r} does not exist")
     card_ids = await work.session.scalars(select(Card.id).filter_by(set_id=set_id).order_by(Card.position))
-    summaries = await get_card_summaries(work, card_ids)
-    return SetDetail(card_set=card_sets[0], cards=list(summaries.values()))
+    summaries = await list_card_summaries(work, card_ids)
+    return SetDetail(card_set=SetSummary.model_validate(card_set), cards=summaries)
 
 
 async def record_value_history(work: UnitOfWork, card_ids: Select[str] | CompoundSelect[str]) -> None:
