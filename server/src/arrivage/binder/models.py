@@ -51,8 +51,7 @@ class BinderItem(UserCardRow, Base):
         Index(
             "binder_items_for_trade_idx",
             "card_id",
-            "user_id",
-            postgresql_include=["language"],
+            postgresql_include=["user_id", "language"],
             postgresql_where=text("trade_quantity > 0"),
         ),
     )
@@ -72,7 +71,7 @@ class WantItem(UserCardRow, Base):
     __tablename__ = "want_items"
     __table_args__ = (
         CheckConstraint("max_price_eur > 0", name="max_price"),
-        Index(None, "card_id", "user_id", postgresql_include=["language"]),
+        Index(None, "card_id"),
     )
 
     # None accepts every language.
