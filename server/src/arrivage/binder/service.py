@@ -3,7 +3,7 @@ from datetime import date
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Text, any_, delete, func, literal, select, tuple_
+from sqlalchemy import ARRAY, ColumnElement, Select, SQLColumnExpression, Text, any_, delete, func, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -60,7 +60,7 @@ def collect_card_ids(items: Sequence[ItemChange], wants: Sequence[WantChange]) -
     return {change.card_id for change in items} | {change.card_id for change in wants}
 
 
-def match_any(column: InstrumentedAttribute[str], values: Iterable[str]) -> ColumnElement[bool]:
+def match_any(column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:
     """`column = ANY(values)`, which takes one parameter where IN takes one per value."""
     return column == any_(literal(list(values), ARRAY(Text)))
 

@@ -1,0 +1,128 @@
+import asyncio
+
+import pytest
+
+from arrivage.binder import sync
+from arrivage.binder.schemas import ItemChange
+from arrivage.binder.service import apply_changes
+from arrivage.core.unit_of_work import open_unit_of_work
+from tests.factories.binder import build_item_change
+
+
+class Device:
+    """Follows the sync protocol and keeps the quantity of each owned card."""
+
+    def __init__(self, client):
+        self.client = client
+        self.cursor = None
+        self.quantities = {}
+
+    async def pull_page(self):
+        response = await self.client.get("/binder", params={"cursor": self.cursor} if self.cursor else {})
+        page = response.json()
+        self.cursor = page["cursor"]
+        for entry in page["entries"]:
+            self.quantities[entry["cardId"]] = sum(item["quantity"] for item in entry["items"])
+        self.quantities = {card_id: count for card_id, count in self.quantities.items() if count}
+        return page
+
+    async def pull_all(self):
+        while (await self.pull_page())["hasMore"]:
+            pass
+
+    async def add_copies(self, **deltas):
+        items = [build_item_change(card_id, delta) for card_id, delta in deltas.items()]
+        (await self.client.post("/binder/changes", json={"items": items})).raise_for_status()
+
+
+@pytest.fixture
+def device(collector, monkeypatch):
+    monkeypatch.setattr(sync, "SYNC_PAGE_SIZE", 2)
+    return Device(collector)
+
+
+async def test_page_delivers_the_cards_of_its_entries(device):
+    await device.add_copies(a=1, b=1)
+
+    page = await device.pull_page()
+
+    assert {card["id"] for card in page["cards"]} == {"a", "b"}
+
+
+async def test_pages_cover_one_change_larger_than_a_page(device):
+    await device.add_copies(a=1, b=2, c=3, d=4, e=5)
+
+    await device.pull_all()
+
+    assert device.quantities == {"a": 1, "b": 2, "c": 3, "d": 4, "e": 5}
+
+
+async def test_later_pull_delivers_only_the_changed_cards(device):
+    await device.add_copies(a=1, b=1, c=1)
+    await device.pull_all()
+    await device.add_copies(a=1)
+
+    page = await device.pull_page()
+
+    assert [entry["cardId"] for entry in page["entries"]] == ["a"]
+
+
+async def test_deleted_item_is_delivered(device):
+    await device.add_copies(a=1, b=1)
+    await device.pull_all()
+    await device.add_copies(a=-1)
+
+    await device.pull_all()
+
+    assert device.quantities == {"b": 1}
+
+
+async def test_deleted_want_is_delivered(device, collector):
+    await collector.post("/binder/changes", json={"wants": [{"cardId": "a", "terms": {}}]})
+    await device.pull_all()
+    await collector.post("/binder/changes", json={"wants": [{"cardId": "a", "terms": None}]})
+
+    page = await device.pull_page()
+
+    assert [(entry["cardId"], entry["want"]) for entry in page["entries"]] == [("a", None)]
+
+
+async def test_change_between_two_pages_is_delivered(device):
+    await device.add_copies(a=1, b=1, c=1, d=1)
+    await device.pull_page()
+    await device.add_copies(a=1, d=-1)
+
+    await device.pull_all()
+
+    assert device.quantities == {"a": 2, "b": 1, "c": 1}
+
+
+async def test_slow_transaction_is_not_overtaken_by_a_later_write(device, collector, resources):
+    await device.add_copies(c=1)
+
+    async def write_and_pull():
+        await device.add_copies(b=1)
+        await device.pull_all()
+
+    async with open_unit_of_work(resources) as work:
+        await apply_changes(work, collector.user.id, [ItemChange(**build_item_change("a"))])
+        later_write = asyncio.create_task(write_and_pull())
+        await asyncio.wait([later_write], timeout=0.2)
+    await later_write
+    await device.pull_all()
+
+    assert device.quantities == {"a": 1, "b": 1, "c": 1}
+
+
+async def test_pull_excludes_other_users(device, create_client):
+    await Device(await create_client()).add_copies(a=1)
+
+    await device.pull_all()
+
+    assert device.quantities == {}
+
+
+async def test_malformed_cursor_is_refused(collector):
+    response = await collector.get("/binder", params={"cursor": "not-a-cursor"})
+
+    assert response.status_code == 422
