@@ -1,10 +1,12 @@
 import asyncio
 
 import pytest
+from sqlalchemy import text, update
 
 from arrivage.binder import sync
 from arrivage.binder.schemas import ItemChange
 from arrivage.binder.service import apply_changes
+from arrivage.cards.models import CardVariant
 from arrivage.core.unit_of_work import open_unit_of_work
 from tests.factories.binder import build_item_change
 
@@ -112,6 +114,17 @@ async def test_slow_transaction_is_not_overtaken_by_a_later_write(device, collec
     await device.pull_all()
 
     assert device.quantities == {"a": 1, "b": 1, "c": 1}
+
+
+async def test_refreshed_value_is_delivered_without_a_binder_change(device, resources):
+    await device.add_copies(a=1)
+    await device.pull_all()
+    async with open_unit_of_work(resources) as work:
+        await work.session.execute(update(CardVariant).values(value_eur=2, revision=text("DEFAULT")))
+
+    page = await device.pull_page()
+
+    assert page["cards"][0]["variants"][0]["valueEur"] == "2.00"
 
 
 async def test_pull_excludes_other_users(device, create_client):

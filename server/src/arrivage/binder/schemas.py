@@ -5,7 +5,7 @@ from typing import Annotated, Literal
 from pydantic import Field, StringConstraints
 
 from arrivage.binder.models import MAX_QUANTITY, CardLanguage, Condition
-from arrivage.cards.schemas import CardSummary
+from arrivage.cards.schemas import CardId, CardSummary
 from arrivage.core.events import Event
 from arrivage.core.schemas import ApiModel
 
@@ -14,7 +14,6 @@ MAX_VARIANT_LENGTH = 120
 MAX_GRADE_LENGTH = 40
 MAX_WANT_PRICE_EUR = 1_000_000
 
-CardId = Annotated[str, StringConstraints(min_length=1, max_length=60)]
 QuantityDelta = Annotated[int, Field(ge=-MAX_QUANTITY, le=MAX_QUANTITY)]
 WantPrice = Annotated[Decimal, Field(gt=0, le=MAX_WANT_PRICE_EUR, decimal_places=2)]
 

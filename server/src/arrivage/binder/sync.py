@@ -11,7 +11,8 @@ from sqlalchemy import Select, func, select, tuple_, union_all
 from arrivage.binder.models import BinderItem, BinderRevision, BinderTombstone, WantItem
 from arrivage.binder.schemas import BinderEntry, BinderSyncPage, BinderUpdate, OwnedItem, Want
 from arrivage.binder.service import match_any
-from arrivage.cards.service import get_catalog_version, list_card_summaries
+from arrivage.cards.catalogue import REVISION_STATEMENT
+from arrivage.cards.service import get_card_summaries
 from arrivage.core.pagination import decode_cursor
 from arrivage.core.unit_of_work import UnitOfWork
 
@@ -19,7 +20,7 @@ SYNC_PAGE_SIZE = 500
 
 
 class SyncCursor(NamedTuple):
-    catalog_version: str
+    catalogue_revision: tuple[int | None, ...]
     revision: Annotated[int, Field(ge=0, lt=2**31)] = 0
     card_id: str = ""
 
@@ -29,9 +30,9 @@ CURSOR_ADAPTER = TypeAdapter(SyncCursor)
 
 async def get_sync_page(work: UnitOfWork, user_id: UUID, cursor: str | None) -> BinderSyncPage:
     """Return the entries changed after `cursor`, or all of them again if card values have changed since."""
-    start = SyncCursor(await get_catalog_version(work))
+    start = SyncCursor(tuple((await work.session.execute(REVISION_STATEMENT)).one()))
     position = start if cursor is None else decode_cursor(cursor, CURSOR_ADAPTER)
-    if position.catalog_version != start.catalog_version:
+    if position.catalogue_revision != start.catalogue_revision:
         position = start
 
     await _block_writers(work, user_id)
@@ -102,4 +103,5 @@ async def _build_update(work: UnitOfWork, user_id: UUID, revisions: dict[str, in
         entries[want.card_id].want = Want.model_validate(want)
 
     held_card_ids = [entry.card_id for entry in entries.values() if entry.items or entry.want]
-    return BinderUpdate(entries=list(entries.values()), cards=await list_card_summaries(work, held_card_ids))
+    cards = await get_card_summaries(work, held_card_ids)
+    return BinderUpdate(entries=list(entries.values()), cards=list(cards.values()))
