@@ -33,7 +33,8 @@ async def test_identical_copies_merge_into_one_item_that_is_not_for_trade(collec
 
 
 @pytest.mark.parametrize(
-    "difference", [{"variant": "Tampon 'Staff'"}, {"condition": "EX"}, {"language": "en"}, {"grade": "PSA 10"}]
+    "difference",
+    [{"variant": "Tampon 'Staff'"}, {"condition": "EX"}, {"language": "en"}, {"grade": "PSA 10"}],
 )
 async def test_copy_with_another_attribute_is_another_item(collector, difference):
     response = await post_items(collector, build_item_change("a"), build_item_change("a", **difference))

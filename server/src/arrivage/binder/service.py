@@ -3,7 +3,19 @@ from datetime import date
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, SQLColumnExpression, Text, any_, delete, func, literal, select, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Text,
+    any_,
+    delete,
+    func,
+    literal,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -66,7 +78,9 @@ def match_any(column: SQLColumnExpression[str], values: Iterable[str]) -> Column
 
 
 async def _ensure_cards_exist(work: UnitOfWork, card_ids: set[str]) -> None:
-    unknown_ids = card_ids - set(await work.session.scalars(select(Card.id).where(match_any(Card.id, card_ids))))
+    unknown_ids = card_ids - set(
+        await work.session.scalars(select(Card.id).where(match_any(Card.id, card_ids)))
+    )
     if unknown_ids:
         raise UnknownCardError(f"cardId {min(unknown_ids)!r} is not in the catalogue")
 
@@ -111,7 +125,8 @@ def _add_increments(quantity: int, trade_quantity: int, change: ItemChange) -> t
     quantity = max(quantity + change.quantity_delta, 0)
     if quantity > MAX_QUANTITY:
         raise QuantityLimitError(
-            f"The quantity of cardId {change.card_id!r} would exceed {MAX_QUANTITY}", max_quantity=MAX_QUANTITY
+            f"The quantity of cardId {change.card_id!r} would exceed {MAX_QUANTITY}",
+            max_quantity=MAX_QUANTITY,
         )
     return quantity, min(max(trade_quantity + change.trade_quantity_delta, 0), quantity)
 
@@ -176,7 +191,9 @@ async def _delete_rows(
         return
     deleted_card_ids = await work.session.scalars(
         delete(model)
-        .where(model.user_id == context.user_id, tuple_(*key_columns).in_(_select_unnested(key_columns, keys)))
+        .where(
+            model.user_id == context.user_id, tuple_(*key_columns).in_(_select_unnested(key_columns, keys))
+        )
         .returning(model.card_id)
         .execution_options(synchronize_session=False)
     )

@@ -11,8 +11,8 @@ from sqlalchemy import Select, func, select, tuple_, union_all
 from arrivage.binder.models import BinderItem, BinderRevision, BinderTombstone, WantItem
 from arrivage.binder.schemas import BinderEntry, BinderSyncPage, BinderUpdate, OwnedItem, Want
 from arrivage.binder.service import match_any
-from arrivage.cards.catalogue import REVISION_STATEMENT
-from arrivage.cards.service import get_card_summaries
+from arrivage.cards.catalogue import get_catalogue_version
+from arrivage.cards.service import list_card_summaries
 from arrivage.core.pagination import decode_cursor
 from arrivage.core.unit_of_work import UnitOfWork
 
@@ -20,7 +20,7 @@ SYNC_PAGE_SIZE = 500
 
 
 class SyncCursor(NamedTuple):
-    catalogue_revision: tuple[int | None, ...]
+    catalogue_version: str
     revision: Annotated[int, Field(ge=0, lt=2**31)] = 0
     card_id: str = ""
 
@@ -30,9 +30,9 @@ CURSOR_ADAPTER = TypeAdapter(SyncCursor)
 
 async def get_sync_page(work: UnitOfWork, user_id: UUID, cursor: str | None) -> BinderSyncPage:
     """Return the entries changed after `cursor`, or all of them again if card values have changed since."""
-    start = SyncCursor(tuple((await work.session.execute(REVISION_STATEMENT)).one()))
+    start = SyncCursor(await get_catalogue_version(work))
     position = start if cursor is None else decode_cursor(cursor, CURSOR_ADAPTER)
-    if position.catalogue_revision != start.catalogue_revision:
+    if position.catalogue_version != start.catalogue_version:
         position = start
 
     await _block_writers(work, user_id)
@@ -94,7 +94,9 @@ async def _build_update(work: UnitOfWork, user_id: UUID, revisions: dict[str, in
         for card_id, revision in revisions.items()
     }
     for item in await work.session.execute(
-        select(BinderItem.__table__).where(BinderItem.user_id == user_id, match_any(BinderItem.card_id, entries))
+        select(BinderItem.__table__).where(
+            BinderItem.user_id == user_id, match_any(BinderItem.card_id, entries)
+        )
     ):
         entries[item.card_id].items.append(OwnedItem.model_validate(item))
     for want in await work.session.execute(
@@ -103,5 +105,5 @@ async def _build_update(work: UnitOfWork, user_id: UUID, revisions: dict[str, in
         entries[want.card_id].want = Want.model_validate(want)
 
     held_card_ids = [entry.card_id for entry in entries.values() if entry.items or entry.want]
-    cards = await get_card_summaries(work, held_card_ids)
-    return BinderUpdate(entries=list(entries.values()), cards=list(cards.values()))
+    cards = await list_card_summaries(work, held_card_ids)
+    return BinderUpdate(entries=list(entries.values()), cards=cards)
