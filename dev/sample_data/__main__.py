@@ -33,8 +33,8 @@ SEED_FUNCTIONS = (
     seed_corrections,
     seed_cards,
     seed_binder,
-    seed_safety,
     seed_trades,
+    seed_safety,
     seed_moderation,
 )
 
