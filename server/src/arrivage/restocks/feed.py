@@ -5,10 +5,10 @@ from uuid import UUID
 from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import ColumnElement, Select, any_, bindparam, exists, func, select, tuple_, union_all
 
-from arrivage.core.geo import get_bounding_box
 from arrivage.core.pagination import Page, decode_cursor, split_page
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.products.models import Product, ProductType
+from arrivage.restocks.bounds import get_bounding_box
 from arrivage.restocks.items import (
     HOME_DISTANCE_KM,
     IS_ACTIVE,
@@ -32,7 +32,7 @@ FOLLOWED_STORE_IDS = select(StoreFollow.store_id).where(StoreFollow.user_id == V
 # An array makes the planner start from these few stores, not from every report of the country.
 FEED_STORE_IDS = func.array(
     union_all(
-        select(Store.id).where(IS_IN_BOUNDS, HOME_DISTANCE_KM <= bindparam("radius_km")).correlate(None),
+        select(Store.id).where(IS_IN_BOUNDS, bindparam("radius_km") >= HOME_DISTANCE_KM).correlate(None),
         select(Store.id).where(Store.kind == StoreKind.ONLINE).correlate(None),
         FOLLOWED_STORE_IDS,
     ).scalar_subquery()

@@ -29,7 +29,11 @@ class ReportNotFoundError(NotFoundError):
 # The statements are built once: on the feed, building them would cost more than running them.
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 HOME_DISTANCE_KM = func.distance_km(
-    Store.lat, Store.lng, bindparam("home_lat", type_=Double), bindparam("home_lng", type_=Double), type_=Double
+    Store.lat,
+    Store.lng,
+    bindparam("home_lat", type_=Double),
+    bindparam("home_lng", type_=Double),
+    type_=Double,
 )
 REPORT_IDS = any_(bindparam("report_ids", type_=ARRAY(Uuid)))
 

@@ -27,7 +27,9 @@ async def list_restocks(user: CurrentUser, work: Work, query: Annotated[FeedQuer
 
 
 @router.post("/restocks")
-async def create_report(user: CurrentUser, work: Work, idempotency: Idempotency, body: NewReport) -> ReportResult:
+async def create_report(
+    user: CurrentUser, work: Work, idempotency: Idempotency, body: NewReport
+) -> ReportResult:
     return await idempotency.run_once(ReportResult, lambda: service.submit_report(work, user, body))
 
 
@@ -52,5 +54,7 @@ async def list_store_restocks(
 
 
 @router.get("/map")
-async def get_map_viewport(user: CurrentUser, work: Work, query: Annotated[ViewportQuery, Query()]) -> MapViewport:
+async def get_map_viewport(
+    user: CurrentUser, work: Work, query: Annotated[ViewportQuery, Query()]
+) -> MapViewport:
     return await viewport.get_viewport(work, user, query)

@@ -63,6 +63,14 @@ class NewReport(ApiModel):
         return products
 
 
+class ReportUpdate(ApiModel):
+    """A moderator's change. A null field is left as it is."""
+
+    level: StockLevel | None = None
+    purchase_mode: PurchaseMode | None = None
+    url: ReportUrl | None = None
+
+
 class NewVote(ApiModel):
     kind: VoteKind
     created_at: AwareDatetime | None = Field(None, description="When the user voted on the device.")
@@ -108,7 +116,9 @@ class FeedQuery(RestockFilters):
     channel: Channel | None = None
     purchase_modes: list[PurchaseMode] = Field([], max_length=len(PurchaseMode))
     product_id: UUID | None = None
-    radius_km: int | None = Field(None, ge=1, le=MAX_ALERT_RADIUS_KM, description="The alert radius if absent.")
+    radius_km: int | None = Field(
+        None, ge=1, le=MAX_ALERT_RADIUS_KM, description="The alert radius if absent."
+    )
     limit: int = Field(20, ge=1, le=MAX_PAGE_SIZE)
     cursor: str | None = Field(None, max_length=400)
 

@@ -13,12 +13,20 @@ from arrivage.restocks.items import IS_ACTIVE, get_restock, get_restocks
 from arrivage.restocks.models import (
     MERGE_WINDOW,
     REPORT_LIFETIME,
+    PurchaseMode,
     RestockProduct,
     RestockReport,
     RestockVote,
     UrlStatus,
 )
-from arrivage.restocks.schemas import FeedAddedEvent, FeedRemovedEvent, NewReport, ReportResult, VoteKind
+from arrivage.restocks.schemas import (
+    FeedAddedEvent,
+    FeedRemovedEvent,
+    NewReport,
+    ReportResult,
+    ReportUpdate,
+    VoteKind,
+)
 from arrivage.restocks.urls import is_on_verified_domain
 from arrivage.restocks.votes import apply_vote
 from arrivage.stores.models import Store, StoreKind
@@ -47,7 +55,7 @@ async def submit_report(work: UnitOfWork, user: User, body: NewReport) -> Report
     if work.now - created_at > REPORT_LIFETIME:
         raise ReportTooLateError(f"createdAt is more than {REPORT_LIFETIME} ago")
     store = await get_active_store(work, body.store_id)
-    _validate_purchase_mode(store, body)
+    _validate_purchase_mode(store, body.purchase_mode)
     product_ids = [product.product_id for product in body.products]
     await get_products(work, product_ids)
     await consume_rate_limit(work, REPORT_RATE_LIMIT, user.id)
@@ -74,6 +82,17 @@ async def submit_report(work: UnitOfWork, user: User, body: NewReport) -> Report
     return ReportResult(created=created, confirmed=list(confirmed.values()))
 
 
+async def update_report(work: UnitOfWork, report: RestockReport, change: ReportUpdate) -> None:
+    """Apply a moderator's `change`. A URL that a moderator sets is approved."""
+    if change.purchase_mode is not None:
+        _validate_purchase_mode(await work.session.get_one(Store, report.store_id), change.purchase_mode)
+        report.purchase_mode = change.purchase_mode
+    if change.level is not None:
+        report.level = change.level
+    if change.url is not None:
+        report.url, report.url_status = str(change.url), UrlStatus.APPROVED
+
+
 async def set_report_hidden(work: UnitOfWork, report: RestockReport, *, hidden: bool) -> None:
     """Hide or restore `report`, in the open feeds too."""
     report.hidden_at = work.now if hidden else None
@@ -96,10 +115,10 @@ async def expire_reports(work: UnitOfWork) -> None:
     await work.session.execute(delete(RestockVote).where(RestockVote.report_id.in_(select(expired_reports))))
 
 
-def _validate_purchase_mode(store: Store, body: NewReport) -> None:
-    if store.kind is StoreKind.ONLINE and body.purchase_mode is None:
+def _validate_purchase_mode(store: Store, purchase_mode: PurchaseMode | None) -> None:
+    if store.kind is StoreKind.ONLINE and purchase_mode is None:
         raise PurchaseModeRequiredError("purchaseMode is required for an online retailer")
-    if store.kind is not StoreKind.ONLINE and body.purchase_mode is not None:
+    if store.kind is not StoreKind.ONLINE and purchase_mode is not None:
         raise PurchaseModeNotAllowedError("purchaseMode is for an online retailer only")
 
 
@@ -123,7 +142,7 @@ async def _lock_duplicates(
         .with_for_update(of=RestockReport, key_share=True),
         {"now": work.now},
     )
-    return {product_id: report for product_id, report in rows}
+    return dict(rows.all())
 
 
 def _get_url_status(url: str | None, store: Store) -> UrlStatus | None:

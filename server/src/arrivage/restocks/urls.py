@@ -1,15 +1,15 @@
 from urllib.parse import urlsplit
 
 from arrivage.restocks.models import UrlStatus
-from arrivage.stores.links import get_domain
 
 
 def is_on_verified_domain(url: str, store_url: str | None, *, store_url_verified: bool) -> bool:
     """`url` must be normalised by `HttpUrl`, so that urlsplit and a browser read the same host."""
     if store_url is None or not store_url_verified:
         return False
+    domain = (urlsplit(store_url).hostname or "").removeprefix("www.")
     parts = urlsplit(url)
-    return parts.scheme == "https" and f".{parts.hostname}".endswith(f".{get_domain(store_url)}")
+    return parts.scheme == "https" and f".{parts.hostname}".endswith(f".{domain}")
 
 
 def get_visible_url(

@@ -4,8 +4,9 @@ from typing import Any
 from sqlalchemy import Double, Select, bindparam, func, select
 
 from arrivage.core.errors import InvalidRequestError
-from arrivage.core.geo import CELL_LATITUDE_DEGREES, CELL_LONGITUDE_DEGREES, Bounds
+from arrivage.core.geo import CELL_LATITUDE_DEGREES, CELL_LONGITUDE_DEGREES
 from arrivage.core.unit_of_work import UnitOfWork
+from arrivage.restocks.bounds import Bounds, expand_bounds_to_grid
 from arrivage.restocks.feed import IS_IN_BOUNDS, build_product_type_condition, build_store_conditions
 from arrivage.restocks.items import IS_ACTIVE
 from arrivage.restocks.models import RestockReport
@@ -15,8 +16,6 @@ from arrivage.users.models import User
 
 MAX_LISTED_STORES = 150
 MAX_CLUSTERS_PER_AXIS = 14
-# Keeps a bound that the app has already rounded from moving by one more cell.
-GRID_TOLERANCE = 1e-6
 
 IS_IN_STOCK = IS_ACTIVE & ~RestockReport.sold_out
 SELECT_LATEST_RESTOCK_ID = (
@@ -26,16 +25,6 @@ SELECT_LATEST_RESTOCK_ID = (
     .limit(1)
 )
 SELECT_RESTOCKED_STORE_IDS = select(RestockReport.store_id).where(IS_IN_STOCK)
-
-
-def expand_bounds_to_grid(bounds: Bounds) -> Bounds:
-    """Round outward, so that the result depends on no position finer than a grid cell."""
-    return Bounds(
-        south=math.floor(bounds.south / CELL_LATITUDE_DEGREES + GRID_TOLERANCE) * CELL_LATITUDE_DEGREES,
-        west=math.floor(bounds.west / CELL_LONGITUDE_DEGREES + GRID_TOLERANCE) * CELL_LONGITUDE_DEGREES,
-        north=math.ceil(bounds.north / CELL_LATITUDE_DEGREES - GRID_TOLERANCE) * CELL_LATITUDE_DEGREES,
-        east=math.ceil(bounds.east / CELL_LONGITUDE_DEGREES - GRID_TOLERANCE) * CELL_LONGITUDE_DEGREES,
-    )
 
 
 async def get_viewport(work: UnitOfWork, viewer: User, query: ViewportQuery) -> MapViewport:
@@ -62,7 +51,11 @@ def _get_cluster_step(span_degrees: float, cell_degrees: float) -> float:
 
 
 def _filter_reports(statement: Select[Any], query: ViewportQuery) -> Select[Any]:
-    return statement.where(build_product_type_condition(query.product_types)) if query.product_types else statement
+    return (
+        statement.where(build_product_type_condition(query.product_types))
+        if query.product_types
+        else statement
+    )
 
 
 def _select_stores(query: ViewportQuery) -> Select[*tuple[Any, ...]]:

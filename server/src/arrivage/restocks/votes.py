@@ -54,7 +54,9 @@ async def apply_vote(
         votes[user_id].sold_out_at = voted_at
 
     sold_out_user_ids = {vote.user_id for vote in votes.values() if vote.sold_out_at is not None}
-    report.sold_out = report.reporter_id in sold_out_user_ids or len(sold_out_user_ids) >= SOLD_OUT_VOTE_THRESHOLD
+    report.sold_out = (
+        report.reporter_id in sold_out_user_ids or len(sold_out_user_ids) >= SOLD_OUT_VOTE_THRESHOLD
+    )
     await work.session.flush()
     state = FeedUpdatedEvent.model_validate(report)
     if state != previous_state:
@@ -71,7 +73,9 @@ def _confirm_report(
     own_vote.confirmed_at = confirmed_at
     report.confirmation_count += 1
     report.last_confirmed_at = max(confirmed_at, report.last_confirmed_at or confirmed_at)
-    report.expires_at = min(report.expires_at + CONFIRMATION_EXTENSION, report.created_at + MAX_REPORT_LIFETIME)
+    report.expires_at = min(
+        report.expires_at + CONFIRMATION_EXTENSION, report.created_at + MAX_REPORT_LIFETIME
+    )
     for vote in votes.values():
         if vote.user_id != report.reporter_id and vote.sold_out_at and vote.sold_out_at <= confirmed_at:
             vote.sold_out_at = None

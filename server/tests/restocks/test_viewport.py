@@ -1,0 +1,77 @@
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from arrivage.core.geo import Position, snap_to_grid
+from arrivage.restocks.bounds import Bounds, expand_bounds_to_grid
+from arrivage.restocks.viewport import MAX_CLUSTERS_PER_AXIS, MAX_LISTED_STORES
+from tests.factories.stores import build_store
+
+LYON_BOUNDS = {"south": 45.7, "west": 4.8, "north": 45.8, "east": 4.9}
+FRANCE_BOUNDS = {"south": 41.3, "west": -5.2, "north": 51.6, "east": 10.5}
+
+
+@pytest.fixture
+def get_viewport(collector):
+    async def get(bounds=LYON_BOUNDS, **filters):
+        return (await collector.get("/map", params=bounds | filters)).json()
+
+    return get
+
+
+async def test_viewport_lists_active_stores_inside_bounds(save_rows, store, online_store, get_viewport):
+    await save_rows(build_store(km_north=30), build_store(status="closed"), build_store(status="pending"))
+
+    assert [item["id"] for item in (await get_viewport())["stores"]] == [str(store.id)]
+
+
+async def test_store_carries_latest_report_in_stock(store, save_report, clock, get_viewport):
+    await save_report(store, minutes_ago=90)
+    expected = await save_report(store, minutes_ago=60)
+    await save_report(store, minutes_ago=30, sold_out=True)
+    await save_report(store, hidden_at=clock.now)
+
+    assert (await get_viewport())["stores"][0]["restockId"] == str(expected.id)
+
+
+async def test_product_type_filter_keeps_store_without_its_restock(store, save_report, get_viewport):
+    await save_report(store)
+
+    assert (await get_viewport(productTypes=["booster"]))["stores"][0]["restockId"] is None
+
+
+@pytest.mark.usefixtures("store")
+async def test_store_kind_filter_removes_store(get_viewport):
+    assert (await get_viewport(storeKinds=["supermarket"]))["stores"] == []
+
+
+async def test_crowded_viewport_counts_stores_in_bounded_clusters(save_rows, save_report, get_viewport):
+    stores = [build_store(km_north=index * 3) for index in range(MAX_LISTED_STORES + 1)]
+    await save_rows(*stores)
+    await save_report(stores[0])
+    await save_report(stores[0], minutes_ago=60)
+
+    viewport = await get_viewport(FRANCE_BOUNDS)
+
+    assert viewport["stores"] == []
+    assert 1 < len(viewport["clusters"]) <= MAX_CLUSTERS_PER_AXIS + 1
+    assert sum(cluster["storeCount"] for cluster in viewport["clusters"]) == len(stores)
+    assert sum(cluster["restockedStoreCount"] for cluster in viewport["clusters"]) == 1
+
+
+async def test_bounds_are_rounded_outward_to_grid(store, get_viewport):
+    centre = snap_to_grid(Position(lat=store.lat, lng=store.lng))
+    bounds = {"south": centre.lat, "west": centre.lng, "north": centre.lat, "east": centre.lng}
+
+    assert len((await get_viewport(bounds))["stores"]) == 1
+
+
+async def test_inverted_bounds_are_refused(get_viewport):
+    assert (await get_viewport(LYON_BOUNDS | {"south": 46}))["code"] == "invalid_request"
+
+
+@given(st.floats(41, 52), st.floats(-5, 11))
+def test_rounded_bounds_are_not_rounded_again(lat, lng):
+    bounds = expand_bounds_to_grid(Bounds(lat, lng, lat + 0.1, lng + 0.1))
+
+    assert expand_bounds_to_grid(bounds) == bounds
