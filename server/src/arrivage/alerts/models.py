@@ -1,0 +1,37 @@
+from datetime import datetime, time
+from uuid import UUID
+
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from arrivage.core.database import Base
+
+
+class AlertPreference(Base):
+    """A user without a row has the defaults, which suppress nothing. The radius is `User.alert_radius_km`."""
+
+    __tablename__ = "alert_preferences"
+    __table_args__ = (
+        CheckConstraint("(quiet_start IS NULL) = (quiet_end IS NULL)", name="quiet_hours_complete"),
+        CheckConstraint("quiet_start <> quiet_end", name="quiet_hours_not_empty"),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    product_types: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    purchase_modes: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    # Wall-clock times in Europe/Paris.
+    quiet_start: Mapped[time | None]
+    quiet_end: Mapped[time | None]
+    max_gap_percent: Mapped[int | None]
+    email_enabled: Mapped[bool]
+
+
+class Alert(Base):
+    __tablename__ = "alerts"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    report_id: Mapped[UUID] = mapped_column(
+        ForeignKey("restock_reports.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    created_at: Mapped[datetime]
+    is_read: Mapped[bool] = mapped_column(server_default="false")

@@ -21,7 +21,8 @@ def create_celery(settings: Settings) -> Celery:
         broker_connection_max_retries=None,
         task_publish_retry=False,
         task_ignore_result=True,
-        task_routes={"scans.*": {"queue": "scans"}},
+        # On Redis, 9 is the lowest priority: emails wait for every other job.
+        task_routes={"scans.*": {"queue": "scans"}, "alerts.send_emails": {"priority": 9}},
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
         timezone="Europe/Paris",

@@ -1,4 +1,5 @@
 from collections.abc import Awaitable, Callable
+from email import policy
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 
@@ -17,7 +18,8 @@ class MailUnavailableError(UnavailableError):
 
 
 def build_email(settings: Settings, *, recipient: str, subject: str, body: str) -> EmailMessage:
-    message = EmailMessage()
+    # Folding a header at the default 78 characters would encode the URL of List-Unsubscribe.
+    message = EmailMessage(policy.default.clone(max_line_length=998))
     message["From"] = settings.mail_from
     message["To"] = recipient
     message["Subject"] = " ".join(subject.split())

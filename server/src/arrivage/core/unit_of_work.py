@@ -35,7 +35,7 @@ class UnitOfWork:
         self.now = resources.clock()
         self.after_commit_actions: list[Callable[[], Awaitable[None]]] = []
 
-    def publish_event(self, event: Event, user_ids: Iterable[UUID]) -> None:
+    def publish_event(self, event: Event, user_ids: Iterable[UUID | str]) -> None:
         self._publish(Delivery(user_ids=list(map(str, user_ids)), payload=event.model_dump_json()))
 
     def broadcast_event(self, event: Event) -> None:
