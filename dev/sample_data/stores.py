@@ -64,35 +64,52 @@ LYON_STORES = (
     SampleStore("Au Petit Nuage", TOY, 0.2, -5.4, "74 avenue de la République, 69160 Tassin-la-Demi-Lune"),
     SampleStore("Super Brotteaux", SUPERMARKET, 0.9, 0.6, "11 boulevard des Brotteaux, 69006 Lyon"),
 )
-STORES_BY_CITY = {
-    LYON: LYON_STORES,
-    PARIS: (
-        SampleStore("Cartes Voltaire", SPECIALIST, 0.4, -0.6, "30 boulevard Voltaire, 75011 Paris", True),
-        SampleStore("Jouets de la Bastille", TOY, -0.6, -0.7, "18 rue de la Roquette, 75011 Paris", True),
-        SampleStore("Hyper Bercy", SUPERMARKET, -2.8, 0.6, "40 cour Saint-Émilion, 75012 Paris"),
-        SampleStore("Super Belleville", SUPERMARKET, 1.5, 0.1, "52 rue de Belleville, 75020 Paris"),
+CITY_STORES = (
+    (LYON, LYON_STORES),
+    (
+        PARIS,
+        (
+            SampleStore("Cartes Voltaire", SPECIALIST, 0.4, -0.6, "30 boulevard Voltaire, 75011 Paris", True),
+            SampleStore("Jouets de la Bastille", TOY, -0.6, -0.7, "18 rue de la Roquette, 75011 Paris", True),
+            SampleStore("Hyper Bercy", SUPERMARKET, -2.8, 0.6, "40 cour Saint-Émilion, 75012 Paris"),
+            SampleStore("Super Belleville", SUPERMARKET, 1.5, 0.1, "52 rue de Belleville, 75020 Paris"),
+        ),
     ),
-    LILLE: (
-        SampleStore("Le Beffroi des Cartes", SPECIALIST, 0.7, 0.1, "21 rue Esquermoise, 59000 Lille", True),
-        SampleStore("Jouets des Flandres", TOY, 0.3, 0.5, "44 rue de Béthune, 59000 Lille"),
-        SampleStore("Hyper Wazemmes", SUPERMARKET, -0.6, -0.7, "230 rue Léon Gambetta, 59000 Lille"),
+    (
+        LILLE,
+        (
+            SampleStore(
+                "Le Beffroi des Cartes", SPECIALIST, 0.7, 0.1, "21 rue Esquermoise, 59000 Lille", True
+            ),
+            SampleStore("Jouets des Flandres", TOY, 0.3, 0.5, "44 rue de Béthune, 59000 Lille"),
+            SampleStore("Hyper Wazemmes", SUPERMARKET, -0.6, -0.7, "230 rue Léon Gambetta, 59000 Lille"),
+        ),
     ),
-    BRUSSELS: (
-        SampleStore("Manneken Cartes", SPECIALIST, -0.2, -0.2, "Rue du Midi 58, 1000 Bruxelles", True),
-        SampleStore("Jouets du Sablon", TOY, -0.7, 0.2, "Rue des Minimes 12, 1000 Bruxelles"),
-        SampleStore("Super Flagey", SUPERMARKET, -2.1, 1.4, "Place Eugène Flagey 9, 1050 Ixelles"),
+    (
+        BRUSSELS,
+        (
+            SampleStore("Manneken Cartes", SPECIALIST, -0.2, -0.2, "Rue du Midi 58, 1000 Bruxelles", True),
+            SampleStore("Jouets du Sablon", TOY, -0.7, 0.2, "Rue des Minimes 12, 1000 Bruxelles"),
+            SampleStore("Super Flagey", SUPERMARKET, -2.1, 1.4, "Place Eugène Flagey 9, 1050 Ixelles"),
+        ),
     ),
-    GENEVA: (
-        SampleStore("Cartes du Léman", SPECIALIST, -0.5, -0.3, "Rue de Carouge 24, 1205 Genève", True),
-        SampleStore("Jouets de la Rive", TOY, -0.1, 0.4, "Rue de Rive 15, 1204 Genève"),
-        SampleStore("Hyper Cornavin", SUPERMARKET, 0.8, -0.4, "Rue de Lausanne 6, 1201 Genève"),
+    (
+        GENEVA,
+        (
+            SampleStore("Cartes du Léman", SPECIALIST, -0.5, -0.3, "Rue de Carouge 24, 1205 Genève", True),
+            SampleStore("Jouets de la Rive", TOY, -0.1, 0.4, "Rue de Rive 15, 1204 Genève"),
+            SampleStore("Hyper Cornavin", SUPERMARKET, 0.8, -0.4, "Rue de Lausanne 6, 1201 Genève"),
+        ),
     ),
-    LUXEMBOURG: (
-        SampleStore("Cartes du Grund", SPECIALIST, -0.1, 0.4, "7 rue Münster, 2160 Luxembourg", True),
-        SampleStore("Jouets de la Gare", TOY, -0.9, 0.1, "50 avenue de la Liberté, 1930 Luxembourg"),
-        SampleStore("Hyper Kirchberg", SUPERMARKET, 2.5, 2.9, "5 rue Alphonse Weicker, 2721 Luxembourg"),
+    (
+        LUXEMBOURG,
+        (
+            SampleStore("Cartes du Grund", SPECIALIST, -0.1, 0.4, "7 rue Münster, 2160 Luxembourg", True),
+            SampleStore("Jouets de la Gare", TOY, -0.9, 0.1, "50 avenue de la Liberté, 1930 Luxembourg"),
+            SampleStore("Hyper Kirchberg", SUPERMARKET, 2.5, 2.9, "5 rue Alphonse Weicker, 2721 Luxembourg"),
+        ),
     ),
-}
+)
 ONLINE_RETAILER_DOMAINS = {
     "Cartes Express": "cartes-express.example",
     "Boosterie": "boosterie.example",
@@ -103,7 +120,7 @@ FOLLOWED_STORE_NAMES = ("Jouets Bellecour", "Atout Cartes Oullins")
 
 
 async def seed_stores(work: UnitOfWork) -> None:
-    for city, samples in STORES_BY_CITY.items():
+    for city, samples in CITY_STORES:
         for sample in samples:
             position = offset_position(city.centre, north_km=sample.km_north, east_km=sample.km_east)
             store = build_sample_store(sample.name, sample.kind, city.country, sample.address, sample.domain)
