@@ -15,7 +15,7 @@ from dev.sample_data.corrections import seed_corrections
 from dev.sample_data.moderation import seed_moderation
 from dev.sample_data.prices import seed_prices
 from dev.sample_data.products import seed_products
-from dev.sample_data.restocks import seed_restocks
+from dev.sample_data.restocks import refresh_restocks, seed_restocks
 from dev.sample_data.safety import seed_safety
 from dev.sample_data.scans import seed_scans
 from dev.sample_data.stores import seed_stores
@@ -42,6 +42,7 @@ SEED_FUNCTIONS = (
 async def seed_empty_database(resources: Resources) -> None:
     async with open_unit_of_work(resources) as work:
         if await work.session.scalar(select(exists(User.id))):
+            await refresh_restocks(work)
             return
         for seed_domain in SEED_FUNCTIONS:
             await seed_domain(work)

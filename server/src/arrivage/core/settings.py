@@ -41,7 +41,7 @@ class Settings(BaseSettings):
     public_url: str = "http://localhost:8000"
     cors_origins: list[str] = []
     trusted_proxies: list[str] = []
-    metrics_port: int | None = None
+    metrics_token: SecretStr | None = None
     contact_email: str = "contact@example.com"
     sign_in_codes_per_address_per_hour: int = Field(30, ge=1)
 
