@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** Directories of src/, from the highest layer to the lowest. Imports only go down or sideways. */
 const LAYERS = [

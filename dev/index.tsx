@@ -1,7 +1,7 @@
-import Constants from 'expo-constants';
 
 import { nativeAdapters } from '@/adapters/native-adapters';
 import { registerApp } from '@/register-app';
+import Constants from 'expo-constants';
 
 import { createScriptedPushGateway } from './fakes/scripted-push-gateway';
 

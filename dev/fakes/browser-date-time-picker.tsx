@@ -1,7 +1,7 @@
-import type { ChangeEvent } from 'react';
 
 import type { DateTimePickerProps } from '@/adapters/date-time-picker';
 import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
+import type { ChangeEvent } from 'react';
 
 /** Splits `value` into the local `YYYY-MM-DD` and `HH:mm` strings that HTML inputs use. */
 function toInputValues(value: Date) {

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 
 import { nativeFiles, type FilesAdapter, type LocalFile } from '@/adapters/files';
 import type { IncomingShareAdapter } from '@/adapters/incoming-share';
 import { redirectSystemPath } from '@/app/+native-intent';
+import { router } from 'expo-router';
 
 export const browserFiles: FilesAdapter = {
   pickCsv: nativeFiles.pickCsv,

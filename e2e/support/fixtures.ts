@@ -25,6 +25,7 @@ function attachApi(stack: Stack, credentials: Credentials): TestUser {
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
   stack: ({}, provide) => provide(JSON.parse(process.env.E2E_STACK ?? '')),
 
   createUser: ({ stack }, provide) =>

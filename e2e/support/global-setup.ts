@@ -14,7 +14,15 @@ const EXPORT_DIRECTORY = path.join(STATE_DIRECTORY, 'web');
 const LOG_PATH = path.join(STATE_DIRECTORY, 'stack.log');
 
 async function serveWebExport(group: ProcessGroup, port: number): Promise<void> {
-  const args = ['export', '--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY, 'dev'];
+  const args = [
+    'export',
+    '--platform',
+    'web',
+    '--no-minify',
+    '--output-dir',
+    EXPORT_DIRECTORY,
+    'dev',
+  ];
   await group.run(buildExpoCommand(args, { EXPO_OFFLINE: '1' }));
 
   const server = createServer(sirv(EXPORT_DIRECTORY, { single: true, etag: true }));

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { isAxiosError } from 'axios';
 
-import * as sdk from '@/api/sdk.gen';
 import { createClient } from '@/api/client';
+import * as sdk from '@/api/sdk.gen';
 import type { Profile, RegistrationRequest } from '@/api/types.gen';
 
 import { readSignInCode } from './mailbox';

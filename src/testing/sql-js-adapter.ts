@@ -1,8 +1,11 @@
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js';
 
 import type { SqliteAdapter } from '@/adapters/sqlite';
 
 const loadingSql = initSqlJs();
+
+// WebAssembly must finish compiling before a test installs fake timers.
+beforeAll(() => loadingSql);
 
 /** In-memory databases that, like files, keep their content when a connection closes. */
 export function createSqlJsAdapter(): SqliteAdapter {

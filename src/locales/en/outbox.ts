@@ -3,8 +3,6 @@ import type { outbox as french } from '../fr/outbox';
 export const outbox: typeof french = {
   overline: 'Sync',
   title: 'Outbox',
-  failedTitle: 'Needs attention',
-  pendingTitle: 'Pending',
   emptyTitle: 'Everything is sent',
   emptyMessage: 'With no signal, your reports and changes wait here, then go out on their own.',
   emptyAction: 'See restocks',

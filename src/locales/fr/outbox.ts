@@ -1,8 +1,6 @@
 export const outbox = {
   overline: 'Synchronisation',
   title: 'Envois en attente',
-  failedTitle: 'À vérifier',
-  pendingTitle: 'En attente',
   emptyTitle: 'Tout est envoyé',
   emptyMessage:
     'Sans réseau, vos signalements et vos modifications attendent ici, puis partent seuls.',

@@ -6,9 +6,11 @@ import { features } from '@/services/account/features';
 import { startLiveUpdates } from '@/services/socket/live-updates';
 
 import { STACK_OPTIONS } from './stack-options';
+import { useRefusedWriteToast } from './use-refused-write-toast';
 
 export function SignedInStack() {
   const account = useAccount();
+  useRefusedWriteToast();
 
   useEffect(() => startLiveUpdates(account, features), [account]);
   useEffect(() => account.adapters.notifications.onOpen((path) => router.push(path)), [account]);
