@@ -1,0 +1,1 @@
+"""Card recognition from pixels. Nothing here uses the database or the settings."""
