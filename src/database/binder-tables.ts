@@ -52,7 +52,10 @@ export function selectOpenedSets(executor: SqlExecutor): Promise<OpenedSet[]> {
   return selectDocuments(executor, 'opened_sets');
 }
 
-export async function selectOpenedSet(executor: SqlExecutor, id: string): Promise<OpenedSet | null> {
+export async function selectOpenedSet(
+  executor: SqlExecutor,
+  id: string,
+): Promise<OpenedSet | null> {
   const [openedSet] = await selectDocuments<OpenedSet>(executor, 'opened_sets WHERE id = ?', [id]);
   return openedSet ?? null;
 }

@@ -8,4 +8,7 @@ export interface CopyDefaults {
 }
 
 /** The attributes of a copy that is added in one tap. They last until the app closes. */
-export const useCopyDefaultsStore = create<CopyDefaults>(() => ({ condition: 'NM', language: 'fr' }));
+export const useCopyDefaultsStore = create<CopyDefaults>(() => ({
+  condition: 'NM',
+  language: 'fr',
+}));

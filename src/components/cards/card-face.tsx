@@ -30,11 +30,29 @@ export function CardFace({ card, width }: { card: CardSummary; width: number }) 
   return (
     <View style={[styles.face, { backgroundColor: applyOpacity(tone, opacities.fill) }]}>
       <Svg viewBox="0 0 63 88" width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Rect x={2.5} y={2.5} width={58} height={83} rx={2.5} fill="none" stroke={color} strokeOpacity={0.55} strokeWidth={0.7} />
+        <Rect
+          x={2.5}
+          y={2.5}
+          width={58}
+          height={83}
+          rx={2.5}
+          fill="none"
+          stroke={color}
+          strokeOpacity={0.55}
+          strokeWidth={0.7}
+        />
         {isLabelled && (
           <>
             <Circle cx={31.5} cy={44} r={13} fill={color} fillOpacity={0.1} />
-            <Circle cx={31.5} cy={44} r={16} fill="none" stroke={color} strokeOpacity={0.3} strokeWidth={0.4} />
+            <Circle
+              cx={31.5}
+              cy={44}
+              r={16}
+              fill="none"
+              stroke={color}
+              strokeOpacity={0.3}
+              strokeWidth={0.4}
+            />
             <Path d="M31.5 35q1.4 7.6 9 9q-7.6 1.4-9 9q-1.4-7.6-9-9q7.6-1.4 9-9z" fill={color} />
           </>
         )}
@@ -45,7 +63,12 @@ export function CardFace({ card, width }: { card: CardSummary; width: number }) 
             {getName(card)}
           </Text>
           <View>
-            <Text {...textProps} variant={isLarge ? 'body' : 'tabLabel'} color="textSecondary" numberOfLines={1}>
+            <Text
+              {...textProps}
+              variant={isLarge ? 'body' : 'tabLabel'}
+              color="textSecondary"
+              numberOfLines={1}
+            >
               {getSetName(card)}
             </Text>
             <Text {...textProps} variant={isLarge ? 'button' : 'tabLabel'} color={tone}>

@@ -26,8 +26,11 @@ export function CardImage({ card, width, style }: CardImageProps) {
   // A failure offline says nothing about the same path online.
   const getAttemptKey = (path: string) => `${isOnline} ${path}`;
   // Offline, the thumbnail is usually cached when the large image is not.
-  const paths = width > MAX_THUMBNAIL_WIDTH ? [card.imagePath, card.thumbnailPath] : [card.thumbnailPath];
-  const path = paths.find((candidate) => candidate && !failedAttempts.includes(getAttemptKey(candidate)));
+  const paths =
+    width > MAX_THUMBNAIL_WIDTH ? [card.imagePath, card.thumbnailPath] : [card.thumbnailPath];
+  const path = paths.find(
+    (candidate) => candidate && !failedAttempts.includes(getAttemptKey(candidate)),
+  );
   const shape = { width, height: width * HEIGHT_RATIO, borderRadius: width * CORNER_RATIO };
 
   return (

@@ -41,7 +41,11 @@ export function CardRow({ card, detail, trailing, onPress }: CardRowProps) {
   return (
     <Row style={styles.row}>
       {onPress ? (
-        <Touchable accessibilityLabel={`${getName(card)}, ${formatReference(card)}`} onPress={() => onPress()} style={styles.content}>
+        <Touchable
+          accessibilityLabel={`${getName(card)}, ${formatReference(card)}`}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
           {content}
         </Touchable>
       ) : (

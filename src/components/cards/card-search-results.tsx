@@ -24,7 +24,14 @@ export function CardSearchResults({ query, renderCard }: CardSearchResultsProps)
   const { cards, isLocal, refetch } = useCardSearch(useDebouncedValue(query.trim()));
 
   if (query.trim() === '') {
-    return <EmptyState compact illustration="search" title={t('search.promptTitle')} message={t('search.promptMessage')} />;
+    return (
+      <EmptyState
+        compact
+        illustration="search"
+        title={t('search.promptTitle')}
+        message={t('search.promptMessage')}
+      />
+    );
   }
   if (!cards) return <ListSkeleton />;
 
@@ -40,7 +47,12 @@ export function CardSearchResults({ query, renderCard }: CardSearchResultsProps)
         />
       )}
       {cards.length === 0 ? (
-        <EmptyState compact illustration="search" title={t('search.emptyTitle')} message={t('search.emptyMessage')} />
+        <EmptyState
+          compact
+          illustration="search"
+          title={t('search.emptyTitle')}
+          message={t('search.emptyMessage')}
+        />
       ) : (
         <View>
           {cards.map((card, index) => (

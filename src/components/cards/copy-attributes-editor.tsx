@@ -28,7 +28,12 @@ export function ConditionField({ value, onChange }: FieldProps<Condition>) {
   return (
     <>
       <Text variant="overline">{t('attributes.condition')}</Text>
-      <ChipGroup accessibilityLabel={t('attributes.condition')} options={CONDITION_OPTIONS} value={value} onChange={onChange} />
+      <ChipGroup
+        accessibilityLabel={t('attributes.condition')}
+        options={CONDITION_OPTIONS}
+        value={value}
+        onChange={onChange}
+      />
       <Text variant="caption">{`${t(`conditions.${value}`)} · ${t(`conditionHints.${value}`)}`}</Text>
     </>
   );
@@ -40,13 +45,22 @@ export function LanguageField({ value, onChange }: FieldProps<CardLanguage>) {
   return (
     <>
       <Text variant="overline">{t('attributes.language')}</Text>
-      <ChipGroup accessibilityLabel={t('attributes.language')} options={options} value={value} onChange={onChange} />
+      <ChipGroup
+        accessibilityLabel={t('attributes.language')}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }
 
 /** The variant, condition and language of a copy. The parent supplies the spacing. */
-export function CopyAttributesEditor({ card, value, onChange }: FieldProps<CopyAttributes> & { card: CardSummary }) {
+export function CopyAttributesEditor({
+  card,
+  value,
+  onChange,
+}: FieldProps<CopyAttributes> & { card: CardSummary }) {
   const { t } = useTranslation('binder');
   const { formatMoney } = useFormat();
   const { getVariantLabel } = useCardText();
@@ -54,7 +68,10 @@ export function CopyAttributesEditor({ card, value, onChange }: FieldProps<CopyA
   const variantOptions = [...variantKeys].map((key) => {
     const label = getVariantLabel(card, key);
     const variantValue = getCardValue(card, key);
-    return { value: key, label: variantValue ? `${label} · ${formatMoney(variantValue.cents)}` : label };
+    return {
+      value: key,
+      label: variantValue ? `${label} · ${formatMoney(variantValue.cents)}` : label,
+    };
   });
 
   return (
@@ -70,8 +87,14 @@ export function CopyAttributesEditor({ card, value, onChange }: FieldProps<CopyA
           />
         </>
       )}
-      <ConditionField value={value.condition} onChange={(condition) => onChange({ ...value, condition })} />
-      <LanguageField value={value.language} onChange={(language) => onChange({ ...value, language })} />
+      <ConditionField
+        value={value.condition}
+        onChange={(condition) => onChange({ ...value, condition })}
+      />
+      <LanguageField
+        value={value.language}
+        onChange={(language) => onChange({ ...value, language })}
+      />
     </>
   );
 }

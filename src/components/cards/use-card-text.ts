@@ -15,7 +15,8 @@ export function useCardText() {
   const language = resolveLanguage(i18n.language);
 
   return useMemo(() => {
-    const getVariantLabel = (card: CardSummary, key: string) => cardText.getVariantLabel(card, key, language);
+    const getVariantLabel = (card: CardSummary, key: string) =>
+      cardText.getVariantLabel(card, key, language);
 
     /** `NM · FR`, or `PSA 10 · FR` for a graded copy. */
     const formatAttributes = (attributes: Attributes) =>
@@ -25,7 +26,8 @@ export function useCardText() {
       getVariantLabel,
       formatAttributes,
       /** The name of a card or a set. */
-      getName: (named: Pick<CardSummary, 'nameFr' | 'nameEn'>) => cardText.getCardName(named, language),
+      getName: (named: Pick<CardSummary, 'nameFr' | 'nameEn'>) =>
+        cardText.getCardName(named, language),
       getSetName: (card: CardSummary) => cardText.getSetName(card, language),
       /** `151 · 025/165` */
       formatReference: (card: CardSummary) =>
@@ -33,7 +35,8 @@ export function useCardText() {
       /** `NM · FR`, followed by the variant unless it is the card's default. */
       formatCopy(card: CardSummary, attributes: Attributes) {
         const { variant } = attributes;
-        if (!variant || variant === getDefaultVariant(card).key) return formatAttributes(attributes);
+        if (!variant || variant === getDefaultVariant(card).key)
+          return formatAttributes(attributes);
         return `${formatAttributes(attributes)} · ${getVariantLabel(card, variant)}`;
       },
     };

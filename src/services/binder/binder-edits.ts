@@ -65,7 +65,9 @@ function buildCardDuplicateEdits({ card, items }: HeldCard): ItemEdit[] {
     if (untradedCount === 0) return [];
     const offeredCount = untradedCount - (keptPrints.has(print) ? 0 : 1);
     keptPrints.add(print);
-    return offeredCount > 0 && item.grade === '' ? [buildItemEdit(card, item, 0, offeredCount)] : [];
+    return offeredCount > 0 && item.grade === ''
+      ? [buildItemEdit(card, item, 0, offeredCount)]
+      : [];
   });
 }
 

@@ -14,7 +14,13 @@ import { enqueueEdits, isPendingBinderWrite } from './binder-write';
 /** The local binder and wants, unsent edits included, as a query that never needs the network. */
 export function useBinder() {
   const { database } = useAccount();
-  const { data: entries, error, dataUpdatedAt, isPaused, refetch } = useQuery(createEntriesQuery(database));
+  const {
+    data: entries,
+    error,
+    dataUpdatedAt,
+    isPaused,
+    refetch,
+  } = useQuery(createEntriesQuery(database));
   const writes = useOutboxState((state) => state.writes.filter(isPendingBinderWrite));
   const data = useMemo(() => entries && buildBinder(entries.values(), writes), [entries, writes]);
   return { data, error, dataUpdatedAt, isPaused, refetch };

@@ -41,7 +41,7 @@ async function pullChanges(account: Account, signal: AbortSignal): Promise<void>
   const headers = { Authorization: `Bearer ${token}` };
   let cursor = await readValue(database, CURSOR_KEY);
 
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const { data: page } = await getBinderPage({ query: { cursor }, headers, signal });
     await waitForOverlappingWrites(outbox, page);
     if (signal.aborted) return;

@@ -16,7 +16,11 @@ const DESCRIBED_CARD_COUNT = 3;
 
 function buildRequestBody({ items, wants }: BinderEdits): BinderChanges {
   return {
-    items: items.map(({ card, attributes, ...deltas }) => ({ cardId: card.id, ...attributes, ...deltas })),
+    items: items.map(({ card, attributes, ...deltas }) => ({
+      cardId: card.id,
+      ...attributes,
+      ...deltas,
+    })),
     wants: wants.map(({ card, terms }) => ({ cardId: card.id, terms })),
   };
 }
@@ -51,6 +55,9 @@ export async function enqueueEdits(
   const editCount = Math.max(items.length, wants.length);
   for (let start = 0; start < editCount; start += MAX_CHANGES_PER_REQUEST) {
     const end = start + MAX_CHANGES_PER_REQUEST;
-    await outbox.enqueue(binderWrite, { items: items.slice(start, end), wants: wants.slice(start, end) });
+    await outbox.enqueue(binderWrite, {
+      items: items.slice(start, end),
+      wants: wants.slice(start, end),
+    });
   }
 }

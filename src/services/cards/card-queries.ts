@@ -15,7 +15,12 @@ const CATALOGUE_QUERY_OPTIONS = {
   gcTime: 10 * 60_000,
   meta: { persist: false },
 };
-const SQLITE_QUERY_OPTIONS = { networkMode: 'always', gcTime: 0, staleTime: 0, meta: { persist: false } } as const;
+const SQLITE_QUERY_OPTIONS = {
+  networkMode: 'always',
+  gcTime: 0,
+  staleTime: 0,
+  meta: { persist: false },
+} as const;
 
 function isServerUnreachable(query: { isPaused: boolean; failureCount: number }): boolean {
   return query.isPaused || query.failureCount > 0;
@@ -51,7 +56,10 @@ export function useCardSearch(query: string) {
   });
   const isLocal = isServerUnreachable(remote);
   const localCards = useLocalCards(isLocal);
-  const searchIndex = useMemo(() => localCards && createCardSearchIndex(localCards.values()), [localCards]);
+  const searchIndex = useMemo(
+    () => localCards && createCardSearchIndex(localCards.values()),
+    [localCards],
+  );
   const localResults = useMemo(() => {
     if (!searchIndex) return undefined;
     const cardIds = [...(searchIndex(query) ?? [])].slice(0, SEARCH_RESULT_COUNT);
@@ -101,5 +109,10 @@ export function useSet(setId: string) {
     queryFn: () => selectOpenedSet(database, setId),
   });
   const data = remote.data ?? saved.data ?? undefined;
-  return { ...remote, data, dataUpdatedAt: data?.savedAt ?? 0, isPaused: remote.isPaused && !saved.isPending };
+  return {
+    ...remote,
+    data,
+    dataUpdatedAt: data?.savedAt ?? 0,
+    isPaused: remote.isPaused && !saved.isPending,
+  };
 }

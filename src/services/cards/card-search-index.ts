@@ -40,7 +40,8 @@ export function createCardSearchIndex(cards: Iterable<CardSummary>): CardSearchI
     const hasDigit = /\d/.test(queryWord);
     if (hasDigit && textsByWord.has(queryWord)) return [queryWord];
     const completions = words.filter((word) => word.startsWith(queryWord));
-    if (completions.length > 0 || hasDigit || queryWord.length < MIN_FUZZY_WORD_LENGTH) return completions;
+    if (completions.length > 0 || hasDigit || queryWord.length < MIN_FUZZY_WORD_LENGTH)
+      return completions;
     return fuse.search(queryWord).map((result) => result.item);
   }
 

@@ -1,7 +1,10 @@
 import type { CardSummary } from '@/api';
 import type { Language } from '@/lib/language';
 
-export function getCardName(card: Pick<CardSummary, 'nameFr' | 'nameEn'>, language: Language): string {
+export function getCardName(
+  card: Pick<CardSummary, 'nameFr' | 'nameEn'>,
+  language: Language,
+): string {
   return language === 'fr' ? card.nameFr : card.nameEn;
 }
 

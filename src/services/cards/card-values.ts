@@ -22,13 +22,18 @@ export function getDefaultVariant(card: CardSummary): VariantSummary {
 }
 
 /** The value of one ungraded copy. It is null when unknown, as for a variant that the catalogue lacks. */
-export function getCardValue(card: CardSummary, variantKey = getDefaultVariant(card).key): DatedValue | null {
+export function getCardValue(
+  card: CardSummary,
+  variantKey = getDefaultVariant(card).key,
+): DatedValue | null {
   const variant = card.variants.find((candidate) => candidate.key === variantKey);
   if (!variant?.valueEur || !variant.valueDate) return null;
   return { cents: convertDecimalToCents(variant.valueEur), date: variant.valueDate };
 }
 
-export function sumValues(lines: Iterable<{ value: DatedValue | null; quantity: number }>): ValueTotal {
+export function sumValues(
+  lines: Iterable<{ value: DatedValue | null; quantity: number }>,
+): ValueTotal {
   const total: ValueTotal = { cents: null, date: null, valuedCount: 0, cardCount: 0 };
   for (const { value, quantity } of lines) {
     total.cardCount += quantity;
