@@ -9,7 +9,7 @@ from typing import NamedTuple
 
 from sqlalchemy import insert
 
-from arrivage.cards.images import save_card_image
+from arrivage.cards.images import encode_image, save_card_image
 from arrivage.cards.models import Card, CardSet, CardValuePoint, CardVariant
 from arrivage.core.settings import Settings
 from arrivage.core.unit_of_work import UnitOfWork
@@ -146,7 +146,7 @@ def build_history(variant: CardVariant) -> list[dict[str, object]]:
 
 
 def save_face(settings: Settings, card_id: str, design: FaceDesign) -> None:
-    save_card_image(settings, card_id, render_face(design))
+    save_card_image(settings, card_id, encode_image(render_face(design)))
 
 
 async def seed_cards(work: UnitOfWork) -> None:

@@ -58,7 +58,9 @@ def upgrade() -> None:
         sa.Column("cardmarket_id", sa.Integer(), nullable=True),
         sa.Column(
             "price_series",
-            sa.Enum("regular", "reverse", name="priceseries", native_enum=False, length=32),
+            sa.Enum(
+                "regular", "reverse", "reverse_or_regular", name="priceseries", native_enum=False, length=32
+            ),
             nullable=True,
         ),
         sa.Column("value_eur", sa.Numeric(precision=10, scale=2), nullable=True),

@@ -2,6 +2,7 @@
 
 import re
 from enum import StrEnum
+from io import BytesIO
 from pathlib import Path
 
 from PIL import Image
@@ -38,13 +39,22 @@ def build_image_url_path(card_id: str, size: ImageSize) -> str:
     return f"/media/cards/{size}/{build_image_name(card_id)}"
 
 
-def save_card_image(settings: Settings, card_id: str, image: Image.Image) -> None:
-    for size, max_dimensions in MAX_DIMENSIONS.items():
-        resized_image = image.copy()
-        resized_image.thumbnail(max_dimensions, Image.Resampling.LANCZOS)
-        path = get_image_path(settings, card_id, size)
-        path.parent.mkdir(parents=True, exist_ok=True)
-        # The rename is atomic, so an interrupted load leaves no partial image to be served and cached.
-        partial_path = path.with_suffix(".partial")
-        resized_image.save(partial_path, "WEBP", quality=WEBP_QUALITY, method=2)
-        partial_path.replace(path)
+def encode_image(image: Image.Image) -> bytes:
+    buffer = BytesIO()
+    image.save(buffer, "WEBP", quality=WEBP_QUALITY, method=2)
+    return buffer.getvalue()
+
+
+def save_card_image(settings: Settings, card_id: str, webp_content: bytes) -> None:
+    """Store the image in each size. Raises OSError when `webp_content` is not a complete WebP image."""
+    with Image.open(BytesIO(webp_content), formats=["WEBP"]) as image:
+        for size, max_dimensions in MAX_DIMENSIONS.items():
+            resized_image = image.copy()
+            resized_image.thumbnail(max_dimensions, Image.Resampling.LANCZOS)
+            path = get_image_path(settings, card_id, size)
+            path.parent.mkdir(parents=True, exist_ok=True)
+            # The rename is atomic, so an interrupted load leaves no partial image to be served and cached.
+            partial_path = path.with_suffix(".partial")
+            is_unchanged = resized_image.size == image.size
+            partial_path.write_bytes(webp_content if is_unchanged else encode_image(resized_image))
+            partial_path.replace(path)

@@ -18,6 +18,8 @@ class PriceSeries(StrEnum):
 
     REGULAR = "regular"
     REVERSE = "reverse"
+    # For a special reverse with a product of its own, which sellers list under either heading.
+    REVERSE_OR_REGULAR = "reverse_or_regular"
 
 
 class CardSet(Base):
