@@ -11,7 +11,7 @@ from arrivage.core.errors import NotFoundError
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.trades.models import Message, MessageKind, Offer, OfferParty
 from arrivage.trades.schemas import OfferUpdated
-from arrivage.trades.states import OfferAction, OfferRole, get_next_status
+from arrivage.trades.states import OfferAction, OfferRole, OfferStatus, get_next_status
 
 CounterpartParty = aliased(OfferParty)
 
@@ -30,6 +30,10 @@ class Participation:
     @property
     def user_ids(self) -> list[UUID]:
         return [user_id for user_id in (self.party.user_id, self.counterpart_id) if user_id is not None]
+
+    @property
+    def is_binder_update_due(self) -> bool:
+        return self.offer.status is OfferStatus.COMPLETED and not self.party.has_answered_binder_update
 
     def apply_action(self, action: OfferAction) -> None:
         self.offer.status = get_next_status(self.offer.status, action, self.role)

@@ -2,6 +2,7 @@
 
 from datetime import datetime
 from decimal import Decimal
+from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -27,6 +28,11 @@ MessageBody = Annotated[
 SequenceNumber = Annotated[int, Field(ge=0, le=MAX_INTEGER)]
 
 
+class Direction(StrEnum):
+    GIVE = "give"
+    RECEIVE = "receive"
+
+
 class Collector(ApiModel):
     """All that one user learns about another."""
 
@@ -44,6 +50,14 @@ class TradeCopy(CopyAttributes):
 class AvailableCopy(TradeCopy):
     is_wanted: bool = Field(description="Whether it is among the wants of the party who would receive it.")
     max_price_eur: Decimal | None = Field(description="The caller's own maximum. Never another user's.")
+
+
+class TradeOptions(ApiModel):
+    """The 100 most valuable matching copies in each direction."""
+
+    collector: Collector
+    give: list[AvailableCopy]
+    receive: list[AvailableCopy]
 
 
 class MatchSide(ApiModel):
@@ -117,6 +131,7 @@ class Terms(ApiModel):
 class Meeting(ApiModel):
     store: StoreSummary
     starts_at: datetime
+    is_verified: bool = Field(description="False if the store has since closed or lost its verification.")
 
 
 class OfferView(ApiModel):

@@ -1,0 +1,109 @@
+import asyncio
+from collections import defaultdict
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, LargeBinary, SQLColumnExpression, func, literal, select
+
+from arrivage.binder.models import BinderItem, WantItem
+from arrivage.core.pagination import decode_cursor, split_page
+from arrivage.core.unit_of_work import UnitOfWork
+from arrivage.trades.collectors import (
+    build_availability_condition,
+    build_nearby_condition,
+    build_rounded_distance_km,
+    get_collectors,
+)
+from arrivage.trades.copies import IS_WANTED, VALUE_EUR, build_trade_copy, get_cards, select_copies_for_trade
+from arrivage.trades.models import MatchProfile
+from arrivage.trades.ranking import Candidates, PackedCards, SortKey, rank_candidates
+from arrivage.trades.schemas import Match, MatchPage, MatchSide, TradeCopy
+from arrivage.users.models import User
+
+PREVIEW_CARD_COUNT = 3
+CURSOR_ADAPTER = TypeAdapter(SortKey)
+
+
+async def list_matches(work: UnitOfWork, user: User, cursor: str | None, limit: int) -> MatchPage:
+    after = None if cursor is None else decode_cursor(cursor, CURSOR_ADAPTER)
+    profile = await work.session.get(MatchProfile, user.id)
+    candidates = profile and await _fetch_candidates(work, user)
+    if profile is None or candidates is None:
+        return MatchPage(items=[], next_cursor=None, total_count=0)
+
+    ranking = await asyncio.to_thread(
+        rank_candidates, candidates, profile.offered_cards, profile.wanted_cards, after, limit + 1
+    )
+    ranked_matches, next_cursor = split_page(ranking.matches, limit, lambda match: match.sort_key)
+    user_ids = [match.sort_key.user_id for match in ranked_matches]
+    collectors = await get_collectors(work, user, user_ids)
+    give_previews = await _fetch_previews(work, [user.id], user_ids, WantItem.user_id)
+    receive_previews = await _fetch_previews(work, user_ids, [user.id], BinderItem.user_id)
+    matches = [
+        Match(
+            collector=collectors[user_id],
+            give=MatchSide(card_count=match.give_count, preview=give_previews[user_id]),
+            receive=MatchSide(card_count=match.receive_count, preview=receive_previews[user_id]),
+        )
+        for user_id, match in zip(user_ids, ranked_matches, strict=True)
+        if user_id in collectors
+    ]
+    return MatchPage(items=matches, next_cursor=next_cursor, total_count=ranking.total_count)
+
+
+def _concatenate_bytes(column: SQLColumnExpression[Any]) -> ColumnElement[bytes]:
+    return func.string_agg(column, literal(b""), type_=LargeBinary)
+
+
+async def _fetch_candidates(work: UnitOfWork, user: User) -> Candidates | None:
+    """One row of aggregates, because decoding 20,000 rows would take longer than the query."""
+    result = await work.session.execute(
+        select(
+            _concatenate_bytes(func.uuid_send(User.id)),
+            func.array_agg(build_rounded_distance_km(user)),
+            _concatenate_bytes(MatchProfile.offered_cards),
+            func.array_agg(func.length(MatchProfile.offered_cards)),
+            _concatenate_bytes(MatchProfile.wanted_cards),
+            func.array_agg(func.length(MatchProfile.wanted_cards)),
+        )
+        .join_from(User, MatchProfile)
+        .where(build_nearby_condition(user), build_availability_condition(user, work.now))
+    )
+    user_ids, distances_km, offered, offered_lengths, wanted, wanted_lengths = result.one()
+    if user_ids is None:
+        return None
+    return Candidates(
+        user_ids, list(distances_km), PackedCards(offered, offered_lengths), PackedCards(wanted, wanted_lengths)
+    )
+
+
+async def _fetch_previews(
+    work: UnitOfWork,
+    owner_ids: list[UUID],
+    receiver_ids: list[UUID],
+    collector_id: SQLColumnExpression[UUID],
+) -> dict[UUID, list[TradeCopy]]:
+    """The most valuable matching cards per value of `collector_id`, with one copy of each card."""
+    card_rank = func.row_number().over(
+        partition_by=(collector_id, BinderItem.card_id), order_by=VALUE_EUR.desc()
+    )
+    copies = (
+        select_copies_for_trade(owner_ids, receiver_ids)
+        .add_columns(collector_id.label("collector_id"), card_rank.label("card_rank"))
+        .where(IS_WANTED)
+        .subquery()
+    )
+    preview_rank = func.row_number().over(
+        partition_by=copies.c.collector_id, order_by=(copies.c.value_eur.desc(), copies.c.card_id)
+    )
+    ranked = select(copies, preview_rank.label("preview_rank")).where(copies.c.card_rank == 1).subquery()
+    result = await work.session.execute(
+        select(ranked).where(ranked.c.preview_rank <= PREVIEW_CARD_COUNT).order_by(ranked.c.preview_rank)
+    )
+    rows = result.all()
+    cards = await get_cards(work, rows)
+    previews = defaultdict(list)
+    for row in rows:
+        previews[row.collector_id].append(build_trade_copy(row, cards))
+    return previews
