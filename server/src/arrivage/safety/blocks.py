@@ -36,7 +36,9 @@ async def unblock_user(work: UnitOfWork, user: User, blocked_id: UUID) -> None:
     await work.session.execute(delete(Block).filter_by(blocker_id=user.id, blocked_id=blocked_id))
 
 
-async def list_blocked_users(work: UnitOfWork, user: User, cursor: str | None, limit: int) -> Page[BlockedUser]:
+async def list_blocked_users(
+    work: UnitOfWork, user: User, cursor: str | None, limit: int
+) -> Page[BlockedUser]:
     statement = (
         select(User.id, User.display_name, Block.created_at.label("blocked_at"))
         .join(Block, Block.blocked_id == User.id)

@@ -42,7 +42,9 @@ class AbuseReport(Base):
     reporter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
     target_type: Mapped[AbuseTargetType]
     # The reported user, or the author of the reported content. Null for an anonymised restock report.
-    target_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    target_user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
     message_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id", ondelete="CASCADE"), index=True)
     restock_report_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("restock_reports.id", ondelete="CASCADE"), index=True

@@ -51,9 +51,9 @@ def build_rounded_distance_km(viewer: User) -> ColumnElement[int]:
 async def get_collectors(work: UnitOfWork, viewer: User, user_ids: Iterable[UUID]) -> dict[UUID, Collector]:
     distance_km = case((build_nearby_condition(viewer), build_rounded_distance_km(viewer)))
     rows = await work.session.execute(
-        select(User.id, User.display_name, User.completed_trade_count, distance_km.label("distance_km")).where(
-            User.id.in_(user_ids)
-        )
+        select(
+            User.id, User.display_name, User.completed_trade_count, distance_km.label("distance_km")
+        ).where(User.id.in_(user_ids))
     )
     return {row.id: Collector.model_validate(row) for row in rows}
 

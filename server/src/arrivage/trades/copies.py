@@ -12,7 +12,7 @@ from arrivage.binder.models import BinderItem, WantItem
 from arrivage.binder.service import ITEM_KEY_COLUMNS
 from arrivage.cards.models import CardVariant
 from arrivage.cards.schemas import CardSummary
-from arrivage.cards.search import search_card_ids
+from arrivage.cards.search import find_card_ids
 from arrivage.cards.service import list_card_summaries
 from arrivage.core.pagination import MAX_PAGE_SIZE, Page, decode_cursor, split_page
 from arrivage.core.unit_of_work import UnitOfWork
@@ -109,7 +109,7 @@ async def list_available_copies(
     await ensure_reachable(work, user, collector_id)
     statement = _select_available_copies(user, collector_id, direction)
     if query.strip():
-        card_ids = await search_card_ids(work, query, MAX_SEARCHED_CARDS)
+        card_ids = await find_card_ids(work, query, MAX_SEARCHED_CARDS)
         statement = statement.where(BinderItem.card_id.in_(card_ids))
     if cursor is not None:
         statement = statement.where(
@@ -118,8 +118,12 @@ async def list_available_copies(
     return await _fetch_page(work, statement, direction, limit)
 
 
-def _select_available_copies(user: User, collector_id: UUID, direction: Direction) -> Select[*tuple[Any, ...]]:
-    owner_id, receiver_id = (user.id, collector_id) if direction is Direction.GIVE else (collector_id, user.id)
+def _select_available_copies(
+    user: User, collector_id: UUID, direction: Direction
+) -> Select[*tuple[Any, ...]]:
+    owner_id, receiver_id = (
+        (user.id, collector_id) if direction is Direction.GIVE else (collector_id, user.id)
+    )
     return (
         select_copies_for_trade([owner_id], [receiver_id])
         .add_columns(IS_WANTED.label("is_wanted"), WantItem.max_price_eur, KEY_DIGEST.label("key_digest"))

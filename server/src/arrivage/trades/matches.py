@@ -74,7 +74,10 @@ async def _fetch_candidates(work: UnitOfWork, user: User) -> Candidates | None:
     if user_ids is None:
         return None
     return Candidates(
-        user_ids, list(distances_km), PackedCards(offered, offered_lengths), PackedCards(wanted, wanted_lengths)
+        user_ids,
+        list(distances_km),
+        PackedCards(offered, offered_lengths),
+        PackedCards(wanted, wanted_lengths),
     )
 
 

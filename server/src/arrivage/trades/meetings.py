@@ -46,7 +46,9 @@ async def validate_meeting(work: UnitOfWork, meeting: MeetingInput) -> None:
             f"startsAt must be within the next {MAX_MEETING_DELAY.days} days", max_days=MAX_MEETING_DELAY.days
         )
     if not await work.session.scalar(select(exists().where(Store.id == meeting.store_id, IS_MEETING_PLACE))):
-        raise MeetingPlaceUnverifiedError(f"storeId {meeting.store_id} is not an active, verified public store")
+        raise MeetingPlaceUnverifiedError(
+            f"storeId {meeting.store_id} is not an active, verified public store"
+        )
 
 
 async def get_meetings(work: UnitOfWork, rows: Iterable[Offer | Message]) -> dict[UUID, Meeting]:
@@ -61,7 +63,9 @@ async def get_meetings(work: UnitOfWork, rows: Iterable[Offer | Message]) -> dic
     )
     stores = {store.id: store for store in store_rows}
     return {
-        row_id: Meeting(store=StoreSummary.model_validate(store), starts_at=starts_at, is_verified=store.is_verified)
+        row_id: Meeting(
+            store=StoreSummary.model_validate(store), starts_at=starts_at, is_verified=store.is_verified
+        )
         for row_id, store_id, starts_at in scheduled
         if (store := stores.get(store_id)) is not None
     }

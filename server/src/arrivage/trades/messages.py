@@ -19,7 +19,9 @@ from arrivage.users.models import User
 MESSAGE_LIMIT = RateLimit("messages", 30, timedelta(minutes=1))
 
 
-async def send_message(work: UnitOfWork, user: User, offer_id: UUID, new_message: NewMessage) -> ThreadMessage:
+async def send_message(
+    work: UnitOfWork, user: User, offer_id: UUID, new_message: NewMessage
+) -> ThreadMessage:
     participation = await lock_participation(work, user.id, offer_id)
     participation.apply_action(OfferAction.SEND_MESSAGE)
     # A completed offer is not cancelled by a block, so its thread has to be closed here.

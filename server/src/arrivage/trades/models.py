@@ -1,4 +1,4 @@
-"""Offers name their parties by `Side`, so that an offer outlives a deleted account without referring to it."""
+"""Offers name their parties by `Side`, so that one outlives a deleted account without referring to it."""
 
 from datetime import datetime
 from decimal import Decimal

@@ -68,12 +68,16 @@ async def count_offers(work: UnitOfWork, user: User) -> OfferCounts:
     return OfferCounts.model_validate(result.one())
 
 
-async def _build_views(work: UnitOfWork, user: User, participations: Sequence[Participation]) -> list[OfferView]:
+async def _build_views(
+    work: UnitOfWork, user: User, participations: Sequence[Participation]
+) -> list[OfferView]:
     offers = [participation.offer for participation in participations]
     counterpart_ids = {item.counterpart_id for item in participations if item.counterpart_id is not None}
     collectors = await get_collectors(work, user, counterpart_ids)
     available_ids = await filter_available_user_ids(work, user, counterpart_ids)
-    revisions = [RevisionView(item.offer.id, item.offer.revision_number, item.party.side) for item in participations]
+    revisions = [
+        RevisionView(item.offer.id, item.offer.revision_number, item.party.side) for item in participations
+    ]
     terms = await get_terms(work, revisions)
     meetings = await get_meetings(work, offers)
     unread_rows = await work.session.execute(
@@ -99,7 +103,9 @@ async def _build_views(work: UnitOfWork, user: User, participations: Sequence[Pa
                 counterpart=counterpart,
                 terms=terms[revision],
                 meeting=meetings.get(offer.id),
-                allowed_actions=list_allowed_actions(offer.status, participation.role) if is_available else [],
+                allowed_actions=list_allowed_actions(offer.status, participation.role)
+                if is_available
+                else [],
                 is_binder_update_due=participation.is_binder_update_due,
                 unread_count=unread_counts.get(offer.id, 0),
                 updated_at=offer.updated_at,

@@ -87,7 +87,11 @@ async def set_meeting(work: UnitOfWork, user: User, offer_id: UUID, meeting: Mee
     await consume_rate_limit(work, MEETING_CHANGE_LIMIT, user.id)
     participation.offer.meeting_store_id, participation.offer.meeting_at = meeting.store_id, meeting.starts_at
     return _record_change(
-        work, participation, MessageKind.MEETING, meeting_store_id=meeting.store_id, meeting_at=meeting.starts_at
+        work,
+        participation,
+        MessageKind.MEETING,
+        meeting_store_id=meeting.store_id,
+        meeting_at=meeting.starts_at,
     )
 
 

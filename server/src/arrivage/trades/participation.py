@@ -73,7 +73,9 @@ async def lock_participation(work: UnitOfWork, user_id: UUID, offer_id: UUID) ->
     return await _fetch_participation(work, select_locked_participations(user_id), offer_id)
 
 
-def append_message(work: UnitOfWork, participation: Participation, kind: MessageKind, **fields: Any) -> Message:
+def append_message(
+    work: UnitOfWork, participation: Participation, kind: MessageKind, **fields: Any
+) -> Message:
     """The offer must be locked, so that messages commit in the order of their sequence."""
     offer = participation.offer
     offer.last_sequence += 1

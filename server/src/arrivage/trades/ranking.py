@@ -61,7 +61,9 @@ def count_common_cards(own_entries: bytes, others: PackedCards) -> NDArray[np.in
     # The last element stays 0 and stands for every card above the caller's highest serial number.
     languages_by_card = np.zeros(own["card"].max(initial=0) + 2, np.uint16)
     languages_by_card[own["card"]] = own["languages"]
-    common_indexes = np.flatnonzero(languages_by_card.take(entries["card"], mode="clip") & entries["languages"])
+    common_indexes = np.flatnonzero(
+        languages_by_card.take(entries["card"], mode="clip") & entries["languages"]
+    )
     end_indexes = np.cumsum(others.byte_counts, dtype=np.int64) // ENTRY_TYPE.itemsize
     return np.diff(np.searchsorted(common_indexes, end_indexes), prepend=0)
 

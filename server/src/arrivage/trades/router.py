@@ -7,7 +7,16 @@ from arrivage.cards.schemas import CardId
 from arrivage.core.dependencies import Work
 from arrivage.core.pagination import Cursor, Page, PageSize
 from arrivage.stores.schemas import NearbyStore
-from arrivage.trades import binder_update, collectors, copies, matches, meetings, messages, offer_views, offers
+from arrivage.trades import (
+    binder_update,
+    collectors,
+    copies,
+    matches,
+    meetings,
+    messages,
+    offer_views,
+    offers,
+)
 from arrivage.trades.schemas import (
     MAX_INTEGER,
     AvailableCopy,
@@ -36,7 +45,9 @@ SequenceQuery = Annotated[int | None, Query(ge=0, le=MAX_INTEGER)]
 
 
 @router.get("/matches")
-async def list_matches(user: CurrentAdult, work: Work, cursor: Cursor = None, limit: PageSize = 20) -> MatchPage:
+async def list_matches(
+    user: CurrentAdult, work: Work, cursor: Cursor = None, limit: PageSize = 20
+) -> MatchPage:
     """Mutual matches first, then by matching card count, then by rounded distance."""
     return await matches.list_matches(work, user, cursor, limit)
 
@@ -85,7 +96,9 @@ async def count_offers(user: CurrentAdult, work: Work) -> OfferCounts:
 
 
 @router.post("/offers", status_code=201)
-async def create_offer(user: CurrentAdult, work: Work, idempotency: Idempotency, body: NewOffer) -> OfferReceipt:
+async def create_offer(
+    user: CurrentAdult, work: Work, idempotency: Idempotency, body: NewOffer
+) -> OfferReceipt:
     return await idempotency.run_once(OfferReceipt, lambda: offers.create_offer(work, user, body))
 
 
@@ -120,7 +133,9 @@ async def decline_offer(
 
 
 @router.post("/offers/{offer_id}/cancel")
-async def cancel_offer(user: CurrentAdult, work: Work, idempotency: Idempotency, offer_id: UUID) -> OfferReceipt:
+async def cancel_offer(
+    user: CurrentAdult, work: Work, idempotency: Idempotency, offer_id: UUID
+) -> OfferReceipt:
     return await idempotency.run_once(OfferReceipt, lambda: offers.cancel_offer(work, user, offer_id))
 
 
@@ -139,7 +154,9 @@ async def complete_offer(
 
 
 @router.put("/offers/{offer_id}/binder-update", status_code=204)
-async def answer_binder_update(user: CurrentAdult, work: Work, offer_id: UUID, body: BinderUpdateAnswer) -> None:
+async def answer_binder_update(
+    user: CurrentAdult, work: Work, offer_id: UUID, body: BinderUpdateAnswer
+) -> None:
     await binder_update.answer_binder_update(work, user, offer_id, should_update=body.should_update)
 
 
@@ -160,7 +177,9 @@ async def list_messages(
 async def send_message(
     user: CurrentAdult, work: Work, idempotency: Idempotency, offer_id: UUID, body: NewMessage
 ) -> ThreadMessage:
-    return await idempotency.run_once(ThreadMessage, lambda: messages.send_message(work, user, offer_id, body))
+    return await idempotency.run_once(
+        ThreadMessage, lambda: messages.send_message(work, user, offer_id, body)
+    )
 
 
 @router.put("/offers/{offer_id}/read-position", status_code=204)

@@ -1,4 +1,4 @@
-"""Every payload is relative to its reader: `give` is what the reader gives, and positive cash what they pay."""
+"""Every payload is relative to its reader, who gives `give` and pays a positive cash amount."""
 
 from datetime import datetime
 from decimal import Decimal
