@@ -31,6 +31,17 @@ test('in the year of the 13th birthday, "not yet" is a refusal', async ({ openAp
   await expect(page.getByText('Encore un peu de patience')).toBeVisible();
 });
 
+test('an unanswered birthday question does not block a corrected year', async ({ openApp }) => {
+  const page = await openApp(null);
+  await submitAge(page, 18);
+  await expect(page.getByRole('alert')).toContainText('Choisissez une réponse');
+
+  await page.getByLabel('Année de naissance').fill('1990');
+  await clickButton(page, 'Continuer');
+
+  await expect(page.getByLabel('Code postal', { exact: true })).toBeVisible();
+});
+
 test('a 14-year-old is offered the postcode only', async ({ openApp }) => {
   const page = await openApp(null);
 
@@ -38,6 +49,16 @@ test('a 14-year-old is offered the postcode only', async ({ openApp }) => {
 
   await expect(page.getByLabel('Code postal', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Utiliser ma position' })).toHaveCount(0);
+});
+
+test('a denied location permission points to the postcode', async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.context().grantPermissions([]);
+  await submitAge(page, 30);
+
+  await clickButton(page, 'Utiliser ma position');
+
+  await expect(page.getByRole('status')).toContainText('Localisation refusée');
 });
 
 test('an unknown postcode is refused beside its field', async ({ openApp }) => {
@@ -58,7 +79,7 @@ test('a position outside the four countries falls back to the postcode', async (
 
   await clickButton(page, 'Utiliser ma position');
   await expect(page.getByText('Saisissez plutôt votre code postal.')).toBeVisible();
-  await page.getByRole('radio', { name: 'Belgique' }).click();
+  await page.getByRole('tab', { name: 'Belgique' }).click();
   await enterPostcode(page, '1000');
   await finishOnboarding(page);
   await verifyEmail(page, stack);

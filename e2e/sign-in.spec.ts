@@ -80,7 +80,7 @@ test('the code can be sent again after 30 seconds', async ({ openApp }) => {
   const startTime = Date.now();
   await page.clock.setFixedTime(startTime);
   await requestCode(page, createEmail());
-  await expect(page.getByRole('button', { name: /Renvoyer le code dans/ })).toBeDisabled();
+  await expect(page.getByText('Renvoyer le code dans 30 s')).toBeVisible();
 
   await page.clock.setFixedTime(startTime + 30_000);
   await clickButton(page, 'Renvoyer le code');

@@ -5,7 +5,7 @@ import { expect, type Page } from '@playwright/test';
 import { readSignInCode } from './mailbox';
 import type { Stack } from './stack';
 
-export const createEmail = () => `${randomUUID()}@example.com`;
+export const createEmail = () => `camille.${randomUUID().slice(0, 8)}@example.com`;
 
 export const clickButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).click();

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, opacities, radii, sizes, spacing } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { hideToast } from '@/stores/toast-store';
 
 import { IconButton } from './icon-button';
 import { Row } from './row';
@@ -77,8 +78,13 @@ export function Sheet({ visible, onClose, fullHeight = false, ...props }: SheetP
     if (visible === isPresentedRef.current) return;
     isPresentedRef.current = visible;
     Keyboard.dismiss();
-    if (visible) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    if (visible) {
+      // An earlier toast would cover the sheet's controls.
+      hideToast();
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
   }, [visible]);
 
   function handleDismiss() {
@@ -93,6 +99,8 @@ export function Sheet({ visible, onClose, fullHeight = false, ...props }: SheetP
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       stackBehavior="push"
       enableDynamicSizing={!fullHeight}
       snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}

@@ -41,3 +41,10 @@ function getSnapshot(): number {
 export function useNow(): number {
   return useSyncExternalStore(subscribe, getSnapshot);
 }
+
+/** Like `useNow`, but re-renders the caller only when the selected value changes. */
+export function useNowSelector<Value extends string | number | boolean>(
+  select: (now: number) => Value,
+): Value {
+  return useSyncExternalStore(subscribe, () => select(getSnapshot()));
+}

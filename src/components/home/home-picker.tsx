@@ -7,6 +7,7 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { ChipGroup } from '@/components/chip-group';
 import { LabeledDivider } from '@/components/labeled-divider';
+import { SegmentedControl } from '@/components/segmented-control';
 import { TextField } from '@/components/text-field';
 import { colors, spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -31,7 +32,7 @@ const EXAMPLE_POSTCODES: Record<Country, string> = {
   FR: '69003',
   BE: '1000',
   CH: '1204',
-  LU: '1611',
+  LU: '1111',
 };
 
 function createPlaceChoice({ country, postcode, name }: Place): HomeChoice {
@@ -78,6 +79,11 @@ export function HomePicker({ canUseGeolocation, value, onChange }: HomePickerPro
     );
   }
 
+  function selectCountry(nextCountry: Country) {
+    const isSameFormat = postcode.length === EXAMPLE_POSTCODES[nextCountry].length;
+    lookUpPostcode(nextCountry, isSameFormat ? postcode : '');
+  }
+
   const places = postcodeLookup.data ?? [];
   const positionStatus = positionLookup.data?.status;
   const { error: postcodeError } = postcodeLookup;
@@ -102,13 +108,11 @@ export function HomePicker({ canUseGeolocation, value, onChange }: HomePickerPro
           <LabeledDivider label={t('home.orPostcode')} />
         </>
       )}
-      <ChipGroup
+      <SegmentedControl
         accessibilityLabel={t('home.country')}
         options={COUNTRIES.map((code) => ({ value: code, label: t(`common:countries.${code}`) }))}
         value={country}
-        onChange={(code) =>
-          lookUpPostcode(code, postcode.length === EXAMPLE_POSTCODES[code].length ? postcode : '')
-        }
+        onChange={selectCountry}
       />
       <TextField
         label={t('home.postcode')}

@@ -1,7 +1,6 @@
 import type { signIn as french } from '../fr/sign-in';
 
 export const signIn: typeof french = {
-  overline: 'Arrivage',
   or: 'or',
   failed: 'Couldn’t sign in',
   email: {

@@ -1,5 +1,4 @@
 export const signIn = {
-  overline: 'Arrivage',
   or: 'ou',
   failed: 'Connexion impossible',
   email: {

@@ -43,11 +43,11 @@ export function AgeStep({ initialBirth, onNext, onBack }: AgeStepProps) {
   return (
     <StepLayout
       step="age"
+      message={t('age.message')}
       onBack={onBack}
       illustration={<HeroIllustration name="safety" reservedHeight={620} />}
       footer={<Button label={t('common:actions.continue')} onPress={submitForm} />}
     >
-      <Text color="textSecondary">{t('age.message')}</Text>
       <form.Field
         name="birthYear"
         validators={{

@@ -5,7 +5,6 @@ import { HeroIllustration } from '@/components/artwork/hero-illustration';
 import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
 import { HomePicker, type HomeChoice } from '@/components/home/home-picker';
-import { Text } from '@/components/text';
 
 import { StepLayout } from './step-layout';
 
@@ -30,17 +29,15 @@ export function LocationStep({
   return (
     <StepLayout
       step="location"
+      message={t(canUseGeolocation ? 'location.message' : 'location.postcodeOnlyMessage')}
       onBack={onBack}
       illustration={
-        <HeroIllustration name="location" reservedHeight={canUseGeolocation ? 700 : 620} />
+        <HeroIllustration name="location" reservedHeight={canUseGeolocation ? 670 : 620} />
       }
       footer={
         <Button label={t('common:actions.continue')} onPress={() => void form.handleSubmit()} />
       }
     >
-      <Text color="textSecondary">
-        {t(canUseGeolocation ? 'location.message' : 'location.postcodeOnlyMessage')}
-      </Text>
       <form.Field
         name="home"
         validators={{ onSubmit: ({ value }) => (value ? undefined : t('location.required')) }}

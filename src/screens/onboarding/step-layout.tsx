@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { LanguageButton } from '@/components/language-button';
+import { PageIntro } from '@/components/page-intro';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/use-android-back';
 
 const STEPS = ['welcome', 'age', 'location', 'notifications'] as const;
@@ -15,12 +15,20 @@ const STEPS = ['welcome', 'age', 'location', 'notifications'] as const;
 interface StepLayoutProps {
   step: (typeof STEPS)[number];
   illustration: ReactNode;
+  message?: string;
   children: ReactNode;
   footer: ReactNode;
   onBack?: () => void;
 }
 
-export function StepLayout({ step, illustration, children, footer, onBack }: StepLayoutProps) {
+export function StepLayout({
+  step,
+  illustration,
+  message,
+  children,
+  footer,
+  onBack,
+}: StepLayoutProps) {
   const { t } = useTranslation(['onboarding', 'common']);
   const stepIndex = STEPS.indexOf(step);
   useAndroidBack(onBack !== undefined, () => onBack?.());
@@ -52,12 +60,7 @@ export function StepLayout({ step, illustration, children, footer, onBack }: Ste
   return (
     <Screen header={header} footer={footer}>
       {illustration}
-      <View style={styles.heading}>
-        <Text variant="overline">{t(`${step}.overline`)}</Text>
-        <Text variant="screenTitle" role="heading">
-          {t(`${step}.title`)}
-        </Text>
-      </View>
+      <PageIntro overline={t(`${step}.overline`)} title={t(`${step}.title`)} message={message} />
       {children}
     </Screen>
   );
@@ -67,5 +70,4 @@ const styles = StyleSheet.create({
   progress: { flex: 1 },
   segment: { flex: 1, height: 3, borderRadius: radii.pill, backgroundColor: colors.border },
   reachedSegment: { backgroundColor: colors.accent },
-  heading: { gap: spacing.xxs, marginBottom: spacing.xxs },
 });

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Panel } from '@/components/panel';
+import { Text } from '@/components/text';
+import { spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import {
   useCodeRequest,
@@ -85,18 +88,23 @@ export function CodeStep({ email, onResolved, onBack }: CodeStepProps) {
           disabled={code.length < CODE_LENGTH}
           onPress={() => submitCode(code)}
         />
-        <Button
-          variant="text"
-          label={
-            remainingSeconds > 0
-              ? t('code.resendIn', { seconds: remainingSeconds })
-              : t('code.resend')
-          }
-          loading={codeRequest.isPending}
-          disabled={remainingSeconds > 0}
-          onPress={resendCode}
-        />
+        {remainingSeconds > 0 ? (
+          <Text variant="caption" align="center" style={styles.countdown}>
+            {t('code.resendIn', { seconds: remainingSeconds })}
+          </Text>
+        ) : (
+          <Button
+            variant="text"
+            label={t('code.resend')}
+            loading={codeRequest.isPending}
+            onPress={resendCode}
+          />
+        )}
       </Panel>
     </SignInLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.sm },
+});

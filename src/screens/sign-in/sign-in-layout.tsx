@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { HeroIllustration } from '@/components/artwork/hero-illustration';
 import type { IllustrationName } from '@/components/artwork/illustration';
 import { IconButton } from '@/components/icon-button';
 import { LanguageButton } from '@/components/language-button';
+import { PageIntro } from '@/components/page-intro';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
@@ -27,39 +28,28 @@ export function SignInLayout({
   children,
   onBack,
 }: SignInLayoutProps) {
-  const { t } = useTranslation(['signIn', 'common']);
+  const { t } = useTranslation();
   useAndroidBack(onBack !== undefined, () => onBack?.());
   const header = (
     <Row justify={onBack ? 'space-between' : 'flex-end'}>
       {onBack && (
-        <IconButton
-          icon="chevron-back"
-          accessibilityLabel={t('common:actions.back')}
-          onPress={onBack}
-        />
+        <IconButton icon="chevron-back" accessibilityLabel={t('actions.back')} onPress={onBack} />
       )}
       <LanguageButton />
     </Row>
   );
   return (
     <Screen header={header}>
-      <HeroIllustration name={illustration} reservedHeight={660} />
-      <View style={styles.heading}>
-        <Text variant="overline">{t('overline')}</Text>
-        <Text variant="screenTitle" role="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary">{message}</Text>
-      </View>
+      <HeroIllustration name={illustration} reservedHeight={630} />
+      <PageIntro overline={t('appName')} title={title} message={message} />
       {children}
       <Text variant="caption" align="center" style={styles.footnote}>
-        {t('common:nonAffiliation')}
+        {t('nonAffiliation')}
       </Text>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xxs, marginBottom: spacing.xxs },
   footnote: { marginTop: 'auto', marginBottom: -spacing.md, paddingTop: spacing.md },
 });
