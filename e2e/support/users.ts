@@ -51,6 +51,11 @@ export function createApi(apiUrl: string, token?: string): Api {
   return Object.fromEntries(entries);
 }
 
+/** Tests share one server, so another test's report would otherwise raise a banner in this one. */
+async function muteAlerts(api: Api): Promise<void> {
+  await api.saveAlertSettings({ body: { ...(await api.getAlertSettings()), productTypes: [] } });
+}
+
 async function verifyEmail({ apiUrl, mailDirectory }: Server, email: string) {
   const api = createApi(apiUrl);
   await api.requestSignInCode({ body: { email } });
@@ -60,6 +65,7 @@ async function verifyEmail({ apiUrl, mailDirectory }: Server, email: string) {
 export async function signInTestLogin(server: Server, email: string): Promise<Credentials> {
   const result = await verifyEmail(server, email);
   if (!('token' in result)) throw new Error(`The sample data has no user with email=${email}.`);
+  await muteAlerts(createApi(server.apiUrl, result.token));
   return { email, token: result.token, profile: result.user };
 }
 
@@ -78,5 +84,6 @@ export async function registerUser(server: Server, overrides: NewUser): Promise<
       ...overrides,
     },
   });
+  await muteAlerts(createApi(server.apiUrl, token));
   return { email, token, profile: user };
 }

@@ -1,5 +1,79 @@
-import { useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import {
+  listAlerts,
+  markAlertsRead,
+  type AlertInbox,
+  type AlertReadRequest,
+  type InboxAlert,
+} from '@/api';
+
+export const inboxQuery = infiniteQueryOptions({
+  queryKey: ['alerts', 'inbox'],
+  initialPageParam: null as string | null,
+  queryFn: async ({ pageParam, signal }) =>
+    (await listAlerts({ query: { cursor: pageParam }, signal })).data,
+  getNextPageParam: (page) => page.nextCursor,
+});
 
 export function useUnreadAlertCount(): number {
-  return useQuery<number>({ queryKey: ['alerts', 'unread-count'], enabled: false }).data ?? 0;
+  const { data } = useInfiniteQuery({
+    ...inboxQuery,
+    select: ({ pages }) => pages[0]?.unreadCount,
+  });
+  return data ?? 0;
+}
+
+export function getCachedAlerts(queryClient: QueryClient): InboxAlert[] {
+  return queryClient.getQueryData(inboxQuery.queryKey)?.pages.flatMap((page) => page.items) ?? [];
+}
+
+function updateInboxPages(
+  queryClient: QueryClient,
+  updatePage: (page: AlertInbox, pageIndex: number) => AlertInbox,
+): void {
+  queryClient.setQueryData(
+    inboxQuery.queryKey,
+    (inbox) => inbox && { ...inbox, pages: inbox.pages.map(updatePage) },
+  );
+  // A response that is still in flight predates this change and would overwrite it.
+  if (queryClient.isFetching(inboxQuery)) {
+    void queryClient.cancelQueries(inboxQuery, { revert: false, silent: true });
+    void queryClient.refetchQueries(inboxQuery);
+  }
+}
+
+export function addAlertToInbox(queryClient: QueryClient, alert: InboxAlert): void {
+  if (getCachedAlerts(queryClient).some(({ restock }) => restock.id === alert.restock.id)) return;
+  updateInboxPages(queryClient, (page, pageIndex) =>
+    pageIndex === 0
+      ? { ...page, items: [alert, ...page.items], unreadCount: page.unreadCount + 1 }
+      : page,
+  );
+}
+
+function isSelected(alert: InboxAlert, { reportId, until }: AlertReadRequest): boolean {
+  if (reportId && alert.restock.id !== reportId) return false;
+  return !until || Date.parse(alert.createdAt) <= Date.parse(until);
+}
+
+export function useMarkAlertsRead() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (body: AlertReadRequest) => (await markAlertsRead({ body })).data,
+    onSuccess: ({ unreadCount }, request) =>
+      updateInboxPages(queryClient, (page) => ({
+        ...page,
+        unreadCount,
+        items: page.items.map((alert) =>
+          isSelected(alert, request) ? { ...alert, isRead: true } : alert,
+        ),
+      })),
+  });
 }

@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { StackHeader, TabHeader } from '@/components/header';
+import { IconButton } from '@/components/icon-button';
+import { QueryView } from '@/components/query-view';
+import { RefreshControl } from '@/components/refresh-control';
+import { Row } from '@/components/row';
+import { IsInTabsContext, Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { inboxQuery, useMarkAlertsRead, useUnreadAlertCount } from '@/services/alerts/alert-queries';
+import { showToast } from '@/stores/toast-store';
+
+import { InboxRow } from './inbox-row';
+
+function openAlertSettings() {
+  router.push('/alert-settings');
+}
+
+function UnreadSummary({ newestAlertTime }: { newestAlertTime: string }) {
+  const { t } = useTranslation('alerts');
+  const getErrorMessage = useErrorMessage();
+  const unreadCount = useUnreadAlertCount();
+  const mutation = useMarkAlertsRead();
+  if (unreadCount === 0) return null;
+
+  // An alert that arrives during the request has not been seen, so it stays unread.
+  function markAllRead() {
+    mutation.mutate(
+      { until: newestAlertTime },
+      { onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }) },
+    );
+  }
+
+  return (
+    <Row wrap justify="space-between">
+      <Text color="textSecondary">{t('inbox.unreadCount', { count: unreadCount })}</Text>
+      <Button
+        variant="text"
+        label={t('inbox.markAllRead')}
+        loading={mutation.isPending}
+        onPress={markAllRead}
+      />
+    </Row>
+  );
+}
+
+/** A stack screen for an adult, and a tab for a minor. */
+export function InboxScreen() {
+  const { t } = useTranslation('alerts');
+  const Header = use(IsInTabsContext) ? TabHeader : StackHeader;
+  const query = useInfiniteQuery({
+    ...inboxQuery,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  const settingsButton = (
+    <IconButton
+      icon="options-outline"
+      accessibilityLabel={t('inbox.openSettings')}
+      onPress={openAlertSettings}
+    />
+  );
+  return (
+    <Screen
+      scroll={false}
+      header={<Header overline={t('overline')} title={t('inbox.title')} actions={settingsButton} />}
+    >
+      <QueryView query={query}>
+        {(alerts) =>
+          alerts[0] ? (
+            <FlashList
+              data={alerts}
+              keyExtractor={({ restock }) => restock.id}
+              renderItem={({ item }) => <InboxRow alert={item} />}
+              ListHeaderComponent={<UnreadSummary newestAlertTime={alerts[0].createdAt} />}
+              maintainVisibleContentPosition={{ disabled: true }}
+              refreshControl={<RefreshControl onRefresh={query.refetch} />}
+              onEndReached={loadNextPage}
+            />
+          ) : (
+            <EmptyState
+              illustration="inbox"
+              title={t('inbox.emptyTitle')}
+              message={t('inbox.emptyMessage')}
+              action={{ label: t('inbox.openSettings'), onPress: openAlertSettings }}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
