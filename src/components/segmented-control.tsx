@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
@@ -14,12 +14,15 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
+const NARROW_SCREEN_WIDTH = 360;
+
 export function SegmentedControl<Value extends string>({
   accessibilityLabel,
   options,
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const textVariant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'captionStrong' : 'chip';
   return (
     <View role="tablist" aria-label={accessibilityLabel} style={styles.control}>
       {options.map((option) => {
@@ -36,7 +39,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               {option.icon && <Icon name={option.icon} size="sm" color={color} />}
-              <Text variant="chip" color={color} align="center" style={styles.label}>
+              <Text variant={textVariant} color={color} align="center" style={styles.label}>
                 {option.label}
               </Text>
             </View>
@@ -50,6 +53,8 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   control: {
     flexDirection: 'row',
+    // With large text, a segment moves to a second line instead of breaking a word.
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.control,
     borderWidth: sizes.border,

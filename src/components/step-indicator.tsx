@@ -35,7 +35,7 @@ export function StepIndicator({ steps, currentIndex }: StepIndicatorProps) {
         return (
           <View key={step} style={styles.step}>
             <Icon name={getStepIcon(index, currentIndex)} color={color} />
-            <Text variant="badge" color={color} align="center">
+            <Text variant="badge" color={color} numberOfLines={1} adjustsFontSizeToFit>
               {step}
             </Text>
           </View>

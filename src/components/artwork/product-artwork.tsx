@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Tone } from '@/constants/theme';
@@ -19,7 +20,7 @@ interface ProductArtworkProps {
 
 export function ProductArtwork({ type, size = 56 }: ProductArtworkProps) {
   return (
-    <Svg aria-hidden width={size} height={size}>
+    <Svg aria-hidden width={size} height={size} style={styles.artwork}>
       <GlyphTile
         glyph={type}
         tone={PRODUCT_TONES[type]}
@@ -30,3 +31,7 @@ export function ProductArtwork({ type, size = 56 }: ProductArtworkProps) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  artwork: { flexShrink: 0 },
+});

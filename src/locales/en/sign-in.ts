@@ -12,7 +12,7 @@ export const signIn: typeof french = {
     submit: 'Send me a code',
   },
   code: {
-    title: 'Check your email',
+    title: 'Enter the code',
     message: 'We sent a code to {{email}}. It is valid for 10 minutes.',
     label: 'Six-digit code',
     submit: 'Confirm',

@@ -10,7 +10,7 @@ export const signIn = {
     submit: 'Recevoir un code',
   },
   code: {
-    title: 'Consultez vos e-mails',
+    title: 'Saisissez le code',
     message: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
     label: 'Code à six chiffres',
     submit: 'Valider',
