@@ -1,9 +1,18 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@/locales/i18n';
 
+import { timeoutManager } from '@tanstack/react-query';
 import fc from 'fast-check';
 
 fc.configureGlobal({ seed: 20270110 });
+
+// The cache's garbage collection and persistence timers must not keep Jest alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // expo-sqlite, which backs the device storage, cannot open a database in Jest.
 jest.mock('@/adapters/device-storage', () => {
@@ -25,3 +34,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// Otherwise an icon loads its font after the render, outside act().
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
