@@ -1,0 +1,26 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Restock, ServerEvent } from '@/api';
+import { getStoreDistanceKm } from '@/lib/distance';
+import { currentUserQuery } from '@/services/users/current-user';
+
+import { addRestock, removeRestock, updateRestock } from './restock-cache';
+
+/** Adds `restock` to every cached list and viewport that it belongs to. */
+export function receiveRestock(queryClient: QueryClient, restock: Restock): void {
+  const user = queryClient.getQueryData(currentUserQuery.queryKey);
+  if (!user) return;
+  // One event goes to every user, so it has no distance.
+  const distanceKm = getStoreDistanceKm(restock.store, user.home.position);
+  const isFollowed = false;
+  addRestock(queryClient, { ...restock, store: { ...restock.store, distanceKm } }, isFollowed);
+}
+
+export function applyFeedEvent(queryClient: QueryClient, event: ServerEvent): void {
+  if (event.type === 'feed:added') receiveRestock(queryClient, event.restock);
+  if (event.type === 'feed:removed') removeRestock(queryClient, event.id);
+  if (event.type === 'feed:updated') {
+    const { type, ...changes } = event;
+    updateRestock(queryClient, changes);
+  }
+}

@@ -1,0 +1,74 @@
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { getMapViewport, getRestock, listRestocks, listStoreRestocks } from '@/api';
+import { MINUTE_MS } from '@/lib/date-format';
+import { useCurrentUser } from '@/services/users/current-user';
+
+import { findListedRestock, flattenPages } from './restock-cache';
+import { restockKeys, type FeedQuery, type ListScope, type ViewportQuery } from './restock-keys';
+
+function createListOptions(scope: ListScope) {
+  return infiniteQueryOptions({
+    queryKey: restockKeys.list(scope),
+    async queryFn({ pageParam: cursor, signal }) {
+      const response = await ('storeId' in scope
+        ? listStoreRestocks({ path: { store_id: scope.storeId }, query: { cursor }, signal })
+        : listRestocks({ query: { ...scope.query, cursor }, signal }));
+      return response.data;
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  });
+}
+
+/** The active restocks around the home. The radius defaults to the alert radius. */
+export function useRestockFeed(query: FeedQuery, { enabled = true } = {}) {
+  const { home, alertRadiusKm } = useCurrentUser();
+  const radiusKm = query.radiusKm ?? alertRadiusKm;
+  const scope = { query: { ...query, radiusKm }, home: home.position };
+  return useInfiniteQuery({ ...createListOptions(scope), enabled });
+}
+
+export function useProductRestocks(productId: string) {
+  return useRestockFeed({ productId });
+}
+
+/** The store's restocks of the last 14 days, expired ones included. */
+export function useStoreRestocks(storeId: string) {
+  return useInfiniteQuery(createListOptions({ storeId }));
+}
+
+/** Starts from the copy in a cached list, so that a restock opens at once, offline too. */
+export function useRestock(id: string | null) {
+  const queryClient = useQueryClient();
+  const findListed = () => (id === null ? undefined : findListedRestock(queryClient, id));
+  return useQuery({
+    queryKey: restockKeys.detail(id ?? ''),
+    queryFn:
+      id === null
+        ? skipToken
+        : async ({ signal }) => (await getRestock({ path: { report_id: id }, signal })).data,
+    initialData: () => findListed()?.restock,
+    initialDataUpdatedAt: () => findListed()?.updatedAt,
+  });
+}
+
+export function useMapViewport(query: ViewportQuery) {
+  return useQuery({
+    queryKey: restockKeys.viewport(query),
+    queryFn: async ({ signal }) => (await getMapViewport({ query, signal })).data,
+    placeholderData: keepPreviousData,
+    // Events update the listed stores, but neither expiry nor the counts of clusters.
+    refetchInterval: 2 * MINUTE_MS,
+    gcTime: 5 * MINUTE_MS,
+    meta: { persist: false },
+  });
+}
