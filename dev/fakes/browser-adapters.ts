@@ -13,6 +13,7 @@ import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserFiles, browserIncomingShare, shareFile } from './browser-files';
 import { browserNotifications, listNotifications, tapNotification } from './browser-notifications';
 import { browserTokenStorage } from './browser-token-storage';
+import { browserMap } from './map/browser-map';
 import { createScriptedPushGateway } from './scripted-push-gateway';
 
 const pushGateway = createScriptedPushGateway(
@@ -29,6 +30,7 @@ export const browserAdapters: Adapters = {
   files: browserFiles,
   incomingShare: browserIncomingShare,
   location: nativeLocation,
+  map: browserMap,
   notifications: browserNotifications,
   photos: {
     ...nativePhotos,

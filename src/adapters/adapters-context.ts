@@ -6,6 +6,7 @@ import type { DialogsAdapter } from './dialogs';
 import type { FilesAdapter } from './files';
 import type { IncomingShareAdapter } from './incoming-share';
 import type { LocationAdapter } from './location';
+import type { MapAdapter } from './map';
 import type { NotificationsAdapter } from './notifications';
 import type { PhotosAdapter } from './photos';
 import type { PushGateway } from './push-gateway';
@@ -21,6 +22,7 @@ export interface Adapters {
   files: FilesAdapter;
   incomingShare: IncomingShareAdapter;
   location: LocationAdapter;
+  map: MapAdapter;
   notifications: NotificationsAdapter;
   photos: PhotosAdapter;
   pushGateway: PushGateway;

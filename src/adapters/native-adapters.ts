@@ -5,6 +5,7 @@ import { nativeDialogs } from './dialogs';
 import { nativeFiles } from './files';
 import { nativeIncomingShare } from './incoming-share';
 import { nativeLocation } from './location';
+import { nativeMap } from './native-map';
 import { nativeNotifications } from './notifications';
 import { nativePhotos } from './photos';
 import { stubPushGateway } from './push-gateway';
@@ -19,6 +20,7 @@ export const nativeAdapters: Adapters = {
   files: nativeFiles,
   incomingShare: nativeIncomingShare,
   location: nativeLocation,
+  map: nativeMap,
   notifications: nativeNotifications,
   photos: nativePhotos,
   pushGateway: stubPushGateway,

@@ -1,0 +1,43 @@
+import type { Restock } from '@/api';
+import { getBoundsAround } from '@/lib/distance';
+import { expandBoundsToGrid, isWithinBounds, type Bounds, type Position } from '@/lib/geo';
+
+export const NEIGHBOURHOOD_RADIUS_KM = 3;
+
+const FRAMED_RESTOCK_COUNT = 4;
+const FRAME_MARGIN_RATIO = 1.15;
+const PREFETCH_MARGIN_RATIO = 0.15;
+
+/** Frames the nearest restocks, or the whole radius when there is none. */
+export function getInitialBounds(home: Position, radiusKm: number, restocks: Restock[]): Bounds {
+  const distancesKm = restocks
+    .flatMap(({ store, soldOut }) => (store.distanceKm === null || soldOut ? [] : store.distanceKm))
+    .sort((first, second) => first - second);
+  const farthestKm = distancesKm.slice(0, FRAMED_RESTOCK_COUNT).pop() ?? radiusKm;
+  const framedKm = Math.min(radiusKm, Math.max(NEIGHBOURHOOD_RADIUS_KM, farthestKm));
+  return getBoundsAround(home, framedKm * FRAME_MARGIN_RATIO);
+}
+
+function clamp(degrees: number, limit: number): number {
+  return Math.max(-limit, Math.min(limit, degrees));
+}
+
+/** Adds a margin, so that a short pan already has its pins, and rounds outward to the grid. */
+export function getRequestBounds({ south, west, north, east }: Bounds): Bounds {
+  const latMargin = (north - south) * PREFETCH_MARGIN_RATIO;
+  const lngMargin = (east - west) * PREFETCH_MARGIN_RATIO;
+  return expandBoundsToGrid({
+    south: clamp(south - latMargin, 89),
+    west: clamp(west - lngMargin, 179),
+    north: clamp(north + latMargin, 89),
+    east: clamp(east + lngMargin, 179),
+  });
+}
+
+/** `restocks` are sorted newest first. */
+export function getNewestStoreId(restocks: Restock[], bounds: Bounds): string | undefined {
+  return restocks.find(
+    ({ soldOut, store: { lat, lng } }) =>
+      !soldOut && lat !== null && lng !== null && isWithinBounds({ lat, lng }, bounds),
+  )?.store.id;
+}
