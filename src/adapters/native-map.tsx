@@ -35,7 +35,11 @@ const DARK_STYLE: MapStyleElement[] = [
   { featureType: 'poi.park', elementType: 'geometry', stylers: [{ color: mapColors.park }] },
   { featureType: 'transit', stylers: [{ visibility: 'off' }] },
   { featureType: 'road', elementType: 'geometry', stylers: [{ color: mapColors.street }] },
-  { featureType: 'road.highway', elementType: 'geometry', stylers: [{ color: mapColors.mainRoad }] },
+  {
+    featureType: 'road.highway',
+    elementType: 'geometry',
+    stylers: [{ color: mapColors.mainRoad }],
+  },
   { featureType: 'water', elementType: 'geometry', stylers: [{ color: mapColors.water }] },
 ];
 

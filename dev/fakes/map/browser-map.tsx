@@ -89,7 +89,9 @@ function BrowserMap({ ref, markers, ...props }: MapViewProps) {
     const size = { width: layout.width, height: layout.height };
     // A screen under another one has no size.
     if (size.width === 0) return;
-    setCamera((current) => (current ? { ...current, ...size } : fitCamera(size, props.initialBounds)));
+    setCamera((current) =>
+      current ? { ...current, ...size } : fitCamera(size, props.initialBounds),
+    );
   }
 
   function createMarkerPin(marker: MapMarker): Pin {
@@ -117,10 +119,16 @@ function BrowserMap({ ref, markers, ...props }: MapViewProps) {
       ({ isProminent, position }) => isProminent && isWithinBounds(position, bounds),
     );
     return [
-      ...features.map(({ properties, geometry: { coordinates: [lng = 0, lat = 0] } }) =>
-        'cluster_id' in properties
-          ? createClusterPin(properties.cluster_id, { lat, lng })
-          : createMarkerPin(properties.marker),
+      ...features.map(
+        ({
+          properties,
+          geometry: {
+            coordinates: [lng = 0, lat = 0],
+          },
+        }) =>
+          'cluster_id' in properties
+            ? createClusterPin(properties.cluster_id, { lat, lng })
+            : createMarkerPin(properties.marker),
       ),
       ...prominentMarkers.map(createMarkerPin),
     ];
@@ -145,7 +153,8 @@ function BrowserMap({ ref, markers, ...props }: MapViewProps) {
         }}
       >
         {camera && <Backdrop camera={camera} circles={props.circles} />}
-        {camera && listPins(camera).map((pin) => <PinButton key={pin.id} pin={pin} camera={camera} />)}
+        {camera &&
+          listPins(camera).map((pin) => <PinButton key={pin.id} pin={pin} camera={camera} />)}
       </div>
     </View>
   );

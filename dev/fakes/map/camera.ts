@@ -73,7 +73,11 @@ export function fitCamera({ width, height }: Size, bounds: Bounds): Camera {
 }
 
 export function panCamera(camera: Camera, offset: Point): Camera {
-  return { ...camera, x: camera.x - offset.x / camera.scale, y: camera.y - offset.y / camera.scale };
+  return {
+    ...camera,
+    x: camera.x - offset.x / camera.scale,
+    y: camera.y - offset.y / camera.scale,
+  };
 }
 
 /** Keeps the screen point `focus` over the same position. */

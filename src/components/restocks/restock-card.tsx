@@ -100,7 +100,10 @@ export const RestockCard = memo(function RestockCard({
         </View>
       </Row>
       <Row wrap gap="xxs">
-        <Badge label={t(`common:productTypes.${product.type}`)} tone={PRODUCT_TONES[product.type]} />
+        <Badge
+          label={t(`common:productTypes.${product.type}`)}
+          tone={PRODUCT_TONES[product.type]}
+        />
         {syncStatus ? <SyncBadge status={syncStatus} /> : <Badge {...availability} />}
         {product.priceEur !== null && (
           <Row style={styles.price}>

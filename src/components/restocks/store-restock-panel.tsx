@@ -18,7 +18,13 @@ import { RestockVoteButtons } from './restock-vote-buttons';
 import { useAvailability } from './use-availability';
 
 /** The status and age of a restock above `children`, with the vote buttons while it is active. */
-export function RestockStatusPanel({ restock, children }: { restock: Restock; children: ReactNode }) {
+export function RestockStatusPanel({
+  restock,
+  children,
+}: {
+  restock: Restock;
+  children: ReactNode;
+}) {
   const { t } = useTranslation('restocks');
   const { formatTimeAgo } = useFormat();
   const now = useNow();

@@ -21,7 +21,9 @@ export function FilterBar() {
 
   function toggleProductType(type: ProductType) {
     const otherTypes = productTypes.filter((candidate) => candidate !== type);
-    updateFilters({ productTypes: productTypes.includes(type) ? otherTypes : [...otherTypes, type] });
+    updateFilters({
+      productTypes: productTypes.includes(type) ? otherTypes : [...otherTypes, type],
+    });
   }
 
   return (

@@ -47,7 +47,10 @@ function FilterFields() {
         <ChipGroup
           multiple
           accessibilityLabel={t('filters.productTypes')}
-          options={PRODUCT_TYPES.map((value) => ({ value, label: t(`common:productTypes.${value}`) }))}
+          options={PRODUCT_TYPES.map((value) => ({
+            value,
+            label: t(`common:productTypes.${value}`),
+          }))}
           value={filters.productTypes}
           onChange={(productTypes) => updateFilters({ productTypes })}
         />
@@ -55,7 +58,10 @@ function FilterFields() {
       <FilterSection title={t('filters.channel')}>
         <ChipGroup
           accessibilityLabel={t('filters.channel')}
-          options={CHANNELS.map((value) => ({ value, label: t(`filters.channels.${value ?? 'all'}`) }))}
+          options={CHANNELS.map((value) => ({
+            value,
+            label: t(`filters.channels.${value ?? 'all'}`),
+          }))}
           value={filters.channel}
           onChange={(channel) => updateFilters({ channel })}
         />
@@ -64,7 +70,10 @@ function FilterFields() {
         <ChipGroup
           multiple
           accessibilityLabel={t('filters.storeKinds')}
-          options={PHYSICAL_STORE_KINDS.map((value) => ({ value, label: t(`common:storeKinds.${value}`) }))}
+          options={PHYSICAL_STORE_KINDS.map((value) => ({
+            value,
+            label: t(`common:storeKinds.${value}`),
+          }))}
           value={filters.storeKinds}
           onChange={(storeKinds) => updateFilters({ storeKinds })}
         />
@@ -73,7 +82,10 @@ function FilterFields() {
         <ChipGroup
           multiple
           accessibilityLabel={t('filters.purchaseModes')}
-          options={zPurchaseMode.options.map((value) => ({ value, label: t(`common:purchaseModes.${value}`) }))}
+          options={zPurchaseMode.options.map((value) => ({
+            value,
+            label: t(`common:purchaseModes.${value}`),
+          }))}
           value={filters.purchaseModes}
           onChange={(purchaseModes) => updateFilters({ purchaseModes })}
         />
@@ -81,7 +93,10 @@ function FilterFields() {
       <FilterSection title={t('filters.radius')}>
         <ChipGroup
           accessibilityLabel={t('filters.radius')}
-          options={radiusOptionsKm.map((value) => ({ value, label: t('filters.radiusOption', { radiusKm: value }) }))}
+          options={radiusOptionsKm.map((value) => ({
+            value,
+            label: t('filters.radiusOption', { radiusKm: value }),
+          }))}
           value={filters.radiusKm ?? alertRadiusKm}
           onChange={(value) => updateFilters({ radiusKm: value === alertRadiusKm ? null : value })}
         />
@@ -102,7 +117,11 @@ export function FilterSheet({ visible, onClose }: { visible: boolean; onClose: (
     <Sheet visible={visible} onClose={onClose} title={t('filters.title')}>
       <FilterFields />
       <Row wrap>
-        <Button variant="secondary" label={t('filters.resetShort')} onPress={() => updateFilters(DEFAULT_FILTERS)} />
+        <Button
+          variant="secondary"
+          label={t('filters.resetShort')}
+          onPress={() => updateFilters(DEFAULT_FILTERS)}
+        />
         <Button grow label={t('filters.apply')} onPress={onClose} />
       </Row>
     </Sheet>

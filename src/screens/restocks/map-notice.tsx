@@ -21,17 +21,38 @@ export function MapNotice({ query, isOnlineOnly }: MapNoticeProps) {
   function renderBanner() {
     if (isOnlineOnly) {
       const action = { label: t('views.list'), onPress: () => setRestockView('list') };
-      return <Banner tone="accent" icon="globe-outline" title={t('map.onlineOnlyTitle')} action={action} />;
+      return (
+        <Banner
+          tone="accent"
+          icon="globe-outline"
+          title={t('map.onlineOnlyTitle')}
+          action={action}
+        />
+      );
     }
     if (!isOnline) {
-      return <Banner icon="cloud-offline-outline" title={t('common:states.staleOffline')} message={t('map.offlineMessage')} />;
+      return (
+        <Banner
+          icon="cloud-offline-outline"
+          title={t('common:states.staleOffline')}
+          message={t('map.offlineMessage')}
+        />
+      );
     }
     if (query.isError) {
       const action = { label: t('common:actions.retry'), onPress: () => void query.refetch() };
-      return <Banner icon="cloud-offline-outline" title={t('common:states.staleError')} action={action} />;
+      return (
+        <Banner
+          icon="cloud-offline-outline"
+          title={t('common:states.staleError')}
+          action={action}
+        />
+      );
     }
     const isEmpty = query.data?.stores.length === 0 && query.data.clusters.length === 0;
-    return isEmpty && <Banner tone="textMuted" icon="storefront-outline" title={t('map.noStores')} />;
+    return (
+      isEmpty && <Banner tone="textMuted" icon="storefront-outline" title={t('map.noStores')} />
+    );
   }
 
   return <View style={styles.backing}>{renderBanner()}</View>;

@@ -26,7 +26,9 @@ export function MapStoreCard({ store, productTypes }: MapStoreCardProps) {
   const { home } = useCurrentUser();
   const { data: restock } = useRestock(store.restockId);
   if (restock) {
-    return <RestockCard restock={restock} productId={getFeaturedProduct(restock, productTypes)?.id} />;
+    return (
+      <RestockCard restock={restock} productId={getFeaturedProduct(restock, productTypes)?.id} />
+    );
   }
 
   const details = [

@@ -99,5 +99,9 @@ export function RestockFeed({ filters, radiusKm }: RestockFeedProps) {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingTop: spacing.xs, paddingHorizontal: spacing.xl, paddingBottom: spacing.xxl + spacing.sm },
+  footer: {
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xxl + spacing.sm,
+  },
 });

@@ -7,7 +7,15 @@ import type { MapCircle, MapHandle } from '@/adapters/map';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { mapColors } from '@/constants/map-colors';
-import { applyOpacity, colors, fontFamilies, opacities, radii, sizes, spacing } from '@/constants/theme';
+import {
+  applyOpacity,
+  colors,
+  fontFamilies,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+} from '@/constants/theme';
 import { getBoundsAround, getBoundsWidthKm } from '@/lib/distance';
 import type { Position } from '@/lib/geo';
 import { useRestockFeed } from '@/services/restocks/restock-queries';
@@ -53,16 +61,24 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
   const { home, canUseGeolocation } = useCurrentUser();
   const mapRef = useRef<MapHandle>(null);
   const feed = useRestockFeed(filters);
-  const [initialBounds] = useState(() => getInitialBounds(home.position, radiusKm, feed.data ?? []));
+  const [initialBounds] = useState(() =>
+    getInitialBounds(home.position, radiusKm, feed.data ?? []),
+  );
   const [bounds, setBounds] = useState(initialBounds);
   const [position, setPosition] = useState<Position | null>(null);
   const { query, viewport } = useViewport(bounds, filters, feed.data);
 
   // The map opens on its newest restock.
-  const [selectedId, setSelectedId] = useState(() => getNewestStoreId(feed.data ?? [], initialBounds));
+  const [selectedId, setSelectedId] = useState(() =>
+    getNewestStoreId(feed.data ?? [], initialBounds),
+  );
   const selectedStore = viewport.stores.find((store) => store.id === selectedId);
   const widthKm = getBoundsWidthKm(bounds);
-  const { markers, describeCluster } = useMapMarkers(viewport, selectedId, widthKm <= MAX_ZOOMED_IN_WIDTH_KM);
+  const { markers, describeCluster } = useMapMarkers(
+    viewport,
+    selectedId,
+    widthKm <= MAX_ZOOMED_IN_WIDTH_KM,
+  );
   const circles = useMemo(
     () => createCircles(home.position, radiusKm, position ?? home.position),
     [home.position, radiusKm, position],
@@ -82,7 +98,9 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
     const center = result?.status === 'granted' ? result.position : null;
     if (result && !center) showToast(t('map.locationFallback', { areaName: home.name }));
     setPosition(center);
-    mapRef.current?.fitBounds(center ? getBoundsAround(center, NEIGHBOURHOOD_RADIUS_KM) : initialBounds);
+    mapRef.current?.fitBounds(
+      center ? getBoundsAround(center, NEIGHBOURHOOD_RADIUS_KM) : initialBounds,
+    );
   }
 
   return (
@@ -105,7 +123,11 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
           </Text>
           <MapNotice query={query} isOnlineOnly={filters.channel === 'online'} />
         </View>
-        <IconButton icon="locate-outline" accessibilityLabel={t('map.locate')} onPress={() => void centerMap()} />
+        <IconButton
+          icon="locate-outline"
+          accessibilityLabel={t('map.locate')}
+          onPress={() => void centerMap()}
+        />
       </View>
       {selectedStore && (
         <View style={styles.card}>

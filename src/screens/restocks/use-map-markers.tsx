@@ -13,7 +13,11 @@ export function getClusterId({ lat, lng }: MapCluster): string {
 }
 
 /** `isZoomedIn` keeps the restocked stores out of the clusters. */
-export function useMapMarkers(viewport: MapViewport, selectedId: string | undefined, isZoomedIn: boolean) {
+export function useMapMarkers(
+  viewport: MapViewport,
+  selectedId: string | undefined,
+  isZoomedIn: boolean,
+) {
   const { t } = useTranslation(['restocks', 'common']);
 
   return useMemo(() => {

@@ -20,7 +20,12 @@ function listRestockedStores(restocks: Restock[]): MapStore[] {
 /** The stores in `bounds`; until they load, and offline, those of the cached feed. */
 export function useViewport(bounds: Bounds, filters: RestockFilters, feed: Restock[] | undefined) {
   const { productTypes, storeKinds, followedOnly } = filters;
-  const query = useMapViewport({ ...getRequestBounds(bounds), productTypes, storeKinds, followedOnly });
+  const query = useMapViewport({
+    ...getRequestBounds(bounds),
+    productTypes,
+    storeKinds,
+    followedOnly,
+  });
   const feedViewport = useMemo<MapViewport>(
     () => ({ stores: listRestockedStores(feed ?? []), clusters: [] }),
     [feed],

@@ -57,7 +57,10 @@ function insertInPages(data: RestockPages, restock: Restock): RestockPages | und
   if (!target) return undefined;
   const newerItems = target.items.filter((item) => !isOlder(item));
   const items = [...newerItems, restock, ...target.items.filter(isOlder)];
-  return { ...data, pages: data.pages.map((page) => (page === target ? { ...page, items } : page)) };
+  return {
+    ...data,
+    pages: data.pages.map((page) => (page === target ? { ...page, items } : page)),
+  };
 }
 
 function invalidateViewportsOf(queryClient: QueryClient, id: string): void {

@@ -6,8 +6,7 @@ export type ViewportQuery = GetMapViewportData['query'];
 
 /** What a cached list contains. The home is in the key because the server measures from it. */
 export type ListScope =
-  | { storeId: string }
-  | { query: FeedQuery & { radiusKm: number }; home: Position };
+  { storeId: string } | { query: FeedQuery & { radiusKm: number }; home: Position };
 
 export const restockKeys = {
   all: ['restocks'],

@@ -1,1 +1,0 @@
-export { RestocksScreen as default } from '@/screens/restocks/restocks-screen';

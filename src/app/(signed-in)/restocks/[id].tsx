@@ -1,1 +1,0 @@
-export { RestockDetailScreen as default } from '@/screens/restock-detail/restock-detail-screen';
