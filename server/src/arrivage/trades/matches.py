@@ -28,7 +28,7 @@ CURSOR_ADAPTER = TypeAdapter(SortKey)
 async def list_matches(work: UnitOfWork, user: User, cursor: str | None, limit: int) -> MatchPage:
     after = None if cursor is None else decode_cursor(cursor, CURSOR_ADAPTER)
     profile = await work.session.get(MatchProfile, user.id)
-    candidates = profile and await _fetch_candidates(work, user)
+    candidates = None if profile is None else await _fetch_candidates(work, user)
     if profile is None or candidates is None:
         return MatchPage(items=[], next_cursor=None, total_count=0)
 
@@ -75,7 +75,7 @@ async def _fetch_candidates(work: UnitOfWork, user: User) -> Candidates | None:
         return None
     return Candidates(
         user_ids,
-        list(distances_km),
+        distances_km,
         PackedCards(offered, offered_lengths),
         PackedCards(wanted, wanted_lengths),
     )

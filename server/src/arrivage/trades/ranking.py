@@ -4,6 +4,7 @@ In Paris, joining binder items to wants aggregates hundreds of thousands of rows
 holds the same facts in one row per user, and the comparison is then a few array operations.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
@@ -21,7 +22,7 @@ class PackedCards(NamedTuple):
     """The entries of several users, concatenated, and the length of each user's part."""
 
     entries: bytes
-    byte_counts: list[int]
+    byte_counts: Sequence[int]
 
 
 @dataclass(frozen=True)
@@ -29,7 +30,7 @@ class Candidates:
     """Columns with one value per user, all in the same order."""
 
     packed_user_ids: bytes
-    distances_km: list[int]
+    distances_km: Sequence[int]
     offered_cards: PackedCards
     wanted_cards: PackedCards
 
