@@ -156,6 +156,14 @@ async def test_trade_options_show_only_the_callers_own_maximum(collector, save_c
     assert (options["receive"][0]["maxPriceEur"], options["give"][0]["maxPriceEur"]) == ("10.00", None)
 
 
+async def test_trade_options_add_the_requested_card(collector, cards, save_collector):
+    camille = await save_collector(offered=cards[3:])
+
+    options = (await collector.get(f"/collectors/{camille.id}", params={"cardId": cards[5].id})).json()
+
+    assert [copy["card"]["id"] for copy in options["receive"]] == [cards[3].id, cards[5].id]
+
+
 async def test_available_copies_page_with_wanted_ones_first(collector, cards, save_collector):
     path = f"/collectors/{(await save_collector(offered=cards[2:])).id}/copies"
 

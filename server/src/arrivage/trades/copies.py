@@ -83,11 +83,14 @@ async def ensure_reachable(work: UnitOfWork, user: User, collector_id: UUID) -> 
         raise CollectorUnavailableError(f"Collector {collector_id} is not available for trading")
 
 
-async def get_trade_options(work: UnitOfWork, user: User, collector_id: UUID) -> TradeOptions:
+async def get_trade_options(
+    work: UnitOfWork, user: User, collector_id: UUID, card_id: str | None
+) -> TradeOptions:
     await ensure_reachable(work, user, collector_id)
+    conditions = {Direction.GIVE: IS_WANTED, Direction.RECEIVE: or_(IS_WANTED, BinderItem.card_id == card_id)}
     copies = {}
-    for direction in Direction:
-        statement = _select_available_copies(user, collector_id, direction).where(IS_WANTED)
+    for direction, condition in conditions.items():
+        statement = _select_available_copies(user, collector_id, direction).where(condition)
         copies[direction] = (await _fetch_page(work, statement, direction, MAX_PAGE_SIZE)).items
     return TradeOptions(
         collector=(await get_collectors(work, user, [collector_id]))[collector_id],

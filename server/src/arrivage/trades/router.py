@@ -58,8 +58,14 @@ async def list_nearby_collectors(user: CurrentAdult, work: Work, card_id: CardId
 
 
 @router.get("/collectors/{collector_id}")
-async def get_trade_options(user: CurrentAdult, work: Work, collector_id: UUID) -> TradeOptions:
-    return await copies.get_trade_options(work, user, collector_id)
+async def get_trade_options(
+    user: CurrentAdult,
+    work: Work,
+    collector_id: UUID,
+    card_id: Annotated[CardId | None, Query(alias="cardId")] = None,
+) -> TradeOptions:
+    """`cardId` adds the collector's copies of a card that the caller does not want."""
+    return await copies.get_trade_options(work, user, collector_id, card_id)
 
 
 @router.get("/collectors/{collector_id}/copies")

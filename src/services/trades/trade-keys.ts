@@ -1,0 +1,21 @@
+import type { Direction } from '@/api';
+
+export const tradeKeys = {
+  all: ['trades'] as const,
+  /** Everything that depends on binders, wants and blocks. */
+  discovery: ['trades', 'discovery'] as const,
+  matches: ['trades', 'discovery', 'matches'] as const,
+  nearbyCollectors: (cardId: string) => ['trades', 'discovery', 'card', cardId] as const,
+  options: (collectorId: string, cardId?: string) =>
+    ['trades', 'discovery', 'options', collectorId, cardId ?? null] as const,
+  copies: (collectorId: string, direction: Direction, query: string) =>
+    ['trades', 'discovery', 'copies', collectorId, direction, query] as const,
+  /** The list of offers and its counts. */
+  inbox: ['trades', 'inbox'] as const,
+  offers: ['trades', 'inbox', 'offers'] as const,
+  counts: ['trades', 'inbox', 'counts'] as const,
+  offer: (offerId: string) => ['trades', 'offer', offerId] as const,
+  thread: (offerId: string) => ['trades', 'thread', offerId] as const,
+  meetingPlaces: ['trades', 'meeting-places'] as const,
+  blockedUsers: ['trades', 'blocked-users'] as const,
+};
