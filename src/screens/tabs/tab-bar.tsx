@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useUnreadAlertCount } from '@/services/alerts/alert-queries';
+import { useUnreadOfferCount } from '@/services/trades/offer-queries';
 
 import { ReportButton } from './report-button';
 import { TabItem, type TabItemProps } from './tab-item';
@@ -13,10 +14,14 @@ function InboxTabItem(props: TabItemProps) {
   return <TabItem {...props} unreadCount={useUnreadAlertCount()} />;
 }
 
+function TradesTabItem(props: TabItemProps) {
+  return <TabItem {...props} unreadCount={useUnreadOfferCount()} />;
+}
+
 const TABS = {
   index: { label: 'restocks', icon: 'storefront', Item: TabItem },
   binder: { label: 'binder', icon: 'albums', Item: TabItem },
-  trades: { label: 'trades', icon: 'swap-horizontal', Item: TabItem },
+  trades: { label: 'trades', icon: 'swap-horizontal', Item: TradesTabItem },
   inbox: { label: 'inbox', icon: 'notifications', Item: InboxTabItem },
   profile: { label: 'profile', icon: 'person', Item: TabItem },
 } as const;
