@@ -51,9 +51,9 @@ def load_datasets(
         ),
     ] = None,
 ) -> None:
-    """Migrate the database, then load or update data sets. Loading images also updates the scan index."""
+    """Migrate the database, then load or update data sets. Cards and images also update the scan index."""
     selected_datasets = set(datasets or Dataset)
-    if Dataset.IMAGES in selected_datasets:
+    if selected_datasets & {Dataset.CARDS, Dataset.IMAGES}:
         selected_datasets.add(Dataset.SCAN_INDEX)
     apply_migrations(Settings())
     for dataset, load_dataset in LOADERS.items():
