@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CardSummary } from '@/api';
+import type { CardSummary, SetSummary } from '@/api';
 import { resolveLanguage } from '@/lib/language';
 import type { CopyAttributes } from '@/services/binder/binder';
 import * as cardText from '@/services/cards/card-text';
@@ -29,6 +29,8 @@ export function useCardText() {
       getName: (named: Pick<CardSummary, 'nameFr' | 'nameEn'>) =>
         cardText.getCardName(named, language),
       getSetName: (card: CardSummary) => cardText.getSetName(card, language),
+      getSeriesName: (cardSet: SetSummary) =>
+        language === 'fr' ? cardSet.seriesNameFr : cardSet.seriesNameEn,
       /** `151 · 025/165` */
       formatReference: (card: CardSummary) =>
         `${cardText.getSetName(card, language)} · ${cardText.formatCardNumber(card)}`,

@@ -30,7 +30,6 @@ export const binder: typeof french = {
     disclaimer: 'The value does not depend on language or condition.',
     history: 'Value history, from {{first}} to {{last}}',
     noHistory: 'The history grows every day for owned and wanted cards.',
-    historyOffline: 'The history will appear once the server can be reached.',
     ungraded: 'Value of an ungraded card',
   },
   empty: {
@@ -155,7 +154,8 @@ export const binder: typeof french = {
     editCopy: 'Edit copy',
     editCopyLabel: 'Edit: {{copy}}',
     editedCount: 'Copies to change',
-    removeCopies: 'Remove from binder',
+    removeCopies_one: 'Remove from binder',
+    removeCopies_other: 'Remove all {{count}} copies',
   },
   want: {
     title: 'My want',
@@ -186,7 +186,8 @@ export const binder: typeof french = {
     offerDuplicates_one: 'Offer my duplicate for trade',
     offerDuplicates_other: 'Offer my {{count}} duplicates for trade',
     noneOwned: 'No card from this set yet',
-    noneOwnedMessage: 'Tap + on a card to add it.',
+    showAll: 'Show all cards',
+    inProgress: 'Progress',
   },
   toasts: {
     added: 'Added {{name}} ({{copy}})',

@@ -28,7 +28,6 @@ export const binder = {
     disclaimer: 'La cote ne tient compte ni de la langue ni de l’état.',
     history: 'Évolution de la cote, de {{first}} à {{last}}',
     noHistory: 'L’historique s’enrichit chaque jour pour les cartes possédées ou recherchées.',
-    historyOffline: 'L’historique s’affichera une fois le serveur joignable.',
     ungraded: 'Cote d’une carte non gradée',
   },
   empty: {
@@ -155,7 +154,8 @@ export const binder = {
     editCopy: 'Modifier l’exemplaire',
     editCopyLabel: 'Modifier : {{copy}}',
     editedCount: 'Exemplaires à modifier',
-    removeCopies: 'Retirer du classeur',
+    removeCopies_one: 'Retirer du classeur',
+    removeCopies_other: 'Retirer les {{count}} exemplaires',
   },
   want: {
     title: 'Ma recherche',
@@ -186,7 +186,8 @@ export const binder = {
     offerDuplicates_one: 'Proposer mon double à l’échange',
     offerDuplicates_other: 'Proposer mes {{count}} doubles à l’échange',
     noneOwned: 'Aucune carte de cette série',
-    noneOwnedMessage: 'Touchez + sur une carte pour l’ajouter.',
+    showAll: 'Voir toutes les cartes',
+    inProgress: 'Progression',
   },
   toasts: {
     added: 'Ajout : {{name}} ({{copy}})',

@@ -1,0 +1,89 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen, setOffline } from '../support/device';
+import { expect, test } from '../support/fixtures';
+
+async function closeSheet(page: Page) {
+  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('binder tab', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('adult'), '/binder');
+  await expect(page.getByText('Valeur indicative')).toBeVisible();
+  await captureScreen(page, 'binder-owned');
+
+  await page.getByRole('tab', { name: /Recherchées/ }).click();
+  await captureScreen(page, 'binder-wants');
+  await page.getByRole('tab', { name: 'Séries' }).click();
+  await expect(page.getByText('Mes séries')).toBeVisible();
+  await captureScreen(page, 'binder-sets');
+
+  await page.getByRole('tab', { name: /Possédées/ }).click();
+  await page.getByRole('button', { name: 'Plus d’actions' }).click();
+  await captureScreen(page, 'binder-menu');
+  await page.getByRole('button', { name: 'Trier et filtrer' }).click();
+  await expect(page.getByRole('dialog', { name: 'Classeur' })).toBeHidden();
+  await captureScreen(page, 'binder-filters');
+  await closeSheet(page);
+
+  await page.getByRole('button', { name: 'Chercher dans le classeur' }).click();
+  await page.getByRole('searchbox').fill('phenix');
+  await captureScreen(page, 'binder-search');
+  await page.getByRole('searchbox').fill('zzzz');
+  await captureScreen(page, 'binder-no-results');
+});
+
+test('card and set', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('adult'), '/sets/demo2');
+  await expect(page.getByText('Pour compléter')).toBeVisible();
+  await captureScreen(page, 'set');
+  await page.getByRole('tab', { name: 'Toutes' }).hover();
+  await page.mouse.wheel(0, 500);
+  await captureScreen(page, 'set-grid');
+
+  await page.goto('/cards/demo1-001');
+  await expect(page.getByRole('img', { name: /Évolution de la cote/ })).toBeVisible();
+  await captureScreen(page, 'card');
+  await page.getByText('Voir la série').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'card-copies');
+
+  await page.goto('/cards/demo3-040');
+  await expect(page.getByText('Pas de cote')).toBeVisible();
+  await captureScreen(page, 'card-without-image');
+  await page.getByRole('button', { name: /^Modifier/ }).click();
+  await captureScreen(page, 'card-edit-copy');
+});
+
+test('new binder', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/binder?view=wants');
+  await expect(page.getByText('Aucune carte recherchée')).toBeVisible();
+  await captureScreen(page, 'binder-wants-empty');
+  await page.getByRole('tab', { name: 'Possédées' }).click();
+  await captureScreen(page, 'binder-empty');
+
+  await page.getByRole('button', { name: 'Chercher une carte par son nom' }).click();
+  await captureScreen(page, 'add-prompt');
+  await page.getByRole('searchbox').fill('phenix');
+  await page
+    .getByRole('button', { name: /^Ajouter Phénix/ })
+    .first()
+    .click();
+  await captureScreen(page, 'add-results');
+  await page.getByRole('button', { name: /^Phénix de l’aube, Horizons/ }).click();
+  await captureScreen(page, 'add-copy');
+
+  await page.getByRole('button', { name: 'Voir la fiche' }).click();
+  await page.getByRole('switch', { name: 'Je recherche cette carte' }).click();
+  await page.getByRole('button', { name: /Prix maximum et langue/ }).click();
+  await captureScreen(page, 'card-want');
+  await closeSheet(page);
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Ajouter un exemplaire' }).click();
+  await page.getByRole('button', { name: 'Ajouter au classeur' }).click();
+  await expect(page.getByText('1 modification en attente').last()).toBeAttached();
+  await page.goto('/binder');
+  await expect(page.getByText('Valeur indicative')).toBeVisible();
+  await captureScreen(page, 'binder-offline');
+});

@@ -1,0 +1,1 @@
+export { BinderScreen as default } from '@/screens/binder/binder-screen';

@@ -1,0 +1,1 @@
+export { AddCardsScreen as default } from '@/screens/binder/add-cards-screen';

@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { RefreshControl } from '@/components/refresh-control';
+import { spacing } from '@/constants/theme';
+
+const COLUMN_GAP = spacing.xs;
+
+interface CardGridProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, width: number) => ReactNode;
+  /** Scrolls with the items. */
+  header: ReactNode;
+  emptyState: ReactElement;
+  onRefresh: () => Promise<unknown>;
+  columnCount?: number;
+}
+
+/** Fills a `Screen` that has `scroll` and `padded` off. */
+export function CardGrid<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  emptyState,
+  onRefresh,
+  columnCount = 3,
+}: CardGridProps<Item>) {
+  const contentWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const itemWidth = (contentWidth + COLUMN_GAP) / columnCount - COLUMN_GAP;
+  return (
+    <FlashList
+      data={items}
+      numColumns={columnCount}
+      keyExtractor={getKey}
+      renderItem={({ item }) => <View style={styles.cell}>{renderItem(item, itemWidth)}</View>}
+      ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
+      ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
+      // By default the list follows a visible item to its new index after a sort or a search.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<RefreshControl onRefresh={onRefresh} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      indicatorStyle="white"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter - COLUMN_GAP / 2, paddingBottom: spacing.xxl },
+  cell: { paddingHorizontal: COLUMN_GAP / 2, paddingBottom: spacing.panelGap },
+  header: { gap: spacing.panelGap, paddingBottom: spacing.sm },
+});
