@@ -1,5 +1,130 @@
 import type { stores as french } from '../fr/stores';
 
 export const stores: typeof french = {
-  errors: {},
+  "rrp": {
+    "known": "RRP {{price}}",
+    "estimated": "RRP ≈ {{price}} (estimate)",
+    "unknown": "RRP unknown"
+  },
+  "credits": {
+    "openStreetMap": "© OpenStreetMap contributors",
+    "geoNames": "GeoNames"
+  },
+  "follow": {
+    "follow": "Follow",
+    "following": "Following",
+    "add": "Follow this store",
+    "remove": "Unfollow this store",
+    "added": "You’ll be alerted to its restocks, even outside your radius.",
+    "addedOnline": "Added to your followed stores."
+  },
+  "store": {
+    "title": "Store",
+    "verifiedLink": "Verified link",
+    "meetingPlace": "Meeting place",
+    "directions": "Directions",
+    "directionsFailed": "No maps app could be opened.",
+    "openSite": "Open website",
+    "openSiteLabel": "Open {{domain}}",
+    "linkFailed": "The link could not be opened.",
+    "closed": "Store closed",
+    "closedMessage": "Restocks and prices can no longer be reported here.",
+    "report": "Report a restock",
+    "noRestock": "No current restock",
+    "noRestockMessage": "Spotted one? Let other collectors know.",
+    "pastRestocks": "Past restocks",
+    "pastRestocksCaption": "Last 14 days"
+  },
+  "correct": "Suggest a correction",
+  "prices": {
+    "title": "Shelf prices",
+    "onlineTitle": "Prices seen",
+    "caption": "14-day median",
+    "sightings_one": "{{count}} sighting",
+    "sightings_other": "{{count}} sightings",
+    "noRecentSighting": "No sighting in 14 days",
+    "latest": "Last seen {{age}}",
+    "medianLabel": "median {{price}}",
+    "own": "Your price",
+    "enter": "Add price",
+    "enterHint": "Opens the number pad to enter a price",
+    "empty": "No prices here yet. Tap a product to be the first.",
+    "unavailable": "This store’s prices are unavailable right now. You can still enter one.",
+    "otherProduct": "Price another product",
+    "failedAction": "View",
+    "failedTitle": "Price not sent: {{name}}"
+  },
+  "pad": {
+    "title": "Price of {{name}}",
+    "openProduct": "Open {{name}}",
+    "amount": "Entered price: {{amount}}",
+    "hint": "Enter the displayed price",
+    "noGap": "No RRP to compare with",
+    "euros": "Amount in euros: convert the price shown in francs.",
+    "rrp": "RRP",
+    "last": "Last seen {{price}}",
+    "separator": "Decimal point",
+    "erase": "Delete",
+    "submit": "Send price",
+    "sent": "Price sent. Thank you!",
+    "queued": "Price saved. It will be sent when the network is back.",
+    "outbox": "{{price}} · {{store}}"
+  },
+  "product": {
+    "title": "Product",
+    "rrp": "Recommended price",
+    "rrpEstimated": "Estimated recommended price",
+    "estimateNote": "Based on its launch price or on products of the same format.",
+    "unknownNote": "Without a recommended price, no gap is shown.",
+    "released": "Released {{date}}",
+    "upcoming": "Due {{date}}",
+    "restocks": "Current restocks",
+    "history": "30-day prices",
+    "historyCaption": "Daily median, all stores",
+    "historyLegend": "Daily median, all stores. The dashed line is the recommended price.",
+    "historyLabel": "30-day prices: from {{first}} to {{last}}",
+    "nearby": "Near you",
+    "nearbyCaption": "{{radiusKm}} km · 14-day median",
+    "online": "Online",
+    "noNearby": "No price seen within {{radiusKm}} km in the last 30 days.",
+    "empty": "No prices yet",
+    "emptyMessage": "Seen it on a shelf? Open the store and enter its price.",
+    "findStore": "Choose a store",
+    "showAll_one": "Show {{count}} more store",
+    "showAll_other": "Show {{count}} more stores"
+  },
+  "picker": {
+    "title": "Choose a product",
+    "search": "Search for a product"
+  },
+  "search": {
+    "title": "Search",
+    "overline": "Stores and products",
+    "scope": "What are you looking for?",
+    "stores": "Stores",
+    "products": "Products",
+    "withCount": "{{label}} · {{count}}",
+    "field": "Store, town or product",
+    "followed": "Followed stores",
+    "nearby": "Near you",
+    "online": "Online",
+    "currentProducts": "Current products",
+    "partial": "Limited search",
+    "partialMessage": "Without a connection, only nearby, followed and online stores appear.",
+    "noStore": "No store found",
+    "noStoreMessage": "Try the chain or the town, or suggest this store.",
+    "noProduct": "No product found",
+    "noProductMessage": "Try the name of the set, or suggest this product.",
+    "suggestStore": "Suggest a store",
+    "suggestProduct": "Suggest a product"
+  },
+  "errors": {
+    "store_not_found": "This store does not exist or has been removed.",
+    "store_closed": "This store is closed.",
+    "too_many_followed_stores": "You already follow {{maxCount}} stores. Remove one first.",
+    "product_not_found": "This product does not exist or has been removed.",
+    "price_out_of_range": "The price must be between €0.50 and €2,000.",
+    "price_too_old": "This price is more than {{maxDays}} days old and is out of date.",
+    "too_many_prices": "You have entered 20 prices in an hour. Try again in {{retryAfterSeconds, duration}}."
+  }
 };

@@ -6,9 +6,10 @@ from sqlalchemy import select
 from arrivage.core.errors import NotFoundError
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.products.models import Product
-from arrivage.products.schemas import ProductSummary
+from arrivage.products.schemas import CatalogueProduct, ProductSummary
 
 PRODUCT_SUMMARY_COLUMNS = tuple(getattr(Product, name) for name in ProductSummary.model_fields)
+CATALOGUE_COLUMNS = tuple(getattr(Product, name) for name in CatalogueProduct.model_fields)
 
 
 class ProductNotFoundError(NotFoundError):
@@ -26,3 +27,12 @@ async def get_products(work: UnitOfWork, product_ids: Collection[UUID]) -> dict[
 
 async def get_product(work: UnitOfWork, product_id: UUID) -> Product:
     return (await get_products(work, [product_id]))[product_id]
+
+
+async def list_products(work: UnitOfWork) -> list[CatalogueProduct]:
+    rows = await work.session.execute(
+        select(*CATALOGUE_COLUMNS)
+        .where(Product.listed)
+        .order_by(Product.release_date.desc().nulls_last(), Product.name)
+    )
+    return [CatalogueProduct.model_validate(row) for row in rows]

@@ -1,0 +1,142 @@
+"""The latest and median prices that the store and product screens show."""
+
+from datetime import datetime, time, timedelta
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, Date, Numeric, Row, bindparam, case, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+
+from arrivage.core.geo import Position, build_radius_condition
+from arrivage.core.unit_of_work import UnitOfWork
+from arrivage.prices.models import PriceSighting
+from arrivage.prices.schemas import DailyPrice, ProductDetail, ShelfPrice, StorePrice
+from arrivage.products.models import Product
+from arrivage.products.money import compute_gap_percent
+from arrivage.products.schemas import CatalogueProduct, ProductSummary
+from arrivage.products.service import PRODUCT_SUMMARY_COLUMNS, get_product
+from arrivage.stores.models import Store, StoreKind
+from arrivage.stores.schemas import NearbyStore
+from arrivage.stores.service import IS_ACTIVE, get_store, select_stores_from
+
+MEDIAN_WINDOW = timedelta(days=14)
+HISTORY_DAYS = 30
+MAX_STORES_PER_LIST = 50
+TIME_ZONE = ZoneInfo("Europe/Paris")
+
+
+def build_median(price: Any) -> ColumnElement[Decimal]:
+    """The mean of the two middle values, because percentile_cont computes in binary floating point."""
+    lower = func.percentile_disc(0.5).within_group(price)
+    upper = func.percentile_disc(0.5).within_group(price.desc())
+    return func.round((lower + upper) * Decimal("0.5"), 2, type_=Numeric(10, 2))
+
+
+IS_VISIBLE = PriceSighting.hidden_at.is_(None)
+# Null outside the window, where the aggregates ignore it.
+RECENT_PRICE = case((PriceSighting.created_at >= bindparam("window_start"), PriceSighting.price_eur))
+LATEST_PRICE = array_agg(
+    aggregate_order_by(PriceSighting.price_eur, PriceSighting.created_at.desc(), PriceSighting.id)
+)[1]
+LATEST_SEEN_AT = func.max(PriceSighting.created_at).label("latest_seen_at")
+RECENT_MEDIAN = build_median(RECENT_PRICE)
+STATISTICS_COLUMNS = (
+    LATEST_PRICE.label("latest_price_eur"),
+    LATEST_SEEN_AT,
+    RECENT_MEDIAN.label("median_price_eur"),
+    func.count(RECENT_PRICE).label("sighting_count"),
+)
+# Built once: building this statement takes longer than running it.
+SHELF_PRICES_STATEMENT = (
+    select(*PRODUCT_SUMMARY_COLUMNS, *STATISTICS_COLUMNS)
+    .join_from(PriceSighting, Product)
+    .where(PriceSighting.store_id == bindparam("store_id"), IS_VISIBLE)
+    .group_by(Product.id)
+    .order_by(LATEST_SEEN_AT.desc(), Product.id)
+)
+
+
+def build_statistics(row: Row[*tuple[Any, ...]], rrp_eur: Decimal | None) -> dict[str, Any]:
+    return {
+        "latest_price_eur": row.latest_price_eur,
+        "latest_gap_percent": compute_gap_percent(row.latest_price_eur, rrp_eur),
+        "latest_seen_at": row.latest_seen_at,
+        "median_price_eur": row.median_price_eur,
+        "median_gap_percent": compute_gap_percent(row.median_price_eur, rrp_eur),
+        "sighting_count": row.sighting_count,
+    }
+
+
+async def list_shelf_prices(
+    work: UnitOfWork, store_id: UUID, product_id: UUID | None = None
+) -> list[ShelfPrice]:
+    """The most recently priced product first."""
+    statement = (
+        SHELF_PRICES_STATEMENT.where(Product.id == product_id) if product_id else SHELF_PRICES_STATEMENT
+    )
+    rows = await work.session.execute(
+        statement, {"store_id": store_id, "window_start": work.now - MEDIAN_WINDOW}
+    )
+    prices = [
+        ShelfPrice(product=ProductSummary.model_validate(row), **build_statistics(row, row.rrp_eur))
+        for row in rows
+    ]
+    if not prices:
+        # Only an empty result can stand for an unknown store.
+        await get_store(work, store_id)
+    return prices
+
+
+async def list_store_prices(
+    work: UnitOfWork, product: Product, origin: Position, store_condition: ColumnElement[bool]
+) -> list[StorePrice]:
+    """The stores that priced `product` in the last 30 days, cheapest first."""
+    rows = await work.session.execute(
+        select_stores_from(origin)
+        .add_columns(*STATISTICS_COLUMNS)
+        .join_from(Store, PriceSighting)
+        .where(PriceSighting.product_id == product.id, IS_VISIBLE, IS_ACTIVE, store_condition)
+        .where(PriceSighting.created_at >= work.now - timedelta(days=HISTORY_DAYS))
+        .group_by(Store.id)
+        .order_by(func.coalesce(RECENT_MEDIAN, LATEST_PRICE), "distance_km", Store.id)
+        .limit(MAX_STORES_PER_LIST),
+        {"window_start": work.now - MEDIAN_WINDOW},
+    )
+    return [
+        StorePrice(store=NearbyStore.model_validate(row), **build_statistics(row, product.rrp_eur))
+        for row in rows
+    ]
+
+
+async def list_daily_prices(work: UnitOfWork, product_id: UUID, start_time: datetime) -> list[DailyPrice]:
+    rows = await work.session.execute(
+        select(
+            func.timezone(TIME_ZONE.key, PriceSighting.created_at).cast(Date).label("day"),
+            build_median(PriceSighting.price_eur).label("median_price_eur"),
+            func.count().label("sighting_count"),
+        )
+        .where(PriceSighting.product_id == product_id, PriceSighting.created_at >= start_time, IS_VISIBLE)
+        .group_by("day")
+        .order_by("day")
+    )
+    return [DailyPrice.model_validate(row) for row in rows]
+
+
+async def get_product_detail(
+    work: UnitOfWork, product_id: UUID, origin: Position, radius_km: int
+) -> ProductDetail:
+    product = await get_product(work, product_id)
+    today = work.now.astimezone(TIME_ZONE).date()
+    first_day = today - timedelta(days=HISTORY_DAYS - 1)
+    is_nearby = build_radius_condition(Store.lat, Store.lng, origin, radius_km)
+    return ProductDetail(
+        product=CatalogueProduct.model_validate(product),
+        radius_km=radius_km,
+        nearby_prices=await list_store_prices(work, product, origin, is_nearby),
+        online_prices=await list_store_prices(work, product, origin, Store.kind == StoreKind.ONLINE),
+        history_start=first_day,
+        history_end=today,
+        history=await list_daily_prices(work, product_id, datetime.combine(first_day, time(), TIME_ZONE)),
+    )

@@ -1,0 +1,32 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { NearbyStore } from '@/api';
+import { IconTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
+import { useFormat } from '@/hooks/use-format';
+
+import { STORE_KIND_ICONS } from './store-kind-icons';
+
+interface StoreRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress' | 'trailing'> {
+  store: NearbyStore;
+}
+
+/** The address is there because the branches of a chain all have the same name. */
+export function StoreRow({ store, ...rowProps }: StoreRowProps) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const details = [
+    store.distanceKm !== null && formatDistance(store.distanceKm),
+    store.address || t(`storeKindsLong.${store.kind}`),
+    store.country !== 'FR' && t(`countries.${store.country}`),
+  ];
+  return (
+    <ListRow
+      leading={<IconTile icon={STORE_KIND_ICONS[store.kind]} />}
+      title={store.name}
+      subtitle={details.filter(Boolean).join(' · ')}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { searchStores, type NearbyStore } from '@/api';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { createFuzzySearch } from '@/lib/fuzzy-search';
+
+import { useOrigin } from './origin';
+import { useFollowedStores, useNearbyStores, useOnlineStores } from './store-queries';
+
+const SEARCH_CACHE_TIME_MS = 5 * 60_000;
+
+interface StoreSearch {
+  stores: readonly NearbyStore[];
+  isSearching: boolean;
+  /** The server is out of reach, so `stores` comes from the cached lists alone. */
+  isPartial: boolean;
+}
+
+function useCachedStoreSearch() {
+  const nearby = useNearbyStores().data;
+  const followed = useFollowedStores().data;
+  const online = useOnlineStores().data;
+  return useMemo(() => {
+    const stores = [nearby ?? [], followed ?? [], online ?? []].flat();
+    const uniqueStores = stores.filter(
+      (store, index) => stores.findIndex(({ id }) => id === store.id) === index,
+    );
+    return createFuzzySearch(uniqueStores, ({ name, address }) => `${name} ${address}`);
+  }, [nearby, followed, online]);
+}
+
+/** Answers each keystroke from the cached stores, then with the server's national search. */
+export function useStoreSearch(text: string): StoreSearch {
+  const query = text.trim();
+  const debouncedQuery = useDebouncedValue(query);
+  const origin = useOrigin();
+  const searchCachedStores = useCachedStoreSearch();
+  const remote = useQuery({
+    queryKey: ['stores', 'search', debouncedQuery, origin],
+    queryFn: async ({ signal }) =>
+      (await searchStores({ query: { query: debouncedQuery, ...origin }, signal })).data,
+    enabled: debouncedQuery !== '',
+    gcTime: SEARCH_CACHE_TIME_MS,
+    meta: { persist: false },
+  });
+
+  if (query === debouncedQuery && remote.data) {
+    return { stores: remote.data, isSearching: false, isPartial: false };
+  }
+  const isPartial = query !== '' && (remote.isPaused || remote.isError);
+  return { stores: searchCachedStores(query), isSearching: query !== '' && !isPartial, isPartial };
+}
