@@ -10,9 +10,8 @@ import {
   type NearbyStore,
   type StoreDetail,
 } from '@/api';
-import { computeDistanceKm } from '@/lib/distance';
+import { getStoreDistanceKm } from '@/lib/distance';
 import type { Position } from '@/lib/geo';
-import { useCurrentUser } from '@/services/users/current-user';
 
 import { getOriginParameters, NEARBY_STORES_KEY, useOrigin } from './origin';
 
@@ -35,10 +34,15 @@ export const followedStoresQuery = queryOptions({
   queryFn: async ({ signal }) => (await listFollowedStores({ signal })).data,
 });
 
+/** The number of stores around the home, for every radius at once. */
+export const storeCountsQuery = queryOptions({
+  queryKey: ['stores', 'counts'],
+  queryFn: async ({ signal }) => (await countStoresByRadius({ signal })).data,
+  staleTime: 0,
+});
+
 function measureFrom<Store extends NearbyStore>(origin: Position | null, store: Store): Store {
-  const { lat, lng } = store;
-  if (!origin || lat === null || lng === null) return store;
-  return { ...store, distanceKm: computeDistanceKm(origin, { lat, lng }) };
+  return origin ? { ...store, distanceKm: getStoreDistanceKm(store, origin) } : store;
 }
 
 /** Nearest first, from the current position when it is known, even offline. */
@@ -84,14 +88,4 @@ export function useStore(storeId: string) {
     staleTime: 0,
     select: useCallback((store: StoreDetail) => measureFrom(origin, store), [origin]),
   });
-}
-
-/** The number of stores within `radiusKm` of the home. One request serves every radius. */
-export function useStoreCount(radiusKm: number): number | undefined {
-  const { home } = useCurrentUser();
-  const { data } = useQuery({
-    queryKey: ['stores', 'counts', home],
-    queryFn: async ({ signal }) => (await countStoresByRadius({ signal })).data,
-  });
-  return data?.countsByRadiusKm[radiusKm];
 }
