@@ -71,7 +71,10 @@ function ProductPicker({ onClose, onSelect, selectedIds }: ProductPickerProps) {
   );
 }
 
-export function ProductPickerSheet({ visible, ...props }: ProductPickerProps & { visible: boolean }) {
+export function ProductPickerSheet({
+  visible,
+  ...props
+}: ProductPickerProps & { visible: boolean }) {
   const { t } = useTranslation('stores');
   return (
     <Sheet fullHeight visible={visible} onClose={props.onClose} title={t('picker.title')}>

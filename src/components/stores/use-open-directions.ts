@@ -5,7 +5,9 @@ import { Platform } from 'react-native';
 import type { StoreSummary } from '@/api';
 import { showToast } from '@/stores/toast-store';
 
-type Destination = Pick<StoreSummary, 'address' | 'lat' | 'lng'> & { positionApproximate?: boolean };
+type Destination = Pick<StoreSummary, 'address' | 'lat' | 'lng'> & {
+  positionApproximate?: boolean;
+};
 
 /** The link names the destination alone: the maps app finds the user's position itself. */
 function buildDirectionsUrl({ address, lat, lng, positionApproximate }: Destination): string {

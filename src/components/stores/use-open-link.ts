@@ -8,7 +8,8 @@ import { showToast } from '@/stores/toast-store';
 export function useOpenLink() {
   const { t } = useTranslation('stores');
   return (url: string) =>
-    void openBrowserAsync(url, { toolbarColor: colors.surface, controlsColor: colors.accent }).catch(
-      () => showToast({ tone: 'danger', message: t('store.linkFailed') }),
-    );
+    void openBrowserAsync(url, {
+      toolbarColor: colors.surface,
+      controlsColor: colors.accent,
+    }).catch(() => showToast({ tone: 'danger', message: t('store.linkFailed') }));
 }

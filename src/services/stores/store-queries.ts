@@ -70,7 +70,12 @@ function findListedStore(queryClient: QueryClient, storeId: string) {
   for (const query of queryClient.getQueryCache().findAll({ queryKey: STORE_LISTS_KEY })) {
     const store = (query.state.data as NearbyStore[] | undefined)?.find(({ id }) => id === storeId);
     if (!store) continue;
-    const detail: StoreDetail = { ...store, status: 'active', url: null, positionApproximate: false };
+    const detail: StoreDetail = {
+      ...store,
+      status: 'active',
+      url: null,
+      positionApproximate: false,
+    };
     return { detail, updatedAt: query.state.dataUpdatedAt };
   }
   return undefined;
