@@ -1,3 +1,27 @@
-from fastapi import APIRouter
+from datetime import timedelta
+
+from fastapi import APIRouter, BackgroundTasks
+
+from arrivage.accounts import deletion, export
+from arrivage.accounts.export import AccountExport
+from arrivage.auth.apple import revoke_refresh_token
+from arrivage.core.dependencies import Work
+from arrivage.core.rate_limits import RateLimit, consume_rate_limit
+from arrivage.users.dependencies import AccountHolder
+
+EXPORT_LIMIT = RateLimit("data exports", 10, timedelta(hours=1))
 
 router = APIRouter(tags=["accounts"])
+
+
+@router.get("/me/export")
+async def export_account(user: AccountHolder, work: Work) -> AccountExport:
+    await consume_rate_limit(work, EXPORT_LIMIT, user.id)
+    return await export.export_account(work, user)
+
+
+@router.delete("/me", status_code=204)
+async def delete_account(user: AccountHolder, work: Work, background_tasks: BackgroundTasks) -> None:
+    await deletion.delete_account(work, user)
+    if user.encrypted_apple_refresh_token is not None:
+        background_tasks.add_task(revoke_refresh_token, work.resources, user.encrypted_apple_refresh_token)
