@@ -96,7 +96,8 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
   async function centerMap() {
     const result = canUseGeolocation ? await location.requestPosition() : null;
     const center = result?.status === 'granted' ? result.position : null;
-    if (result && !center) showToast(t('map.locationFallback', { areaName: home.name }));
+    if (result && !center)
+      showToast({ tone: 'warning', message: t('map.locationFallback', { areaName: home.name }) });
     setPosition(center);
     mapRef.current?.fitBounds(
       center ? getBoundsAround(center, NEIGHBOURHOOD_RADIUS_KM) : initialBounds,

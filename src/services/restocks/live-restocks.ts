@@ -2,9 +2,15 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Restock, ServerEvent } from '@/api';
 import { getStoreDistanceKm } from '@/lib/distance';
+import { followedStoresQuery } from '@/services/stores/store-queries';
 import { currentUserQuery } from '@/services/users/current-user';
 
 import { addRestock, removeRestock, updateRestock } from './restock-cache';
+
+export function isStoreFollowed(queryClient: QueryClient, storeId: string): boolean {
+  const stores = queryClient.getQueryData(followedStoresQuery.queryKey) ?? [];
+  return stores.some((store) => store.id === storeId);
+}
 
 /** Adds `restock` to every cached list and viewport that it belongs to. */
 export function receiveRestock(queryClient: QueryClient, restock: Restock): void {
@@ -12,7 +18,7 @@ export function receiveRestock(queryClient: QueryClient, restock: Restock): void
   if (!user) return;
   // One event goes to every user, so it has no distance.
   const distanceKm = getStoreDistanceKm(restock.store, user.home.position);
-  const isFollowed = false;
+  const isFollowed = isStoreFollowed(queryClient, restock.store.id);
   addRestock(queryClient, { ...restock, store: { ...restock.store, distanceKm } }, isFollowed);
 }
 

@@ -11,8 +11,19 @@ import { getMapViewport, getRestock, listRestocks, listStoreRestocks } from '@/a
 import { MINUTE_MS } from '@/lib/date-format';
 import { useCurrentUser } from '@/services/users/current-user';
 
+import { isStoreFollowed } from './live-restocks';
 import { findListedRestock, flattenPages } from './restock-cache';
 import { restockKeys, type FeedQuery, type ListScope, type ViewportQuery } from './restock-keys';
+import { isInScope } from './restock-rules';
+
+const FEED_STALE_TIME_MS = 30_000;
+
+/** Gives equal filters one query key. */
+function omitUnsetFilters(query: FeedQuery): FeedQuery {
+  return Object.fromEntries(
+    Object.entries(query).filter(([, value]) => (Array.isArray(value) ? value.length > 0 : value)),
+  );
+}
 
 function createListOptions(scope: ListScope) {
   return infiniteQueryOptions({
@@ -29,12 +40,34 @@ function createListOptions(scope: ListScope) {
   });
 }
 
-/** The active restocks around the home. The radius defaults to the alert radius. */
-export function useRestockFeed(query: FeedQuery, { enabled = true } = {}) {
+/**
+ * The active restocks around the home. The radius defaults to the alert radius. A new filter
+ * starts from the matching rows of the unfiltered feed, so that it applies at once, offline too.
+ */
+export function useRestockFeed(query: FeedQuery) {
+  const queryClient = useQueryClient();
   const { home, alertRadiusKm } = useCurrentUser();
   const radiusKm = query.radiusKm ?? alertRadiusKm;
-  const scope = { query: { ...query, radiusKm }, home: home.position };
-  return useInfiniteQuery({ ...createListOptions(scope), enabled });
+  const scope = { query: { ...omitUnsetFilters(query), radiusKm }, home: home.position };
+  const unfilteredKey = createListOptions({
+    ...scope,
+    query: { radiusKm: alertRadiusKm },
+  }).queryKey;
+
+  return useInfiniteQuery({
+    ...createListOptions(scope),
+    initialData() {
+      const unfiltered = queryClient.getQueryData(unfilteredKey);
+      if (!unfiltered) return undefined;
+      const items = flattenPages(unfiltered).filter((restock) =>
+        isInScope(restock, scope, isStoreFollowed(queryClient, restock.store.id)),
+      );
+      return { pages: [{ items, nextCursor: null }], pageParams: [null] };
+    },
+    initialDataUpdatedAt: () => queryClient.getQueryState(unfilteredKey)?.dataUpdatedAt,
+    // Those rows can be incomplete, so they are always refetched.
+    staleTime: ({ state }) => (state.dataUpdateCount === 0 ? 0 : FEED_STALE_TIME_MS),
+  });
 }
 
 export function useProductRestocks(productId: string) {

@@ -1,0 +1,1 @@
+export { RestocksScreen as default } from '@/screens/restocks/restocks-screen';

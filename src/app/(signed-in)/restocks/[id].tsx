@@ -1,0 +1,1 @@
+export { RestockDetailScreen as default } from '@/screens/restock-detail/restock-detail-screen';

@@ -1,0 +1,142 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ProductSummary } from '@/api';
+import { Button } from '@/components/button';
+import { FieldError } from '@/components/field-error';
+import { GapBadge } from '@/components/gap-badge';
+import { PriceField } from '@/components/price-field';
+import { ProductPickerSheet } from '@/components/products/product-picker-sheet';
+import { ProductRow } from '@/components/products/product-row';
+import { Row } from '@/components/row';
+import { ListSkeleton } from '@/components/skeleton';
+import { Text } from '@/components/text';
+import { sizes, spacing } from '@/constants/theme';
+import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from '@/lib/money';
+import { useProducts } from '@/services/products/product-queries';
+import { useProductSearch } from '@/services/products/product-search';
+import { showToast } from '@/stores/toast-store';
+
+import { convertEntry, getPriceError, MAX_PRODUCT_COUNT, type ProductEntry } from './report-values';
+
+const SUGGESTED_PRODUCT_COUNT = 4;
+
+interface EntryPriceProps {
+  entry: ProductEntry;
+  showsError: boolean;
+  onChangeText: (priceText: string) => void;
+}
+
+function EntryPrice({ entry, showsError, onChangeText }: EntryPriceProps) {
+  const { t } = useTranslation(['report', 'common']);
+  const [wasBlurred, setWasBlurred] = useState(false);
+  const error = showsError || wasBlurred ? getPriceError(entry.priceText) : null;
+  const limits = { minCents: MIN_PRICE_CENTS, maxCents: MAX_PRICE_CENTS };
+  return (
+    <View style={styles.price}>
+      <Row>
+        <PriceField
+          hideLabel
+          label={t('products.priceLabel', { productName: entry.product.name })}
+          placeholder={t('products.pricePlaceholder')}
+          value={entry.priceText}
+          onChangeText={onChangeText}
+          onBlur={() => setWasBlurred(true)}
+          style={styles.priceField}
+        />
+        <GapBadge
+          gapPercent={convertEntry(entry).gapPercent}
+          isEstimate={entry.product.rrpEstimated}
+        />
+      </Row>
+      <FieldError message={error && t(`common:priceField.${error}`, limits)} />
+    </View>
+  );
+}
+
+interface ProductsFieldProps {
+  value: ProductEntry[];
+  onChange: (entries: ProductEntry[]) => void;
+  showsPriceErrors: boolean;
+  /** The store's shelf prices are in Swiss francs. */
+  isSwiss: boolean;
+}
+
+export function ProductsField({ value, onChange, showsPriceErrors, isSwiss }: ProductsFieldProps) {
+  const { t } = useTranslation('report');
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [pickedProducts, setPickedProducts] = useState<ProductSummary[]>([]);
+  // A product that is unchecked by mistake gets its typed price back.
+  const [priceTextsById, setPriceTextsById] = useState<Record<string, string>>({});
+  const { isLoading } = useProducts();
+  const suggestions = useProductSearch('').slice(0, SUGGESTED_PRODUCT_COUNT);
+  const products = [...suggestions, ...pickedProducts].filter(
+    (product, index, all) => all.findIndex(({ id }) => id === product.id) === index,
+  );
+  const findEntry = (id: string) => value.find((entry) => entry.product.id === id);
+
+  function toggleProduct(product: ProductSummary) {
+    const entry = findEntry(product.id);
+    if (entry) return onChange(value.filter((candidate) => candidate !== entry));
+    if (value.length >= MAX_PRODUCT_COUNT) {
+      return showToast({
+        tone: 'warning',
+        message: t('products.limit', { count: MAX_PRODUCT_COUNT }),
+      });
+    }
+    setPickedProducts([...pickedProducts, product]);
+    onChange([...value, { product, priceText: priceTextsById[product.id] ?? '' }]);
+  }
+
+  function changePrice(entry: ProductEntry, priceText: string) {
+    setPriceTextsById({ ...priceTextsById, [entry.product.id]: priceText });
+    onChange(value.map((candidate) => (candidate === entry ? { ...entry, priceText } : candidate)));
+  }
+
+  return (
+    <View>
+      {isLoading && <ListSkeleton rowCount={1} />}
+      {products.map((product) => {
+        const entry = findEntry(product.id);
+        return (
+          <View key={product.id}>
+            <ProductRow
+              product={product}
+              selected={entry !== undefined}
+              onPress={() => toggleProduct(product)}
+            />
+            {entry && (
+              <EntryPrice
+                entry={entry}
+                showsError={showsPriceErrors}
+                onChangeText={(text) => changePrice(entry, text)}
+              />
+            )}
+          </View>
+        );
+      })}
+      {isSwiss && value.length > 0 && <Text variant="caption">{t('products.euroNotice')}</Text>}
+      <Button
+        variant="text"
+        icon="search-outline"
+        label={t('products.search')}
+        onPress={() => setIsPickerVisible(true)}
+      />
+      <ProductPickerSheet
+        visible={isPickerVisible}
+        selectedIds={value.map((entry) => entry.product.id)}
+        onClose={() => setIsPickerVisible(false)}
+        onSelect={(product) => {
+          setIsPickerVisible(false);
+          toggleProduct(product);
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { gap: spacing.xxs, marginLeft: sizes.touchTarget + spacing.sm, marginBottom: spacing.xs },
+  priceField: { flex: 1 },
+});
