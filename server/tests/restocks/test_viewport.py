@@ -59,6 +59,16 @@ async def test_crowded_viewport_counts_stores_in_bounded_clusters(save_rows, sav
     assert sum(cluster["restockedStoreCount"] for cluster in viewport["clusters"]) == 1
 
 
+async def test_crowded_city_lists_restocked_stores_apart(save_rows, store, save_report, get_viewport):
+    await save_rows(*(build_store() for _ in range(MAX_LISTED_STORES)))
+    await save_report(store)
+
+    viewport = await get_viewport()
+
+    assert [item["id"] for item in viewport["stores"]] == [str(store.id)]
+    assert [cluster["storeCount"] for cluster in viewport["clusters"]] == [MAX_LISTED_STORES]
+
+
 async def test_bounds_are_rounded_outward_to_grid(store, get_viewport):
     centre = snap_to_grid(Position(lat=store.lat, lng=store.lng))
     bounds = {"south": centre.lat, "west": centre.lng, "north": centre.lat, "east": centre.lng}

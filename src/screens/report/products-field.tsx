@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ProductSummary } from '@/api';
+import type { CatalogueProduct } from '@/api';
 import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
 import { GapBadge } from '@/components/gap-badge';
@@ -66,7 +66,7 @@ interface ProductsFieldProps {
 export function ProductsField({ value, onChange, showsPriceErrors, isSwiss }: ProductsFieldProps) {
   const { t } = useTranslation('report');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const [pickedProducts, setPickedProducts] = useState<ProductSummary[]>([]);
+  const [pickedProducts, setPickedProducts] = useState<CatalogueProduct[]>([]);
   // A product that is unchecked by mistake gets its typed price back.
   const [priceTextsById, setPriceTextsById] = useState<Record<string, string>>({});
   const { isLoading } = useProducts();
@@ -76,7 +76,7 @@ export function ProductsField({ value, onChange, showsPriceErrors, isSwiss }: Pr
   );
   const findEntry = (id: string) => value.find((entry) => entry.product.id === id);
 
-  function toggleProduct(product: ProductSummary) {
+  function toggleProduct(product: CatalogueProduct) {
     const entry = findEntry(product.id);
     if (entry) return onChange(value.filter((candidate) => candidate !== entry));
     if (value.length >= MAX_PRODUCT_COUNT) {

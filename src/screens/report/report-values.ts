@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type {
   Channel,
   NearbyStore,
-  ProductSummary,
+  CatalogueProduct,
   PurchaseMode,
   RestockedProduct,
   StockLevel,
@@ -21,7 +21,7 @@ export const MAX_PRODUCT_COUNT = 20;
 export const MAX_URL_LENGTH = 2000;
 
 export interface ProductEntry {
-  product: ProductSummary;
+  product: CatalogueProduct;
   priceText: string;
 }
 

@@ -7,28 +7,29 @@ from sqlalchemy import ColumnElement, Select, any_, bindparam, exists, func, sel
 
 from arrivage.core.pagination import Page, decode_cursor, split_page
 from arrivage.core.unit_of_work import UnitOfWork
-from arrivage.products.models import Product, ProductType
 from arrivage.restocks.bounds import get_bounding_box
+from arrivage.restocks.filters import (
+    FOLLOWED_STORE_IDS,
+    IS_IN_BOUNDS,
+    FilterKey,
+    build_report_conditions,
+    build_store_conditions,
+)
 from arrivage.restocks.items import (
     HOME_DISTANCE_KM,
     IS_ACTIVE,
     SELECT_VISIBLE_REPORTS,
-    VIEWER_ID,
     fetch_restocks,
 )
 from arrivage.restocks.models import RestockProduct, RestockReport
-from arrivage.restocks.schemas import Channel, FeedQuery, Restock, RestockFilters
-from arrivage.stores.models import Store, StoreFollow, StoreKind, StoreStatus
+from arrivage.restocks.schemas import Channel, FeedQuery, Restock
+from arrivage.stores.models import Store, StoreKind, StoreStatus
 from arrivage.stores.service import get_store
 from arrivage.users.models import User
 
 STORE_HISTORY_PERIOD = timedelta(days=14)
 SORT_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
-IS_IN_BOUNDS = Store.lat.between(bindparam("south"), bindparam("north")) & Store.lng.between(
-    bindparam("west"), bindparam("east")
-)
-FOLLOWED_STORE_IDS = select(StoreFollow.store_id).where(StoreFollow.user_id == VIEWER_ID)
 # An array makes the planner start from these few stores, not from every report of the country.
 FEED_STORE_IDS = func.array(
     union_all(
@@ -47,23 +48,6 @@ SELECT_FEED = SELECT_NEWEST_REPORTS.where(
 SELECT_STORE_HISTORY = SELECT_NEWEST_REPORTS.where(
     RestockReport.store_id == bindparam("history_store_id"), RestockReport.created_at > bindparam("since")
 )
-
-
-def build_product_type_condition(product_types: list[ProductType]) -> ColumnElement[bool]:
-    return exists().where(
-        RestockProduct.report_id == RestockReport.id,
-        RestockProduct.product_id == Product.id,
-        Product.type.in_(product_types),
-    )
-
-
-def build_store_conditions(filters: RestockFilters) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = []
-    if filters.store_kinds:
-        conditions.append(Store.kind.in_(filters.store_kinds))
-    if filters.followed_only:
-        conditions.append(Store.id.in_(FOLLOWED_STORE_IDS))
-    return conditions
 
 
 async def list_feed(work: UnitOfWork, viewer: User, query: FeedQuery) -> Page[Restock]:
@@ -101,9 +85,8 @@ async def list_store_history(
 
 
 def _build_feed_conditions(query: FeedQuery) -> list[ColumnElement[bool]]:
-    conditions = build_store_conditions(query)
-    if query.product_types:
-        conditions.append(build_product_type_condition(query.product_types))
+    filters = FilterKey.from_filters(query)
+    conditions = build_store_conditions(filters) + build_report_conditions(filters)
     if query.channel is Channel.ONLINE:
         conditions.append(Store.kind == StoreKind.ONLINE)
     if query.channel is Channel.IN_STORE:

@@ -143,12 +143,12 @@ class MapCluster(ApiModel):
     lat: float
     lng: float
     store_count: int
-    restocked_store_count: int
+    restocked_store_count: int = 0
 
 
 class MapViewport(ApiModel):
     stores: list[MapStore]
-    clusters: list[MapCluster] = Field(description="Empty unless the viewport has too many stores to list.")
+    clusters: list[MapCluster] = Field(description="The stores that are not listed, when there are too many.")
 
 
 class FeedAddedEvent(Event):
