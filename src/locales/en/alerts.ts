@@ -25,7 +25,8 @@ export const alerts: typeof french = {
     deniedMessage: 'Turn them on so you miss nothing.',
     enable: 'Turn on',
     unavailableTitle: 'Push notifications are unavailable',
-    unavailableMessage: 'Alerts arrive while the app is open. The others are waiting when you come back.',
+    unavailableMessage:
+      'Alerts arrive while the app is open. The others are waiting when you come back.',
   },
   settings: {
     title: 'My alerts',

@@ -23,7 +23,8 @@ export const alerts = {
     deniedMessage: 'Activez-les pour ne rien manquer.',
     enable: 'Activer',
     unavailableTitle: 'Notifications push indisponibles',
-    unavailableMessage: 'Les alertes arrivent tant que l’application est ouverte. Les autres vous attendent à votre retour.',
+    unavailableMessage:
+      'Les alertes arrivent tant que l’application est ouverte. Les autres vous attendent à votre retour.',
   },
   settings: {
     title: 'Mes alertes',

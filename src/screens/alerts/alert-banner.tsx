@@ -41,12 +41,7 @@ function BannerCard({ restock }: { restock: Restock }) {
   return (
     <View role="alert" style={styles.card}>
       <Touchable accessibilityLabel={label} onPress={openReport} style={styles.content}>
-        <AlertSummary
-          restock={restock}
-          status={status}
-          tone={getAvailabilityTone(restock)}
-          caption={restock.store.name}
-        />
+        <AlertSummary restock={restock} status={status} tone={getAvailabilityTone(restock)} />
       </Touchable>
       <IconButton
         variant="plain"

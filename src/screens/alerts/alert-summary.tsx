@@ -5,13 +5,15 @@ import { ProductArtwork } from '@/components/artwork/product-artwork';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import type { Tone } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { getStoreDistanceKm } from '@/lib/distance';
 import { describeProducts } from '@/services/alerts/alert-text';
+import { useCurrentUser } from '@/services/users/current-user';
 
 interface AlertSummaryProps {
   restock: Restock;
   status: string;
   tone: Tone;
-  caption: string;
 }
 
 export function getAvailabilityTone({ purchaseMode }: Restock): Tone {
@@ -19,7 +21,9 @@ export function getAvailabilityTone({ purchaseMode }: Restock): Tone {
 }
 
 /** The content that the banner and an inbox row share. */
-export function AlertSummary({ restock, status, tone, caption }: AlertSummaryProps) {
+export function AlertSummary({ restock, status, tone }: AlertSummaryProps) {
+  const { formatDistance } = useFormat();
+  const distanceKm = getStoreDistanceKm(restock.store, useCurrentUser().home.position);
   return (
     <Row gap="sm" style={styles.fill}>
       <ProductArtwork type={restock.products[0]?.type ?? 'other'} size={48} />
@@ -31,7 +35,8 @@ export function AlertSummary({ restock, status, tone, caption }: AlertSummaryPro
           {describeProducts(restock)}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {caption}
+          {restock.store.name}
+          {distanceKm !== null && ` · ${formatDistance(distanceKm)}`}
         </Text>
       </View>
     </Row>

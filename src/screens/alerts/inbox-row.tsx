@@ -10,7 +10,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { describeAvailability, describeProducts } from '@/services/alerts/alert-text';
-import { isRestockOver } from '@/services/alerts/announcements';
+import { getRestockStatus } from '@/services/restocks/restock-rules';
 
 import { AlertSummary, getAvailabilityTone } from './alert-summary';
 
@@ -19,11 +19,17 @@ export function InboxRow({ alert: { restock, createdAt, isRead } }: { alert: Inb
   const { formatAge } = useFormat();
   const now = useNow();
 
-  const isOver = isRestockOver(restock, now);
+  const isOver = getRestockStatus(restock, now) !== 'active';
   const endStatus = isOver && t(restock.soldOut ? 'inbox.soldOut' : 'inbox.expired');
   const status = [describeAvailability(restock), endStatus].filter(Boolean).join(' · ');
   const age = formatAge(createdAt, now);
-  const label = [!isRead && t('inbox.unread'), status, describeProducts(restock), restock.store.name, age];
+  const label = [
+    !isRead && t('inbox.unread'),
+    status,
+    describeProducts(restock),
+    restock.store.name,
+    age,
+  ];
 
   return (
     <Panel
@@ -37,7 +43,6 @@ export function InboxRow({ alert: { restock, createdAt, isRead } }: { alert: Inb
           restock={restock}
           status={status}
           tone={isOver ? 'textMuted' : getAvailabilityTone(restock)}
-          caption={restock.store.name}
         />
         <View style={styles.trailing}>
           <Text variant="caption">{age}</Text>

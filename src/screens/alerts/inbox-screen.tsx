@@ -14,7 +14,11 @@ import { Row } from '@/components/row';
 import { IsInTabsContext, Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { inboxQuery, useMarkAlertsRead, useUnreadAlertCount } from '@/services/alerts/alert-queries';
+import {
+  inboxQuery,
+  useMarkAlertsRead,
+  useUnreadAlertCount,
+} from '@/services/alerts/alert-queries';
 import { showToast } from '@/stores/toast-store';
 
 import { InboxRow } from './inbox-row';

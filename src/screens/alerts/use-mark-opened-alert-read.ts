@@ -13,7 +13,8 @@ export function useMarkOpenedAlertRead(): void {
     select: ({ pages }) =>
       pages
         .flatMap((page) => page.items)
-        .find(({ isRead, restock }) => !isRead && pathname === `/restocks/${restock.id}`)?.restock.id,
+        .find(({ isRead, restock }) => !isRead && pathname === `/restocks/${restock.id}`)?.restock
+        .id,
   });
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import type { InboxAlert, Restock } from '@/api';
 import { readValue, writeValue } from '@/database/key-value-table';
 import type { Account } from '@/services/account/account-context';
+import { getRestockStatus } from '@/services/restocks/restock-rules';
 import { showAlertBanner } from '@/stores/alert-banner-store';
 
 import { describeAvailability, describeProducts } from './alert-text';
@@ -33,10 +34,6 @@ async function presentRestock({ adapters }: Account, restock: Restock): Promise<
   });
 }
 
-export function isRestockOver({ soldOut, expiresAt }: Restock, now: number): boolean {
-  return soldOut || Date.parse(expiresAt) <= now;
-}
-
 /** Shows a banner in the foreground, and a local notification in the background. */
 export async function announceAlert(account: Account, alert: InboxAlert): Promise<void> {
   const { newAlerts } = await recordAlerts(account, [alert]);
@@ -46,6 +43,8 @@ export async function announceAlert(account: Account, alert: InboxAlert): Promis
 /** Announces the newest missed alert that is still useful. After a sign-in, none counts as missed. */
 export async function announceMissedAlerts(account: Account, alerts: InboxAlert[]): Promise<void> {
   const { newAlerts, isFirstUse } = await recordAlerts(account, alerts);
-  const alert = newAlerts.find(({ isRead, restock }) => !isRead && !isRestockOver(restock, Date.now()));
+  const alert = newAlerts.find(
+    ({ isRead, restock }) => !isRead && getRestockStatus(restock, Date.now()) === 'active',
+  );
   if (alert && !isFirstUse) await presentRestock(account, alert.restock);
 }
