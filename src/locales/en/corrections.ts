@@ -2,14 +2,15 @@ import type { corrections as french } from '../fr/corrections';
 
 export const corrections: typeof french = {
   overline: 'Contributions',
+  outboxDetail: 'Suggestion: {{field}}',
   list: {
+    more: 'Show older ones',
     title: 'My corrections',
     empty: 'No corrections yet',
     emptyMessage:
       'A wrong address, or a missing store or product? Your suggestions and their status will appear here.',
     add: 'Make a suggestion',
     reason: 'Reason: {{reason}}',
-    openOutbox: 'View pending items',
   },
   statuses: {
     pending: 'In review',
@@ -68,7 +69,6 @@ export const corrections: typeof french = {
     country: 'Country',
     street: 'Street and number',
     postcode: 'Postcode',
-    town: 'Town',
     site: 'Website',
     optionalSite: 'Website (optional)',
   },

@@ -1,13 +1,14 @@
 export const corrections = {
   overline: 'Contributions',
+  outboxDetail: 'Suggestion : {{field}}',
   list: {
+    more: 'Voir les plus anciennes',
     title: 'Mes corrections',
     empty: 'Aucune correction',
     emptyMessage:
       'Une adresse erronée, un magasin ou un produit absent ? Vos suggestions et leur suivi apparaîtront ici.',
     add: 'Faire une proposition',
     reason: 'Motif : {{reason}}',
-    openOutbox: 'Voir les envois en attente',
   },
   statuses: {
     pending: 'En cours d’examen',
@@ -66,7 +67,6 @@ export const corrections = {
     country: 'Pays',
     street: 'Numéro et rue',
     postcode: 'Code postal',
-    town: 'Commune',
     site: 'Site internet',
     optionalSite: 'Site internet (facultatif)',
   },

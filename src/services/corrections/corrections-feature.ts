@@ -1,3 +1,5 @@
 import type { Feature } from '@/services/account/feature';
 
-export const correctionsFeature: Feature = {};
+import { correctionWrite } from './correction-write';
+
+export const correctionsFeature: Feature = { writes: [correctionWrite] };

@@ -1,3 +1,5 @@
 import type { Feature } from '@/services/account/feature';
 
-export const pricesFeature: Feature = {};
+import { priceWrite } from './price-write';
+
+export const pricesFeature: Feature = { writes: [priceWrite] };

@@ -14,3 +14,7 @@ export const productsQuery = queryOptions({
 export function useProducts() {
   return useQuery(productsQuery);
 }
+
+export function useCatalogueProduct(productId: string) {
+  return useProducts().data?.find(({ id }) => id === productId);
+}

@@ -10,7 +10,7 @@ import { useFollowedStores, useNearbyStores, useOnlineStores } from './store-que
 
 const SEARCH_CACHE_TIME_MS = 5 * 60_000;
 
-interface StoreSearch {
+export interface StoreSearch {
   stores: readonly NearbyStore[];
   isSearching: boolean;
   /** The server is out of reach, so `stores` comes from the cached lists alone. */

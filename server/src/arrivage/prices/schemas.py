@@ -47,6 +47,4 @@ class ProductDetail(ApiModel):
     radius_km: int
     nearby_prices: list[StorePrice]
     online_prices: list[StorePrice]
-    history_start: date
-    history_end: date
     history: list[DailyPrice] = Field(description="Across all stores, for the days that have a sighting.")

@@ -136,7 +136,5 @@ async def get_product_detail(
         radius_km=radius_km,
         nearby_prices=await list_store_prices(work, product, origin, is_nearby),
         online_prices=await list_store_prices(work, product, origin, Store.kind == StoreKind.ONLINE),
-        history_start=first_day,
-        history_end=today,
         history=await list_daily_prices(work, product_id, datetime.combine(first_day, time(), TIME_ZONE)),
     )

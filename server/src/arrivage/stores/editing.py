@@ -46,7 +46,7 @@ async def create_pending_store(work: UnitOfWork, new_store: NewStore) -> Store:
     else:
         place = await get_place(
             work,
-            PlaceReference(country=store.country, postcode=new_store.postcode, name=new_store.place_name),
+            PlaceReference(country=store.country, postcode=new_store.postcode),
         )
         store.lat, store.lng = place.position.lat, place.position.lng
         store.address = format_address(new_store.street, place.postcode, place.name)

@@ -57,7 +57,6 @@ class NewStore(ApiModel):
     country: Country
     street: SingleLineText | None = None
     postcode: str | None = Field(None, min_length=1, max_length=12)
-    place_name: SingleLineText | None = None
     url: StoreUrl | None = None
 
 

@@ -1,0 +1,75 @@
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '@/adapters/adapters-context';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { navigateBack, StackHeader } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { showToast } from '@/stores/toast-store';
+
+import type { CorrectionSubmission } from './use-correction-submission';
+
+interface CorrectionLayoutProps {
+  title: string;
+  overline?: string;
+  submission: CorrectionSubmission;
+  hasInput: boolean;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+/** The page of a suggestion form. It closes once the suggestion is saved, and asks before losing input. */
+export function CorrectionLayout(props: CorrectionLayoutProps) {
+  const { title, overline, submission, hasInput, onSubmit, children } = props;
+  const { t } = useTranslation('corrections');
+  const { dialogs } = useAdapters();
+  const navigation = useNavigation();
+  const { data: outcome, isPending } = submission.mutation;
+
+  usePreventRemove(hasInput && !outcome && !isPending, ({ data }) => {
+    void dialogs
+      .confirm({
+        title: t('form.discardTitle'),
+        message: t('form.discardMessage'),
+        confirmLabel: t('form.discard'),
+        cancelLabel: t('form.keep'),
+        isDestructive: true,
+      })
+      .then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  useEffect(() => {
+    if (!outcome) return;
+    showToast({
+      tone: outcome.status === 'sent' ? 'success' : 'warning',
+      message: t(`form.${outcome.status}`),
+      action: { label: t('form.track'), onPress: () => router.navigate('/corrections') },
+    });
+    navigateBack();
+  }, [outcome, t]);
+
+  return (
+    <Screen
+      header={<StackHeader overline={overline ?? t('overline')} title={title} />}
+      footer={
+        <>
+          {submission.formError && <Banner tone="danger" title={submission.formError} />}
+          <Button
+            label={t('form.submit')}
+            loading={isPending || outcome !== undefined}
+            onPress={onSubmit}
+          />
+        </>
+      }
+    >
+      {children}
+      <Text variant="caption" align="center">
+        {t('form.review')}
+      </Text>
+    </Screen>
+  );
+}
