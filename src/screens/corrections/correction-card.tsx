@@ -37,13 +37,10 @@ export function CorrectionCard(props: CorrectionCardProps) {
   const accessibilityLabel = [targetName, topic, value, statusLabel, reason]
     .filter(Boolean)
     .join(', ');
+  const pressProps = onPress ? { onPress, accessibilityLabel } : { onPress };
 
   return (
-    <Panel
-      testID="correction-card"
-      style={styles.card}
-      {...(onPress ? { onPress, accessibilityLabel } : {})}
-    >
+    <Panel testID="correction-card" style={styles.card} {...pressProps}>
       <Text variant="overline">{topic}</Text>
       <Text variant="rowTitle">{targetName}</Text>
       <Text color="textSecondary">{value}</Text>
