@@ -30,6 +30,7 @@ class CatalogueSet(NamedTuple):
     abbreviation_fr: str | None
     online_code: str | None
     official_card_count: int
+    card_count: int
     release_date: date
 
 

@@ -1,4 +1,3 @@
-import re
 from collections import defaultdict
 from collections.abc import Mapping
 from pathlib import Path
@@ -9,14 +8,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
 from arrivage.cards.models import Card, CardSet, CardVariant
+from arrivage.cards.numbers import build_sort_key
 from arrivage.cards.progress import track_progress
 from arrivage.cards.tcgdex import SourceCard, SourceDocuments, SourceSet, TcgdexClient, read_dumps
 from arrivage.cards.variants import build_variant_rows
 from arrivage.core.resources import Resources
 from arrivage.core.schemas import Language
 from arrivage.core.unit_of_work import UnitOfWork, open_unit_of_work
-
-NUMBER_PATTERN = re.compile(r"(\D*)(\d*)(.*)")
 
 DocumentT = TypeVar("DocumentT")
 Row = dict[str, Any]
@@ -26,11 +24,6 @@ def get_translations(translations: Mapping[Language, DocumentT]) -> tuple[Docume
     """Return the French and English documents, each standing in for the other when it is missing."""
     fallback = next(iter(translations.values()))
     return translations.get(Language.FR, fallback), translations.get(Language.EN, fallback)
-
-
-def build_sort_key(number: str) -> tuple[str, int, str]:
-    prefix, digits, suffix = NUMBER_PATTERN.findall(number)[0]
-    return prefix, int(digits or 0), suffix
 
 
 def build_set_row(french: SourceSet, english: SourceSet, card_count: int) -> Row:

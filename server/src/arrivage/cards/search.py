@@ -11,6 +11,8 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from arrivage.cards.catalogue import Catalogue, CatalogueIndexCache, CatalogueSet
+from arrivage.cards.numbers import strip_leading_zeros
+from arrivage.cards.set_codes import list_set_codes
 from arrivage.core.text import normalize_text
 from arrivage.core.unit_of_work import UnitOfWork
 
@@ -24,7 +26,6 @@ EXACT_NAME_BONUS = 5.0
 MAX_QUERY_WORDS = 10
 MIN_LENGTH_FOR_ONE_TYPO = 4
 MIN_LENGTH_FOR_TWO_TYPOS = 7
-LEADING_ZEROS_PATTERN = re.compile(r"(?<!\d)0+(?=\d)")
 FRACTION_PATTERN = re.compile(r"(?<=\d)\s*/\s*[A-Za-z]*(\d{1,4})\b")
 
 Scores = NDArray[np.float32]
@@ -32,11 +33,11 @@ Scores = NDArray[np.float32]
 
 def split_words(text: str) -> list[str]:
     """Leading zeros are dropped, so TG05 and tg5 are the same word."""
-    return LEADING_ZEROS_PATTERN.sub("", normalize_text(text)).split()
+    return strip_leading_zeros(normalize_text(text)).split()
 
 
 def weigh_set_words(card_set: CatalogueSet) -> dict[str, float]:
-    codes = f"{card_set.id} {card_set.abbreviation or ''} {card_set.abbreviation_fr or ''}"
+    codes = " ".join(list_set_codes(card_set))
     names = f"{card_set.name_fr} {card_set.name_en}"
     # The digits of "sv03.5" must not outrank a card number.
     code_weights = {word: 1.0 if word.isdigit() else SET_CODE_WEIGHT for word in split_words(codes)}
