@@ -3,15 +3,32 @@ from datetime import timedelta
 from fastapi import APIRouter, BackgroundTasks
 
 from arrivage.accounts import deletion, export
+from arrivage.accounts.contributions import Contributions, count_contributions
 from arrivage.accounts.export import AccountExport
 from arrivage.auth.apple import revoke_refresh_token
-from arrivage.core.dependencies import Work
+from arrivage.core.dependencies import AppResources, Work
 from arrivage.core.rate_limits import RateLimit, consume_rate_limit
-from arrivage.users.dependencies import AccountHolder
+from arrivage.core.schemas import ApiModel
+from arrivage.users.dependencies import AccountHolder, CurrentUser
 
 EXPORT_LIMIT = RateLimit("data exports", 10, timedelta(hours=1))
 
 router = APIRouter(tags=["accounts"])
+
+
+class Operator(ApiModel):
+    contact_email: str
+
+
+@router.get("/operator")
+async def get_operator(resources: AppResources) -> Operator:
+    """Who answers for this deployment."""
+    return Operator(contact_email=resources.settings.contact_email)
+
+
+@router.get("/me/contributions")
+async def get_contributions(user: CurrentUser, work: Work) -> Contributions:
+    return await count_contributions(work, user.id)
 
 
 @router.get("/me/export")
