@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CardSummary, ImportRow } from '@/api';
+import { Button } from '@/components/button';
+import { CardPickerSheet } from '@/components/cards/card-picker-sheet';
+import { CardRow } from '@/components/cards/card-row';
+import { Sheet } from '@/components/sheet';
+import { Stepper } from '@/components/stepper';
+import { Text } from '@/components/text';
+import { useSuggestedCards } from '@/services/imports/suggested-cards';
+
+import type { Correction } from './preview-items';
+
+// Marketplaces append tags and numbers to a name, which the search would not find.
+const NAME_SUFFIX_PATTERN = /\s*([([#]| - ).*$/;
+
+interface CorrectionSheetsProps {
+  /** The row being corrected; the sheets are closed without one. */
+  row: ImportRow | undefined;
+  onCorrect: (correction: Correction) => void;
+  onClose: () => void;
+}
+
+function QuantityForm({
+  card,
+  onCorrect,
+}: { card: CardSummary } & Pick<CorrectionSheetsProps, 'onCorrect'>) {
+  const { t } = useTranslation(['imports', 'common']);
+  const [quantity, setQuantity] = useState(1);
+  return (
+    <>
+      <Text color="textSecondary">{t('correction.quantityMessage')}</Text>
+      <CardRow
+        card={card}
+        trailing={
+          <Stepper
+            accessibilityLabel={t('fields.quantity')}
+            value={quantity}
+            min={1}
+            onChange={setQuantity}
+          />
+        }
+      />
+      <Button label={t('common:actions.confirm')} onPress={() => onCorrect({ card, quantity })} />
+    </>
+  );
+}
+
+/** Asks for a row's card, then for its quantity when the file's is unreadable. */
+export function CorrectionSheets({ row, onCorrect, onClose }: CorrectionSheetsProps) {
+  const { t } = useTranslation('imports');
+  const [chosenCard, setChosenCard] = useState<CardSummary | null>(null);
+  const suggestedIds = row?.suggestedCardIds ?? [];
+  const { data: suggestions } = useSuggestedCards(suggestedIds);
+
+  function closeSheets() {
+    setChosenCard(null);
+    onClose();
+  }
+
+  function submitCorrection(correction: Correction) {
+    onCorrect(correction);
+    closeSheets();
+  }
+
+  function selectCard(card: CardSummary) {
+    if (row?.quantity) submitCorrection({ card, quantity: row.quantity });
+    else setChosenCard(card);
+  }
+
+  return (
+    <>
+      <CardPickerSheet
+        visible={row !== undefined && chosenCard === null}
+        onClose={closeSheets}
+        onSelect={selectCard}
+        title={row && [row.name, row.number].filter(Boolean).join(' · ')}
+        initialQuery={suggestedIds.length > 0 ? '' : row?.name.replace(NAME_SUFFIX_PATTERN, '')}
+        suggestions={suggestions}
+      />
+      <Sheet
+        visible={chosenCard !== null}
+        onClose={closeSheets}
+        title={t('correction.quantityTitle')}
+      >
+        {chosenCard && <QuantityForm card={chosenCard} onCorrect={submitCorrection} />}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportResult } from '@/api';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { StackHeader } from '@/components/header';
+import { MetricStrip } from '@/components/metric-strip';
+import { Screen } from '@/components/screen';
+import { useFormat } from '@/hooks/use-format';
+import { useShareCsv } from '@/services/imports/use-export-binder';
+
+import { ImportSteps } from './import-steps';
+import { buildListItems } from './preview-items';
+import { ProblemRow } from './problem-row';
+import { RowList } from './row-list';
+
+export function SummaryView({ result }: { result: ImportResult }) {
+  const { t } = useTranslation('imports');
+  const { formatInteger } = useFormat();
+  const { counts, unmatchedRows, unmatchedFile } = result;
+  const items = useMemo(() => buildListItems(unmatchedRows, []), [unmatchedRows]);
+  const unmatchedExport = useShareCsv(t('summary.fileName'), async () => unmatchedFile);
+  const hasUnmatchedRows = counts.unmatchedCount > 0;
+  const added = t('summary.added', { count: counts.matchedCount });
+  const metrics = [
+    { key: 'copies', count: counts.copyCount },
+    { key: 'wants', count: counts.wantCount },
+    { key: 'skipped', count: counts.skippedCount },
+  ] as const;
+
+  return (
+    <Screen
+      scroll={false}
+      header={<StackHeader overline={t('overline')} title={t('summary.header')} />}
+      footer={
+        <>
+          {hasUnmatchedRows && (
+            <Button
+              variant="secondary"
+              icon="share-outline"
+              label={t('summary.exportUnmatched')}
+              loading={unmatchedExport.isPending}
+              onPress={unmatchedExport.mutate}
+            />
+          )}
+          <Button label={t('summary.openBinder')} onPress={() => router.dismissTo('/binder')} />
+        </>
+      }
+    >
+      <RowList
+        items={items}
+        renderRow={({ row }) => <ProblemRow row={row} />}
+        header={
+          <>
+            <ImportSteps step="done" />
+            <EmptyState
+              compact={hasUnmatchedRows}
+              illustration="done"
+              title={
+                hasUnmatchedRows
+                  ? `${added}, ${t('summary.unmatched', { count: counts.unmatchedCount })}`
+                  : added
+              }
+              message={t(hasUnmatchedRows ? 'summary.partialMessage' : 'summary.completeMessage')}
+            />
+            <MetricStrip
+              metrics={metrics.map(({ key, count }) => ({
+                label: t(`metrics.${key}`, { count }),
+                value: formatInteger(count),
+              }))}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
