@@ -90,3 +90,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     previousImage = image;
   }
 }
+
+/** Call before an offline reload. The app saves its query cache at most once a second. */
+export async function waitForCacheSave(page: Page): Promise<void> {
+  // The page's own timer, so that a busy machine delays this wait as much as the save.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 2_000)));
+}
