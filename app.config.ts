@@ -43,7 +43,19 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'fr', CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'fr',
+      CFBundleAllowMixedLocalizations: true,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'CSV',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['public.comma-separated-values-text'],
+        },
+      ],
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -51,6 +63,13 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: CSV_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     // A backup would copy the binder and the pending writes to a third party.
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],

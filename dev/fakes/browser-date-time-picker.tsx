@@ -1,7 +1,12 @@
-
-import type { DateTimePickerProps } from '@/adapters/date-time-picker';
-import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 import type { ChangeEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import {
+  controlStyles,
+  formatControlText,
+  type DateTimePickerProps,
+} from '@/adapters/date-time-control';
 
 /** Splits `value` into the local `YYYY-MM-DD` and `HH:mm` strings that HTML inputs use. */
 function toInputValues(value: Date) {
@@ -9,8 +14,10 @@ function toInputValues(value: Date) {
   return { date: localTime.slice(0, 10), time: localTime.slice(11, 16) };
 }
 
+/** The Android control, under a transparent input that opens the browser's picker. */
 export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const { mode, value, minimumDate, accessibilityLabel, onChange } = props;
+  const { i18n } = useTranslation();
   const inputValues = toInputValues(value);
 
   function handleChange(event: ChangeEvent<HTMLInputElement>) {
@@ -20,24 +27,17 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
   }
 
   return (
-    <input
-      type={mode}
-      aria-label={accessibilityLabel}
-      value={inputValues[mode]}
-      min={mode === 'date' && minimumDate ? toInputValues(minimumDate).date : undefined}
-      onChange={handleChange}
-      style={{
-        boxSizing: 'border-box',
-        height: sizes.touchTarget,
-        padding: `0 ${spacing.sm}px`,
-        border: `1px solid ${colors.borderInput}`,
-        borderRadius: radii.control,
-        background: colors.surfaceInset,
-        color: colors.textPrimary,
-        colorScheme: 'dark',
-        fontFamily: typography.body.fontFamily,
-        fontSize: typography.body.fontSize,
-      }}
-    />
+    <View style={controlStyles.control}>
+      <Text style={controlStyles.text}>{formatControlText(props, i18n.language)}</Text>
+      <input
+        type={mode}
+        aria-label={accessibilityLabel}
+        value={inputValues[mode]}
+        min={mode === 'date' && minimumDate ? toInputValues(minimumDate).date : undefined}
+        onChange={handleChange}
+        onClick={(event) => event.currentTarget.showPicker()}
+        style={{ position: 'absolute', inset: 0, width: '100%', opacity: 0, colorScheme: 'dark' }}
+      />
+    </View>
   );
 }

@@ -1,9 +1,6 @@
-
 import { nativeFiles, type FilesAdapter, type LocalFile } from '@/adapters/files';
 import type { IncomingShareAdapter } from '@/adapters/incoming-share';
 import { redirectSystemPath } from '@/app/+native-intent';
-import { router } from 'expo-router';
-
 export const browserFiles: FilesAdapter = {
   pickCsv: nativeFiles.pickCsv,
 
@@ -28,7 +25,7 @@ let sharedFile: LocalFile | null = null;
 export function shareFile(name: string, content: string): void {
   const blob = new Blob([content], { type: 'text/csv' });
   sharedFile = { uri: URL.createObjectURL(blob), name, mimeType: blob.type, size: blob.size };
-  router.navigate(redirectSystemPath({ path: 'arrivage://expo-sharing' }));
+  redirectSystemPath({ path: 'arrivage://expo-sharing', initial: false });
 }
 
 export const browserIncomingShare: IncomingShareAdapter = {

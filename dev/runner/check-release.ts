@@ -50,9 +50,12 @@ async function checkNativeProjects(directory: string): Promise<void> {
   const manifest = readText('android/app/src/main/AndroidManifest.xml');
   assert.match(manifest, /android\.intent\.action\.SEND"/);
   assert.match(manifest, /android:mimeType="text\/csv"/);
+  assert.match(manifest, /android:scheme="content"/);
   assert.doesNotMatch(manifest, /ACCESS_BACKGROUND_LOCATION|RECORD_AUDIO"\/>/);
   assert.match(readText('ios/expo-sharing-extension/Info.plist'), /SupportsFileWithMaxCount/);
-  assert.doesNotMatch(readText('ios/Arrivage/Info.plist'), /NSMicrophone|NSLocationAlways/);
+  const infoPlist = readText('ios/Arrivage/Info.plist');
+  assert.match(infoPlist, /public\.comma-separated-values-text/);
+  assert.doesNotMatch(infoPlist, /NSMicrophone|NSLocationAlways/);
 }
 
 async function checkRelease(): Promise<void> {

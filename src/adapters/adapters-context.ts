@@ -1,7 +1,7 @@
 import { createContext, use, type ComponentType } from 'react';
 
 import type { AppleSignInAdapter } from './apple-sign-in';
-import type { DateTimePickerProps } from './date-time-picker';
+import type { DateTimePickerProps } from './date-time-control';
 import type { DialogsAdapter } from './dialogs';
 import type { FilesAdapter } from './files';
 import type { IncomingShareAdapter } from './incoming-share';

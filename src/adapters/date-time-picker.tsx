@@ -1,22 +1,10 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { Platform, Pressable, Text } from 'react-native';
 
-import { colors, opacities, radii, sizes, spacing, typography } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 
-export interface DateTimePickerProps {
-  /** The picker edits only this part of `value` and keeps the other. */
-  mode: 'date' | 'time';
-  value: Date;
-  minimumDate?: Date;
-  accessibilityLabel: string;
-  onChange: (value: Date) => void;
-}
-
-const ANDROID_FORMATS = {
-  date: { weekday: 'short', day: 'numeric', month: 'short' },
-  time: { hour: '2-digit', minute: '2-digit' },
-} satisfies Record<string, Intl.DateTimeFormatOptions>;
+import { controlStyles, formatControlText, type DateTimePickerProps } from './date-time-control';
 
 /** A compact control that shows `value` and opens the system picker. */
 export function NativeDateTimePicker({
@@ -42,29 +30,15 @@ export function NativeDateTimePicker({
   }
 
   // Android has no inline control, only a dialog.
-  const text = pickerProps.value.toLocaleString(i18n.language, ANDROID_FORMATS[pickerProps.mode]);
+  const text = formatControlText(pickerProps, i18n.language);
   return (
     <Pressable
       role="button"
       aria-label={`${accessibilityLabel}, ${text}`}
-      style={({ pressed }) => [styles.control, pressed && styles.pressed]}
+      style={({ pressed }) => [controlStyles.control, pressed && controlStyles.pressed]}
       onPress={() => DateTimePickerAndroid.open({ ...pickerProps, onValueChange })}
     >
-      <Text style={styles.text}>{text}</Text>
+      <Text style={controlStyles.text}>{text}</Text>
     </Pressable>
   );
 }
-
-const styles = StyleSheet.create({
-  control: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-    borderWidth: sizes.border,
-    borderRadius: radii.control,
-    borderColor: colors.borderInput,
-    backgroundColor: colors.surfaceInset,
-  },
-  pressed: { opacity: opacities.pressed },
-  text: { ...typography.body, color: colors.textPrimary },
-});

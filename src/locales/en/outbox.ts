@@ -19,7 +19,6 @@ export const outbox: typeof french = {
   },
   refused: 'An item was refused.',
   showRefused: 'View',
-  suspendedTitle: 'Your account is suspended',
   signOut: {
     title: 'Sign out?',
     message_one: '{{count}} item has not been sent yet. It will be lost.',

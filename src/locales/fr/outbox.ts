@@ -18,7 +18,6 @@ export const outbox = {
   },
   refused: 'Un envoi a été refusé.',
   showRefused: 'Voir',
-  suspendedTitle: 'Votre compte est suspendu',
   signOut: {
     title: 'Se déconnecter ?',
     message_one: '{{count}} envoi n’est pas encore parti. Il sera perdu.',

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Restock } from '@/api';
@@ -14,6 +15,8 @@ interface AlertSummaryProps {
   restock: Restock;
   status: string;
   tone: Tone;
+  /** At the end of the status line. */
+  trailing?: ReactNode;
 }
 
 export function getAvailabilityTone({ purchaseMode }: Restock): Tone {
@@ -21,16 +24,19 @@ export function getAvailabilityTone({ purchaseMode }: Restock): Tone {
 }
 
 /** The content that the banner and an inbox row share. */
-export function AlertSummary({ restock, status, tone }: AlertSummaryProps) {
+export function AlertSummary({ restock, status, tone, trailing }: AlertSummaryProps) {
   const { formatDistance } = useFormat();
   const distanceKm = getStoreDistanceKm(restock.store, useCurrentUser().home.position);
   return (
     <Row gap="sm" style={styles.fill}>
       <ProductArtwork type={restock.products[0]?.type ?? 'other'} size={48} />
       <View style={styles.fill}>
-        <Text variant="overline" color={tone}>
-          {status}
-        </Text>
+        <Row>
+          <Text variant="overline" color={tone} style={styles.fill}>
+            {status}
+          </Text>
+          {trailing}
+        </Row>
         <Text variant="rowTitle" numberOfLines={2}>
           {describeProducts(restock)}
         </Text>

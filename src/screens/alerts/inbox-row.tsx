@@ -38,16 +38,20 @@ export function InboxRow({ alert: { restock, createdAt, isRead } }: { alert: Inb
       onPress={() => router.push(`/restocks/${restock.id}`)}
       style={styles.panel}
     >
-      <Row align="stretch">
+      <Row>
         <AlertSummary
           restock={restock}
           status={status}
           tone={isOver ? 'textMuted' : getAvailabilityTone(restock)}
+          trailing={
+            <Row gap="xxs">
+              {!isRead && <View style={styles.unreadDot} />}
+              <Text variant="caption" color={isRead ? 'textMuted' : 'accent'}>
+                {age}
+              </Text>
+            </Row>
+          }
         />
-        <View style={styles.trailing}>
-          <Text variant="caption">{age}</Text>
-          {!isRead && <View style={styles.unreadDot} />}
-        </View>
       </Row>
     </Panel>
   );
@@ -55,7 +59,6 @@ export function InboxRow({ alert: { restock, createdAt, isRead } }: { alert: Inb
 
 const styles = StyleSheet.create({
   panel: { marginBottom: spacing.panelGap },
-  trailing: { alignItems: 'flex-end', gap: spacing.xs },
   unreadDot: {
     width: spacing.xs,
     height: spacing.xs,

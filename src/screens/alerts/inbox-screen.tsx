@@ -3,6 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -13,6 +14,7 @@ import { RefreshControl } from '@/components/refresh-control';
 import { Row } from '@/components/row';
 import { IsInTabsContext, Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import {
   inboxQuery,
@@ -90,6 +92,7 @@ export function InboxScreen() {
               ListHeaderComponent={<UnreadSummary newestAlertTime={alerts[0].createdAt} />}
               maintainVisibleContentPosition={{ disabled: true }}
               refreshControl={<RefreshControl onRefresh={query.refetch} />}
+              contentContainerStyle={styles.list}
               onEndReached={loadNextPage}
             />
           ) : (
@@ -105,3 +108,6 @@ export function InboxScreen() {
     </Screen>
   );
 }
+
+// Clears the tab bar's raised button.
+const styles = StyleSheet.create({ list: { paddingBottom: spacing.xxl } });

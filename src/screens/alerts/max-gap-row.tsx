@@ -6,7 +6,7 @@ import { SwitchRow } from '@/components/switch-row';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 
-const GAP_PERCENTS = [0, 10, 20, 50];
+const GAP_PERCENTS = [0, 10, 25];
 const DEFAULT_GAP_PERCENT = 10;
 
 interface MaxGapRowProps {

@@ -49,7 +49,7 @@ export function QuietHoursRow({ quietHours, onChange }: QuietHoursRowProps) {
       />
       {shownHours && (
         <View style={styles.pickers}>
-          <Row wrap gap="md">
+          <Row wrap gap="sm">
             {(['start', 'end'] as const).map((bound) => (
               <Row key={bound}>
                 <Text variant="caption">{t(`settings.${bound}`)}</Text>

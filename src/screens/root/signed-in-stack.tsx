@@ -5,6 +5,7 @@ import { AlertBanner } from '@/screens/alerts/alert-banner';
 import { useMarkOpenedAlertRead } from '@/screens/alerts/use-mark-opened-alert-read';
 import { useAccount } from '@/services/account/account-context';
 import { features } from '@/services/account/features';
+import { useIncomingShare } from '@/services/imports/use-incoming-share';
 import { startLiveUpdates } from '@/services/socket/live-updates';
 import { useCurrentUser } from '@/services/users/current-user';
 
@@ -16,6 +17,7 @@ function AccountEffects() {
   const account = useAccount();
   useEffect(() => startLiveUpdates(account, features), [account]);
   useEffect(() => account.adapters.notifications.onOpen((path) => router.push(path)), [account]);
+  useIncomingShare();
   useMarkOpenedAlertRead();
   useRefusedWriteToast();
   return null;

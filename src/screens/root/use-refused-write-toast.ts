@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +9,11 @@ import { showToast } from '@/stores/toast-store';
 export function useRefusedWriteToast(): void {
   const { t } = useTranslation('outbox');
   const { failedCount } = useOutboxCounts();
+  const isOutboxOpen = usePathname() === '/outbox';
   const previousFailedCount = useRef(failedCount);
 
   useEffect(() => {
-    if (failedCount > previousFailedCount.current) {
+    if (failedCount > previousFailedCount.current && !isOutboxOpen) {
       showToast({
         tone: 'danger',
         message: t('refused'),
@@ -20,5 +21,5 @@ export function useRefusedWriteToast(): void {
       });
     }
     previousFailedCount.current = failedCount;
-  }, [failedCount, t]);
+  }, [failedCount, isOutboxOpen, t]);
 }

@@ -2,6 +2,7 @@ import { alertsFeature } from '@/services/alerts/alerts-feature';
 import { binderFeature } from '@/services/binder/binder-feature';
 import { correctionsFeature } from '@/services/corrections/corrections-feature';
 import { pricesFeature } from '@/services/prices/prices-feature';
+import { profileFeature } from '@/services/profile/profile-feature';
 import { restocksFeature } from '@/services/restocks/restocks-feature';
 import { storesFeature } from '@/services/stores/stores-feature';
 import { tradesFeature } from '@/services/trades/trades-feature';
@@ -13,6 +14,7 @@ export const features: Feature[] = [
   binderFeature,
   correctionsFeature,
   pricesFeature,
+  profileFeature,
   restocksFeature,
   storesFeature,
   tradesFeature,

@@ -6,12 +6,15 @@ import { useAccount, type Account } from '@/services/account/account-context';
 import { deleteAccountData } from '@/services/account/open-account';
 import { endSession } from '@/stores/session-store';
 
-const REVOCATION_TIMEOUT_MS = 4_000;
-
 /** Returns to Sign-in and deletes the account's data from this device, without a confirmation. */
 export async function forgetAccount(account: Account): Promise<void> {
   await endSession(account.adapters.tokenStorage, account.token, null);
   await deleteAccountData(account);
+}
+
+/** Offline, the token cannot be revoked, but no copy of it remains on the device. */
+async function revokeToken(token: string): Promise<void> {
+  await signOut({ headers: { Authorization: `Bearer ${token}` } }).catch(() => {});
 }
 
 /** A mutation that signs out, after a confirmation if unsent writes would be lost. */
@@ -34,12 +37,7 @@ export function useSignOut() {
   return useMutation({
     mutationFn: async () => {
       if (!(await confirmDataLoss())) return;
-      await forgetAccount(account);
-      // Offline, the token cannot be revoked, but no copy of it remains.
-      await signOut({
-        headers: { Authorization: `Bearer ${account.token}` },
-        timeout: REVOCATION_TIMEOUT_MS,
-      }).catch(() => {});
+      await Promise.all([forgetAccount(account), revokeToken(account.token)]);
     },
   });
 }
