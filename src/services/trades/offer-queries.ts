@@ -73,6 +73,6 @@ export function useAnswerBinderUpdate(offerId: string) {
   return useMutation({
     mutationFn: (shouldUpdate: boolean) =>
       answerBinderUpdate({ path: { offer_id: offerId }, body: { shouldUpdate } }),
-    onSuccess: () => refreshOffer(queryClient, offerId),
+    onSuccess: () => void refreshOffer(queryClient, offerId),
   });
 }

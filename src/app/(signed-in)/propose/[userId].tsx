@@ -1,0 +1,1 @@
+export { ProposeScreen as default } from '@/screens/propose/propose-screen';

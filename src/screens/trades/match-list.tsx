@@ -1,0 +1,69 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/empty-state';
+import { QueryView } from '@/components/query-view';
+import { PagedList } from '@/components/trades/paged-list';
+import { SafetyMenu, type SafetySubject } from '@/components/trades/safety-menu';
+import { useQueuedWrites } from '@/services/outbox/outbox-hooks';
+import type { useMatches } from '@/services/trades/match-queries';
+import { listPageItems } from '@/services/trades/paging';
+import { blockWrite } from '@/services/trades/safety';
+import { tradeKeys } from '@/services/trades/trade-keys';
+
+import { MatchCard } from './match-card';
+
+export function MatchList({ query }: { query: ReturnType<typeof useMatches> }) {
+  const { t } = useTranslation('trades');
+  const queryClient = useQueryClient();
+  const [menuSubject, setMenuSubject] = useState<SafetySubject | null>(null);
+  const blockedIds = useQueuedWrites(blockWrite).map(({ payload }) => payload.userId);
+  // A collector whose rank changes between two requests can be on two pages.
+  const matchesById = new Map(listPageItems(query.data).map((match) => [match.collector.id, match]));
+  blockedIds.forEach((id) => matchesById.delete(id));
+
+  // The tab stays mounted, and no event announces other collectors' binder changes.
+  useFocusEffect(
+    useCallback(() => {
+      const filters = { queryKey: tradeKeys.matches, stale: true };
+      void queryClient.refetchQueries(filters, { cancelRefetch: false });
+    }, [queryClient]),
+  );
+
+  const emptyState = (
+    <EmptyState
+      illustration="trades"
+      title={t('matches.emptyTitle')}
+      message={t('matches.emptyMessage')}
+      action={{
+        icon: 'heart-outline',
+        label: t('matches.emptyAction'),
+        onPress: () => router.navigate('/binder?view=wants'),
+      }}
+    />
+  );
+
+  return (
+    <>
+      <QueryView query={query}>
+        {() => (
+          <PagedList
+            query={query}
+            items={[...matchesById.values()]}
+            getKey={(match) => match.collector.id}
+            renderItem={(match) => (
+              <MatchCard
+                match={match}
+                onOpenMenu={() => setMenuSubject({ collector: match.collector })}
+              />
+            )}
+            emptyState={emptyState}
+          />
+        )}
+      </QueryView>
+      <SafetyMenu subject={menuSubject} onClose={() => setMenuSubject(null)} />
+    </>
+  );
+}
