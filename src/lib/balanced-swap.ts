@@ -47,7 +47,8 @@ export function findBalancedSwap<Item extends Valued>(
     for (const second of secondSubsets) {
       const lower = Math.min(first.cents, second.cents);
       const higher = Math.max(first.cents, second.cents);
-      const isBetter = !best || lower > best.lower || (lower === best.lower && higher < best.higher);
+      const isBetter =
+        !best || lower > best.lower || (lower === best.lower && higher < best.higher);
       if (isBetter && isBalanced(lower, higher)) {
         best = { swap: [first.items, second.items], lower, higher };
       }

@@ -39,7 +39,10 @@ function AbuseReportForm({ target, onSent }: { target: AbuseTarget; onSent: () =
       { targetType: target.type, targetId: target.id, reason, comment },
       {
         onSuccess({ status }) {
-          showToast({ message: t(`abuse.${status}`), tone: status === 'sent' ? 'success' : 'warning' });
+          showToast({
+            message: t(`abuse.${status}`),
+            tone: status === 'sent' ? 'success' : 'warning',
+          });
           onSent();
         },
       },

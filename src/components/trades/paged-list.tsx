@@ -49,6 +49,6 @@ export function PagedList<Item>({ query, items, ...props }: PagedListProps<Item>
 
 const styles = StyleSheet.create({
   item: { paddingBottom: spacing.panelGap },
-  content: { paddingBottom: spacing.xl },
-  emptyContent: { flexGrow: 1, paddingBottom: spacing.xl },
+  content: { paddingBottom: spacing.xxl },
+  emptyContent: { flexGrow: 1, paddingBottom: spacing.xxl },
 });

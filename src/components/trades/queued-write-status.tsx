@@ -19,7 +19,11 @@ export function QueuedWriteStatus({ write: { failure } }: { write: StoredWrite }
     <View style={styles.status}>
       <Row wrap>
         {failure && (
-          <Button variant="text" label={t('resolveFailure')} onPress={() => router.push('/outbox')} />
+          <Button
+            variant="text"
+            label={t('resolveFailure')}
+            onPress={() => router.push('/outbox')}
+          />
         )}
         <SyncBadge status={failure ? 'failed' : 'pending'} />
       </Row>

@@ -129,6 +129,12 @@ export const trades: typeof french = {
     complete: 'Trade completed',
   },
   confirmations: {
+    leave: {
+      title: 'Leave without sending?',
+      message: 'What you entered will be lost.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+    },
     decline: {
       title: 'Decline this offer?',
       message: 'The conversation will be closed.',
@@ -155,7 +161,8 @@ export const trades: typeof french = {
   meeting: {
     title: 'Meeting',
     safetyTitle: 'Stay inside the store',
-    safetyMessage: 'Check the cards on the spot, never pay in advance and keep your address to yourself.',
+    safetyMessage:
+      'Check the cards on the spot, never pay in advance and keep your address to yourself.',
     date: 'Date',
     time: 'Time',
     places: 'Verified public places',
@@ -198,7 +205,8 @@ export const trades: typeof french = {
   blocks: {
     action: 'Block {{name}}',
     confirmTitle: 'Block {{name}}?',
-    confirmMessage: 'You will no longer see each other in matches, and your open offers will be cancelled.',
+    confirmMessage:
+      'You will no longer see each other in matches, and your open offers will be cancelled.',
     confirm: 'Block',
     sent: 'You blocked {{name}}.',
     queued: 'Block pending: it will take effect once you are back online.',

@@ -6,7 +6,7 @@ export const trades = {
   cardCount_other: '{{count, integer}} cartes',
   noCard: 'Aucune carte',
   loadMore: 'Afficher la suite',
-  resolveFailure: 'Réessayer ou supprimer',
+  resolveFailure: 'Réessayer ou abandonner',
   collector: {
     tradeCount_one: '{{count, integer}} échange',
     tradeCount_other: '{{count, integer}} échanges',
@@ -85,7 +85,8 @@ export const trades = {
     availableCount_other: '{{count}} exemplaires à échanger',
     wanted: 'Recherchée',
     quantity: 'Quantité de {{name}}',
-    aboveMaximum: 'Environ {{priceCents, money}} : au-dessus de votre maximum de {{maxCents, money}}',
+    aboveMaximum:
+      'Environ {{priceCents, money}} : au-dessus de votre maximum de {{maxCents, money}}',
     cash: 'Somme d’argent',
     payers: { none: 'Aucune', me: 'Je paie', collector: 'Je reçois' },
     amount: 'Montant',
@@ -127,6 +128,12 @@ export const trades = {
     complete: 'Échange terminé',
   },
   confirmations: {
+    leave: {
+      title: 'Quitter sans envoyer ?',
+      message: 'Votre saisie sera perdue.',
+      confirmLabel: 'Quitter',
+      cancelLabel: 'Rester',
+    },
     decline: {
       title: 'Refuser cette offre ?',
       message: 'La conversation sera fermée.',
@@ -153,7 +160,8 @@ export const trades = {
   meeting: {
     title: 'Rendez-vous',
     safetyTitle: 'Restez dans le magasin',
-    safetyMessage: 'Vérifiez les cartes sur place, ne payez jamais d’avance et gardez votre adresse pour vous.',
+    safetyMessage:
+      'Vérifiez les cartes sur place, ne payez jamais d’avance et gardez votre adresse pour vous.',
     date: 'Date',
     time: 'Heure',
     places: 'Lieux publics vérifiés',
@@ -196,7 +204,8 @@ export const trades = {
   blocks: {
     action: 'Bloquer {{name}}',
     confirmTitle: 'Bloquer {{name}} ?',
-    confirmMessage: 'Vous ne vous verrez plus dans les échanges et vos offres en cours seront annulées.',
+    confirmMessage:
+      'Vous ne vous verrez plus dans les échanges et vos offres en cours seront annulées.',
     confirm: 'Bloquer',
     sent: 'Vous avez bloqué {{name}}.',
     queued: 'Blocage en attente : il prendra effet dès le retour du réseau.',

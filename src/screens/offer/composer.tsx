@@ -21,7 +21,7 @@ export function Composer({ offerId, collectorName }: { offerId: string; collecto
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const body = text.trim();
-  useLeaveConfirmation(body !== '');
+  useLeaveConfirmation(body !== '', t('confirmations.leave', { returnObjects: true }));
 
   function changeText(newText: string) {
     setText(newText);

@@ -20,7 +20,12 @@ export function MeetingCard({ meeting: { store, startsAt, isVerified } }: { meet
   return (
     <Panel tone={tone} style={styles.panel}>
       <ListRow
-        leading={<IconTile tone={tone} icon={isVerified ? 'shield-checkmark-outline' : 'warning-outline'} />}
+        leading={
+          <IconTile
+            tone={tone}
+            icon={isVerified ? 'shield-checkmark-outline' : 'warning-outline'}
+          />
+        }
         title={store.name}
         subtitle={`${formatDateTime(startsAt)} · ${verification}`}
         trailing={

@@ -36,7 +36,13 @@ function getInitialTime({ meeting }: OfferView): Date {
   return tomorrow;
 }
 
-function PlaceStep({ onSelect, onClose }: { onSelect: (store: StoreSummary) => void; onClose: () => void }) {
+function PlaceStep({
+  onSelect,
+  onClose,
+}: {
+  onSelect: (store: StoreSummary) => void;
+  onClose: () => void;
+}) {
   const { t } = useTranslation('trades');
   const query = useMeetingPlaces();
 
@@ -86,7 +92,8 @@ export function MeetingForm({ offer, onClose }: MeetingFormProps) {
 
   async function confirmMeeting(storeId: string) {
     if (startsAt <= new Date()) return setIsInPast(true);
-    if ((await notifications.getPermission()) === 'undetermined') await notifications.requestPermission();
+    if ((await notifications.getPermission()) === 'undetermined')
+      await notifications.requestPermission();
     const meeting = { storeId, startsAt: startsAt.toISOString() };
     action.sendCommand({ action: 'set_meeting', meeting }, onClose);
   }
@@ -97,7 +104,9 @@ export function MeetingForm({ offer, onClose }: MeetingFormProps) {
         leading={<IconTile icon="shield-checkmark-outline" tone="success" />}
         title={store.name}
         subtitle={store.address}
-        trailing={<Button variant="text" label={t('meeting.changePlace')} onPress={() => setStore(null)} />}
+        trailing={
+          <Button variant="text" label={t('meeting.changePlace')} onPress={() => setStore(null)} />
+        }
       />
       <Row wrap gap="sm">
         {(['date', 'time'] as const).map((mode) => (
@@ -115,7 +124,9 @@ export function MeetingForm({ offer, onClose }: MeetingFormProps) {
           </View>
         ))}
       </Row>
-      <FieldError message={isInPast ? t('meeting.timeInPast') : action.error && getErrorMessage(action.error)} />
+      <FieldError
+        message={isInPast ? t('meeting.timeInPast') : action.error && getErrorMessage(action.error)}
+      />
       <Text variant="caption">{t('meeting.reminderNote')}</Text>
       <Banner
         tone="blue"

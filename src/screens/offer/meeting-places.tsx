@@ -29,7 +29,11 @@ export function MeetingPlaces({ places, onSelect }: MeetingPlacesProps) {
       <Text variant="overline" role="heading">
         {t('meeting.places')}
       </Text>
-      <SearchField label={t('meeting.searchPlaces')} value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label={t('meeting.searchPlaces')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <View role="group" aria-label={t('meeting.places')}>
         {results.map((place) => (
           <ListRow

@@ -18,7 +18,13 @@ interface OfferActionsProps {
 }
 
 /** The buttons of the actions that the server allows. */
-export function OfferActions({ offer, collector, action, disabled, onPickMeeting }: OfferActionsProps) {
+export function OfferActions({
+  offer,
+  collector,
+  action,
+  disabled,
+  onPickMeeting,
+}: OfferActionsProps) {
   const { t } = useTranslation('trades');
   const { allowedActions } = offer;
 
@@ -56,7 +62,11 @@ export function OfferActions({ offer, collector, action, disabled, onPickMeeting
         label: t('actions.complete'),
         onPress: () => void action.confirmAndSend('complete'),
       } as const)
-    : ({ icon: 'calendar-outline', label: t('actions.setMeeting'), onPress: onPickMeeting } as const);
+    : ({
+        icon: 'calendar-outline',
+        label: t('actions.setMeeting'),
+        onPress: onPickMeeting,
+      } as const);
 
   return (
     <Row>

@@ -64,7 +64,8 @@ export function OfferChange({ message, collectorName: name, ...props }: OfferCha
   }
   if (kind === 'text' || kind === 'revision') return null;
 
-  const text = kind === 'unavailable' ? t('thread.unavailable') : t(`thread.${kind}.${author}`, { name });
+  const text =
+    kind === 'unavailable' ? t('thread.unavailable') : t(`thread.${kind}.${author}`, { name });
   return (
     <View style={styles.change}>
       <Notice icon={ICONS[kind]} text={text} />

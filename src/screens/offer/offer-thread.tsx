@@ -41,13 +41,17 @@ export function OfferThread({ offer, banner }: { offer: OfferView; banner: React
   const queuedWrites = [...useQueuedWrites(messageWrite), ...useQueuedWrites(offerActionWrite)]
     .filter(({ payload }) => payload.offerId === offer.id)
     .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
-  const hasPendingAction = queuedWrites.some(({ payload, failure }) => 'action' in payload && !failure);
+  const hasPendingAction = queuedWrites.some(
+    ({ payload, failure }) => 'action' in payload && !failure,
+  );
   const pickMeeting = () => setIsPickingMeeting(true);
 
   function listMenuActions(): MenuActions {
     if (!allowedActions.includes('set_meeting') || hasPendingAction) return [];
     if (offer.meeting) {
-      return [{ icon: 'calendar-outline', label: t('actions.changeMeeting'), onPress: pickMeeting }];
+      return [
+        { icon: 'calendar-outline', label: t('actions.changeMeeting'), onPress: pickMeeting },
+      ];
     }
     const onPress = () => void action.confirmAndSend('complete');
     return [{ icon: 'checkmark-done-outline', label: t('actions.complete'), onPress }];
@@ -105,11 +109,19 @@ export function OfferThread({ offer, banner }: { offer: OfferView; banner: React
           onOpenMessageMenu={(messageId) => setMenuSubject(collector && { collector, messageId })}
         />
       </Screen>
-      <Sheet visible={shownTerms !== null} title={t('terms.details')} onClose={() => setShownTerms(null)}>
+      <Sheet
+        visible={shownTerms !== null}
+        title={t('terms.details')}
+        onClose={() => setShownTerms(null)}
+      >
         {offer.status === 'accepted' && offer.meeting && <MeetingCard meeting={offer.meeting} />}
         {shownTerms && <TermsDetails terms={shownTerms} collectorName={name} />}
       </Sheet>
-      <Sheet visible={isPickingMeeting} title={t('meeting.title')} onClose={() => setIsPickingMeeting(false)}>
+      <Sheet
+        visible={isPickingMeeting}
+        title={t('meeting.title')}
+        onClose={() => setIsPickingMeeting(false)}
+      >
         <MeetingForm offer={offer} onClose={() => setIsPickingMeeting(false)} />
       </Sheet>
       <SafetyMenu

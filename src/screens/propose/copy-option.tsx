@@ -22,13 +22,21 @@ interface CopyOptionProps {
   warning?: string | null;
 }
 
-export function CopyOption({ copy, quantity, onChange, showsWantedBadge, warning }: CopyOptionProps) {
+export function CopyOption({
+  copy,
+  quantity,
+  onChange,
+  showsWantedBadge,
+  warning,
+}: CopyOptionProps) {
   const { t } = useTranslation('trades');
   const { formatMoney } = useFormat();
   const { getName, formatCopy } = useCardText();
   const name = getName(copy.card);
   const isSelected = quantity > 0;
-  const badge = showsWantedBadge && copy.isWanted && <Badge tone="violet" label={t('propose.wanted')} />;
+  const badge = showsWantedBadge && copy.isWanted && (
+    <Badge tone="violet" label={t('propose.wanted')} />
+  );
 
   return (
     <View>

@@ -29,7 +29,10 @@ export function parseCashCents({ payer, amountText }: Cash): number | null {
   return payer === 'me' ? cents : -cents;
 }
 
-export function createDraft(terms: OfferTerms, formatAmount: (cents: number) => string): OfferDraft {
+export function createDraft(
+  terms: OfferTerms,
+  formatAmount: (cents: number) => string,
+): OfferDraft {
   const cash = buildCash(convertDecimalToCents(terms.cashEur), formatAmount);
   return { give: terms.give, receive: terms.receive, cash, message: '' };
 }

@@ -65,7 +65,11 @@ export function ProposeForm({ header, banner, options, ...props }: ProposeFormPr
   const draft = useStore(form.store, (state) => state.values);
   const hasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
   const validationError = hasSubmitted ? validateDraft(draft) : undefined;
-  useLeaveConfirmation(!submission.isSuccess && JSON.stringify(draft) !== JSON.stringify(defaultValues));
+  const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
+  useLeaveConfirmation(
+    isEdited && !submission.isSuccess,
+    t('confirmations.leave', { returnObjects: true }),
+  );
 
   const cashCents = parseCashCents(draft.cash) ?? 0;
   const hasCards = draft.give.length + draft.receive.length > 0;
@@ -82,7 +86,9 @@ export function ProposeForm({ header, banner, options, ...props }: ProposeFormPr
           {formatBalance(draft, cashCents)}
         </Text>
       )}
-      <FieldError message={validationError ?? (submission.error && getErrorMessage(submission.error))} />
+      <FieldError
+        message={validationError ?? (submission.error && getErrorMessage(submission.error))}
+      />
       <Button
         icon="paper-plane-outline"
         label={t(countered ? 'propose.sendCounter' : 'propose.send')}

@@ -68,7 +68,12 @@ export function SidePanel({ options, direction, swap, cashCents, onChange }: Sid
         })}
         <ListRow icon="albums-outline" title={browseLabel} onPress={() => setIsPickerOpen(true)} />
       </View>
-      <Sheet fullHeight visible={isPickerOpen} title={browseLabel} onClose={() => setIsPickerOpen(false)}>
+      <Sheet
+        fullHeight
+        visible={isPickerOpen}
+        title={browseLabel}
+        onClose={() => setIsPickerOpen(false)}
+      >
         <CopyPicker
           collectorId={options.collector.id}
           direction={direction}

@@ -28,7 +28,9 @@ export function MatchCard({ match, onOpenMenu }: { match: Match; onOpenMenu: () 
       copies: match[direction].preview,
     }));
   const isMutual = sides.length === 2;
-  const sideLabels = sides.map((side) => `${side.label} ${side.figure}, ${formatCopies(side.copies)}`);
+  const sideLabels = sides.map(
+    (side) => `${side.label} ${side.figure}, ${formatCopies(side.copies)}`,
+  );
 
   return (
     <View>
@@ -40,7 +42,9 @@ export function MatchCard({ match, onOpenMenu }: { match: Match; onOpenMenu: () 
         <CollectorHeading
           name={name}
           caption={summary}
-          badge={isMutual && <Badge tone="accent" icon="swap-horizontal" label={t('matches.mutual')} />}
+          badge={
+            isMutual && <Badge tone="accent" icon="swap-horizontal" label={t('matches.mutual')} />
+          }
           style={styles.heading}
         />
         <SwapPreview kind="match" sides={sides} />

@@ -21,7 +21,9 @@ export function MatchList({ query }: { query: ReturnType<typeof useMatches> }) {
   const [menuSubject, setMenuSubject] = useState<SafetySubject | null>(null);
   const blockedIds = useQueuedWrites(blockWrite).map(({ payload }) => payload.userId);
   // A collector whose rank changes between two requests can be on two pages.
-  const matchesById = new Map(listPageItems(query.data).map((match) => [match.collector.id, match]));
+  const matchesById = new Map(
+    listPageItems(query.data).map((match) => [match.collector.id, match]),
+  );
   blockedIds.forEach((id) => matchesById.delete(id));
 
   // The tab stays mounted, and no event announces other collectors' binder changes.

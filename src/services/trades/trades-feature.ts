@@ -42,7 +42,7 @@ export const tradesFeature: Feature = {
     if (queryClient.getQueryData(currentUserQuery.queryKey)?.isMinor) return;
     await refreshQueries(queryClient, tradeKeys.all);
     await queryClient.prefetchInfiniteQuery(offersQuery);
-    const offers = listPageItems(queryClient.getQueryData(offersQuery.queryKey));
+    const offers = listPageItems(queryClient.getQueryState(offersQuery.queryKey)?.data);
     await Promise.all(offers.map((offer) => updateMeetingReminder(adapters.notifications, offer)));
   },
 };

@@ -1,0 +1,118 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen, setOffline } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import { createTraders } from '../support/trades';
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, `trades-${name}`);
+}
+
+async function closeSheet(page: Page) {
+  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test('matches and propose', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('adult'), '/trades');
+  await captureWithText(page, 'Camille', 'matches');
+  await getButton(page, 'Plus d’actions pour Camille').click();
+  await captureWithText(page, 'Bloquer Camille', 'match-menu');
+  await getButton(page, 'Signaler ce collectionneur').click();
+  await captureWithText(page, 'Harcèlement', 'abuse-report');
+  await closeSheet(page);
+
+  await getButton(page, /^Proposer un échange à Camille/).click();
+  await captureWithText(page, 'Choisir ces cartes', 'propose');
+  await getButton(page, 'Choisir ces cartes').click();
+  await page.getByRole('radio', { name: 'Je paie' }).click();
+  await page.getByRole('textbox', { name: 'Montant' }).fill('80');
+  await page.getByText(/Valeurs indicatives/).scrollIntoViewIfNeeded();
+  await captureWithText(page, /Vous payez/, 'propose-cash');
+  await page
+    .getByRole('heading', { name: 'Vous recevez' })
+    .evaluate((node) => node.scrollIntoView());
+  await captureScreen(page, 'trades-propose-selection');
+  await getButton(page, 'Toutes ses cartes à échanger').click();
+  await captureWithText(page, 'Recherchée', 'propose-picker');
+});
+
+test('offers in every state', async ({ getTestLogin, openApp }) => {
+  const user = getTestLogin('adult');
+  const page = await openApp(user, '/trades?view=offers');
+  await captureWithText(page, 'Rendez-vous fixé', 'offers');
+
+  for (const offer of (await user.api.listOffers()).items) {
+    await page.goto(`/offers/${offer.id}`);
+    const name = `offer-${offer.status}-${offer.counterpart?.displayName.toLowerCase()}`;
+    await captureWithText(page, /Votre offre|Offre de/, name);
+    if (offer.status !== 'accepted') continue;
+    if (offer.meeting) {
+      await getButton(page, /^Voir le détail/).click();
+      await captureWithText(page, /Valeurs indicatives/, 'offer-details');
+      continue;
+    }
+    await getButton(page, 'Fixer le rendez-vous').click();
+    await captureWithText(page, 'Jouets Bellecour', 'meeting-place');
+    await getButton(page, /^Le Repaire des Cartes/).click();
+    await captureWithText(page, 'Confirmer le rendez-vous', 'meeting-time');
+  }
+  await page.goto('/blocked-users');
+  await captureWithText(page, 'Débloquer', 'blocked-users');
+});
+
+test('offline and refused writes', async ({ createUser, openApp }) => {
+  const { alex, camille, camilleCard, createOffer } = await createTraders(createUser);
+  const page = await openApp(alex, (await createOffer({ isAccepted: true })).route);
+  await expect(page.getByText('Votre offre')).toBeVisible();
+
+  await setOffline(page, true);
+  await page.getByRole('textbox', { name: 'Votre message' }).fill('À samedi, connard');
+  await getButton(page, 'Envoyer le message').click();
+  await captureWithText(page, 'En attente', 'message-pending');
+  await setOffline(page, false);
+  await captureWithText(page, 'Échec', 'message-failed');
+
+  await page.goto('/trades');
+  const match = getButton(
+    page,
+    new RegExp(`^Proposer un échange à ${camille.profile.displayName}`),
+  );
+  await expect(match).toBeVisible();
+  await setOffline(page, true);
+  await captureWithText(page, 'Hors ligne', 'matches-offline');
+  await match.click();
+  await getButton(page, 'Envoyer l’offre').click();
+  await captureWithText(page, /Choisissez au moins/, 'propose-invalid');
+  await page.getByRole('checkbox', { name: camilleCard.nameFr }).click();
+  await getButton(page, /^Équilibrer avec/).click();
+  await getButton(page, 'Envoyer l’offre').click();
+  await captureWithText(page, /^En attente$/, 'offer-pending');
+});
+
+test('empty, loading and error states', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/trades');
+  await captureWithText(page, 'Mes cartes recherchées', 'matches-empty');
+  await page.getByRole('tab', { name: 'Offres' }).click();
+  await captureWithText(page, 'Aucune offre pour l’instant', 'offers-empty');
+  await page.goto('/blocked-users');
+  await captureWithText(page, 'Vous n’avez bloqué personne', 'blocked-users-empty');
+  await page.goto(`/propose/${crypto.randomUUID()}`);
+  await captureWithText(page, 'Collectionneur indisponible', 'propose-unavailable');
+  await page.goto(`/offers/${crypto.randomUUID()}`);
+  await captureWithText(page, 'Chargement impossible', 'offer-error');
+  await page.route('**/collectors/*', () => {});
+  await page.goto(`/propose/${crypto.randomUUID()}`);
+  await captureWithText(page, 'Proposer un échange', 'propose-loading');
+});
+
+test('no meeting place nearby', async ({ createUser, openApp }) => {
+  const { alex, createOffer } = await createTraders(createUser, { lat: 48.48, lng: 2.38 });
+  const page = await openApp(alex, (await createOffer({ isAccepted: true })).route);
+  await getButton(page, 'Fixer le rendez-vous').click();
+  await captureWithText(page, 'Suggérer un magasin', 'meeting-empty');
+});
