@@ -3,6 +3,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from arrivage.core.geo import Position, snap_to_grid
+from arrivage.core.unit_of_work import open_unit_of_work
 from arrivage.restocks.bounds import Bounds, expand_bounds_to_grid
 from arrivage.restocks.viewport import MAX_CLUSTERS_PER_AXIS, MAX_LISTED_STORES
 from tests.factories.stores import build_store
@@ -17,6 +18,15 @@ def get_viewport(collector):
         return (await collector.get("/map", params=bounds | filters)).json()
 
     return get
+
+
+@pytest.fixture
+def save_stores(resources):
+    async def save(stores):
+        async with open_unit_of_work(resources) as work:
+            work.session.add_all(stores)
+
+    return save
 
 
 async def test_viewport_lists_active_stores_inside_bounds(save_rows, store, online_store, get_viewport):
@@ -45,9 +55,9 @@ async def test_store_kind_filter_removes_store(get_viewport):
     assert (await get_viewport(storeKinds=["supermarket"]))["stores"] == []
 
 
-async def test_crowded_viewport_counts_stores_in_bounded_clusters(save_rows, save_report, get_viewport):
+async def test_crowded_viewport_counts_stores_in_bounded_clusters(save_stores, save_report, get_viewport):
     stores = [build_store(km_north=index * 3) for index in range(MAX_LISTED_STORES + 1)]
-    await save_rows(*stores)
+    await save_stores(stores)
     await save_report(stores[0])
     await save_report(stores[0], minutes_ago=60)
 
@@ -59,8 +69,22 @@ async def test_crowded_viewport_counts_stores_in_bounded_clusters(save_rows, sav
     assert sum(cluster["restockedStoreCount"] for cluster in viewport["clusters"]) == 1
 
 
-async def test_crowded_city_lists_restocked_stores_apart(save_rows, store, save_report, get_viewport):
-    await save_rows(*(build_store() for _ in range(MAX_LISTED_STORES)))
+async def test_country_view_counts_new_restock_within_15_seconds(
+    save_stores, store, save_report, clock, get_viewport
+):
+    clock.advance(hours=1)
+    await save_stores([build_store() for _ in range(MAX_LISTED_STORES)])
+    before = await get_viewport(FRANCE_BOUNDS)
+    await save_report(store)
+    clock.advance(seconds=15)
+
+    after = await get_viewport(FRANCE_BOUNDS)
+
+    assert [view["clusters"][0]["restockedStoreCount"] for view in (before, after)] == [0, 1]
+
+
+async def test_crowded_city_lists_restocked_stores_apart(save_stores, store, save_report, get_viewport):
+    await save_stores([build_store() for _ in range(MAX_LISTED_STORES)])
     await save_report(store)
 
     viewport = await get_viewport()

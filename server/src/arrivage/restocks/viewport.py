@@ -19,8 +19,12 @@ MAX_LISTED_STORES = 150
 MAX_CLUSTERS_PER_AXIS = 14
 # About 30 km. In a crowded city, the restocked stores keep their own pins.
 MAX_CITY_SPAN_DEGREES = 0.4
+MIN_SHARED_STEP_DEGREES = 0.25
+SHARED_CLUSTER_LIFETIME_SECONDS = 15
+WORLD_BOUNDS = Bounds(south=-90, west=-180, north=90, east=180)
 
 Statement = Select[*tuple[Any, ...]]
+Rows = list[dict[str, Any]]
 
 
 class ViewportStatements(NamedTuple):
@@ -36,8 +40,9 @@ async def get_viewport(work: UnitOfWork, viewer: User, query: ViewportQuery) -> 
     if query.south > query.north or query.west > query.east:
         raise InvalidRequestError("south must not exceed north, nor west east", field="query.south")
     bounds = expand_bounds_to_grid(Bounds(query.south, query.west, query.north, query.east))
-    statements = _build_statements(FilterKey.from_filters(query))
-    parameters = {
+    filters = FilterKey.from_filters(query)
+    statements = _build_statements(filters)
+    parameters: dict[str, Any] = {
         "now": work.now,
         "viewer_id": viewer.id,
         "lat_step": _get_cluster_step(bounds.north - bounds.south, CELL_LATITUDE_DEGREES),
@@ -45,19 +50,48 @@ async def get_viewport(work: UnitOfWork, viewer: User, query: ViewportQuery) -> 
         **bounds._asdict(),
     }
 
-    async def fetch_rows(statement: Statement) -> list[dict[str, Any]]:
-        result = await work.session.execute(statement, parameters)
-        names = list(result.keys())
-        return [dict(zip(names, row, strict=True)) for row in result]
-
     if await work.session.scalar(statements.store_count, parameters) <= MAX_LISTED_STORES:
-        return MapViewport.model_validate({"stores": await fetch_rows(statements.stores), "clusters": []})
+        stores = await _fetch_rows(work, statements.stores, parameters)
+        return MapViewport.model_validate({"stores": stores, "clusters": []})
+
     if bounds.east - bounds.west <= MAX_CITY_SPAN_DEGREES:
-        stores = await fetch_rows(statements.restocked_stores)
+        stores = await _fetch_rows(work, statements.restocked_stores, parameters)
         if len(stores) <= MAX_LISTED_STORES:
-            clusters = await fetch_rows(statements.clusters_without_restocks)
+            clusters = await _fetch_rows(work, statements.clusters_without_restocks, parameters)
             return MapViewport.model_validate({"stores": stores, "clusters": clusters})
-    return MapViewport.model_validate({"stores": [], "clusters": await fetch_rows(statements.clusters)})
+
+    is_wide = min(parameters["lat_step"], parameters["lng_step"]) >= MIN_SHARED_STEP_DEGREES
+    if is_wide and not filters.followed_only:
+        clusters = [
+            cluster
+            for cluster in await _get_shared_clusters(work, filters, parameters)
+            if bounds.south <= cluster["lat"] <= bounds.north and bounds.west <= cluster["lng"] <= bounds.east
+        ]
+    else:
+        clusters = await _fetch_rows(work, statements.clusters, parameters)
+    return MapViewport.model_validate({"stores": [], "clusters": clusters})
+
+
+async def _fetch_rows(work: UnitOfWork, statement: Statement, parameters: dict[str, Any]) -> Rows:
+    result = await work.session.execute(statement, parameters)
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result]
+
+
+async def _get_shared_clusters(work: UnitOfWork, filters: FilterKey, parameters: dict[str, Any]) -> Rows:
+    """Every store's cluster. A wide view reads most stores and is the same for all users, so it is cached."""
+    cache = _get_cluster_cache(work.now.timestamp() // SHARED_CLUSTER_LIFETIME_SECONDS)
+    key = (filters, parameters["lat_step"], parameters["lng_step"])
+    if key not in cache:
+        statement = _build_statements(filters).clusters
+        cache[key] = await _fetch_rows(work, statement, parameters | WORLD_BOUNDS._asdict())
+    return cache[key]
+
+
+@lru_cache(maxsize=1)
+def _get_cluster_cache(_period_index: float) -> dict[tuple[FilterKey, float, float], Rows]:
+    """Each period gets an empty cache, which evicts the previous one."""
+    return {}
 
 
 def _get_cluster_step(span_degrees: float, cell_degrees: float) -> float:

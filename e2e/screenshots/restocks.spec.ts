@@ -1,0 +1,107 @@
+import { captureScreen, setOffline } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import { getRestockCards, openReportForm, searchProduct, selectStore, submitReport } from '../support/restocks';
+
+test('feed, filters and restock', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('adult'));
+  await expect(getRestockCards(page, 'Jouets Bellecour')).toBeVisible();
+  await captureScreen(page, 'restocks-list');
+
+  await page.getByRole('button', { name: 'Filtres' }).click();
+  await page.getByRole('checkbox', { name: 'Tirage au sort' }).click();
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Coffret' }).click();
+  await captureScreen(page, 'restocks-filters');
+  await page.getByRole('button', { name: 'Voir les arrivages' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'restocks-no-match');
+  await page.getByRole('button', { name: 'Effacer les filtres' }).click();
+
+  for (const [storeName, name] of [
+    ['Hyper Part-Dieu', 'restock'],
+    ['Cartes Express', 'restock-online'],
+    ['Hyper Confluence', 'restock-sold-out'],
+  ] as const) {
+    if (name === 'restock-sold-out') {
+      await page.getByRole('checkbox', { name: 'Boosters' }).click();
+      await captureScreen(page, 'restocks-filtered');
+    }
+    await getRestockCards(page, storeName).first().click();
+    await expect(page.getByTestId('restock-panel')).toBeVisible();
+    await captureScreen(page, name);
+    await page.getByRole('button', { name: 'Retour' }).click();
+  }
+});
+
+test('map', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('adult'));
+  await expect(getRestockCards(page, 'Jouets Bellecour')).toBeVisible();
+  await page.getByRole('tab', { name: 'Carte' }).click();
+  const storePin = page.getByRole('button', { name: /^Hyper Gerland/ });
+  await expect(storePin).toBeVisible();
+  await captureScreen(page, 'restocks-map');
+
+  await page.getByRole('button', { name: /^Super Monplaisir/ }).click();
+  await captureScreen(page, 'restocks-map-store');
+
+  const map = page.getByRole('application');
+  for (let count = 0; count < 2; count++) await map.press('-');
+  await captureScreen(page, 'restocks-map-radius');
+  for (let count = 0; count < 5; count++) await map.press('-');
+  await expect(page.getByRole('button', { name: /^4 magasins/ })).toBeVisible();
+  await captureScreen(page, 'restocks-map-country');
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Centrer sur ma position' }).click();
+  await captureScreen(page, 'restocks-map-offline');
+});
+
+test('report form', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser());
+  await expect(getRestockCards(page, 'Jouets Bellecour')).toBeVisible();
+  await openReportForm(page);
+  await expect(page.getByRole('checkbox', { name: /^ETB Règne Delta/ })).toBeVisible();
+  await captureScreen(page, 'report-empty');
+
+  await page.getByRole('button', { name: 'Chercher un autre magasin' }).click();
+  await captureScreen(page, 'report-store-picker');
+  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
+
+  await page.getByRole('tab', { name: 'En ligne' }).click();
+  await page.getByRole('button', { name: /^Boosterie/ }).last().click();
+  await searchProduct(page, 'etb prismatique', 'ETB Évolutions Prismatiques');
+  await page.getByLabel(/^Prix vu/).fill('59,99');
+  await captureScreen(page, 'report-filled');
+  await submitReport(page);
+  await expect(page.getByText('Indiquez le mode d’achat.')).toBeVisible();
+  await captureScreen(page, 'report-errors');
+
+  await setOffline(page, true);
+  await page.getByRole('radio', { name: 'Beaucoup' }).click();
+  await page.getByRole('tab', { name: 'En magasin' }).click();
+  await selectStore(page, 'Le Dé Pipé');
+  await captureScreen(page, 'report-offline');
+  await submitReport(page);
+  await expect(getRestockCards(page, 'En attente')).toBeVisible();
+  await captureScreen(page, 'restocks-offline-pending');
+});
+
+test('empty, loading and error', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/restocks/unknown');
+  await expect(page.getByText('Cet arrivage n’est plus disponible')).toBeVisible();
+  await captureScreen(page, 'restock-not-found');
+
+  // Online restocks reach every feed, so the empty state needs a stubbed response.
+  const feedPattern = /\/restocks\?/;
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route(feedPattern, (route) => route.fulfill({ status: 500, headers }));
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Arrivages' })).toBeVisible();
+  await captureScreen(page, 'restocks-loading');
+  await expect(page.getByText(/impossible/)).toBeVisible();
+  await captureScreen(page, 'restocks-error');
+
+  await page.route(feedPattern, (route) => route.fulfill({ json: { items: [], nextCursor: null }, headers }));
+  await page.getByRole('button', { name: 'Réessayer' }).click();
+  await expect(page.getByText(/^Pas encore d’arrivage/)).toBeVisible();
+  await captureScreen(page, 'restocks-empty');
+});
