@@ -113,7 +113,7 @@ function BrowserMap({ ref, markers, ...props }: MapViewProps) {
     const bounds = getVisibleBounds(current);
     const features = clusterIndex.getClusters(
       [bounds.west, bounds.south, bounds.east, bounds.north],
-      Math.round(getZoom(current)),
+      Math.floor(getZoom(current)),
     );
     const prominentMarkers = markers.filter(
       ({ isProminent, position }) => isProminent && isWithinBounds(position, bounds),

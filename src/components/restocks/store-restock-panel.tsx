@@ -31,13 +31,14 @@ export function RestockStatusPanel({
   const status = getRestockStatus(restock, now);
   const availability = useAvailability(restock, status);
   const isActive = status === 'active';
+  const age = formatTimeAgo(restock.createdAt, now);
   const label = isActive && !restock.purchaseMode ? t('status.onShelf') : availability.label;
 
   return (
     <Panel testID="restock-panel" tone={isActive ? 'success' : undefined}>
       <Row wrap gap="xxs" align="baseline" justify="space-between">
         <Text variant="overline" color={isActive ? 'success' : availability.tone}>
-          {label} · {formatTimeAgo(restock.createdAt, now)}
+          {label} · {isActive ? age : t('status.arrived', { age })}
         </Text>
         {restock.confirmationCount > 0 && (
           <Text variant="caption">

@@ -25,7 +25,7 @@ export const report: typeof french = {
     title: 'Which products?',
     search: 'Find another product',
     priceLabel: 'Price seen: {{productName}}',
-    pricePlaceholder: 'Price (optional)',
+    price: 'Price seen (optional)',
     euroNotice: 'Prices are in euros: convert a price shown in Swiss francs.',
     limit: 'A report holds at most {{count}} products.',
   },

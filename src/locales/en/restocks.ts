@@ -16,6 +16,7 @@ export const restocks: typeof french = {
     reportedAt: 'reported at {{time}}',
   },
   status: {
+    arrived: 'arrived {{age}}',
     onShelf: 'On the shelf',
     in_store: { sold_out: 'Sold out', expired: 'Expired' },
     online: { sold_out: 'Sold out', expired: 'Expired' },
@@ -56,7 +57,6 @@ export const restocks: typeof french = {
     restockCount_one: '{{count, integer}} restock',
     restockCount_other: '{{count, integer}} restocks',
     hasRestock: 'restocked now',
-    noRestock: 'no restock',
     noStores: 'No stores in this area',
     onlineOnlyTitle: 'Online retailers are not on the map',
     offlineMessage: 'Only the stores already loaded are shown.',

@@ -23,7 +23,7 @@ export const report = {
     title: 'Quels produits ?',
     search: 'Chercher un autre produit',
     priceLabel: 'Prix vu : {{productName}}',
-    pricePlaceholder: 'Prix (facultatif)',
+    price: 'Prix vu (facultatif)',
     euroNotice: 'Les prix sont en euros : convertissez un prix affiché en francs suisses.',
     limit: 'Un signalement contient au plus {{count}} produits.',
   },

@@ -14,6 +14,7 @@ export const restocks = {
     reportedAt: 'signalé à {{time}}',
   },
   status: {
+    arrived: 'arrivé {{age}}',
     onShelf: 'En rayon',
     in_store: { sold_out: 'Plus en rayon', expired: 'Expiré' },
     online: { sold_out: 'Épuisé', expired: 'Expiré' },
@@ -54,7 +55,6 @@ export const restocks = {
     restockCount_one: '{{count, integer}} arrivage',
     restockCount_other: '{{count, integer}} arrivages',
     hasRestock: 'arrivage en cours',
-    noRestock: 'aucun arrivage',
     noStores: 'Aucun magasin dans cette zone',
     onlineOnlyTitle: 'Les boutiques en ligne ne sont pas sur la carte',
     offlineMessage: 'Seuls les magasins déjà chargés sont affichés.',

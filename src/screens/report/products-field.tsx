@@ -35,11 +35,13 @@ function EntryPrice({ entry, showsError, onChangeText }: EntryPriceProps) {
   const limits = { minCents: MIN_PRICE_CENTS, maxCents: MAX_PRICE_CENTS };
   return (
     <View style={styles.price}>
+      <Text variant="captionStrong" color="textSecondary" aria-hidden>
+        {t('products.price')}
+      </Text>
       <Row>
         <PriceField
           hideLabel
           label={t('products.priceLabel', { productName: entry.product.name })}
-          placeholder={t('products.pricePlaceholder')}
           value={entry.priceText}
           onChangeText={onChangeText}
           onBlur={() => setWasBlurred(true)}

@@ -32,9 +32,8 @@ export function MapStoreCard({ store, productTypes }: MapStoreCardProps) {
   }
 
   const details = [
-    t(`common:storeKinds.${store.kind}`),
+    t(`common:storeKindsLong.${store.kind}`),
     formatDistance(computeDistanceKm(home.position, store)),
-    t(store.restockId ? 'map.hasRestock' : 'map.noRestock'),
   ];
   return (
     <Panel testID="map-store-card" style={styles.panel}>

@@ -76,7 +76,7 @@ export function RestocksScreen() {
   return (
     <Screen header={header} scroll={false} padded={false}>
       {view === 'map' && map.isAvailable ? (
-        <RestockMap filters={filters} radiusKm={radiusKm} />
+        <RestockMap key={JSON.stringify(home.position)} filters={filters} radiusKm={radiusKm} />
       ) : (
         <View style={styles.feed}>
           <RestockFeed key={listKey} filters={filters} radiusKm={radiusKm} />

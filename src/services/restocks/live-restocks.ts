@@ -6,6 +6,7 @@ import { followedStoresQuery } from '@/services/stores/store-queries';
 import { currentUserQuery } from '@/services/users/current-user';
 
 import { addRestock, removeRestock, updateRestock } from './restock-cache';
+import { restockKeys } from './restock-keys';
 
 export function isStoreFollowed(queryClient: QueryClient, storeId: string): boolean {
   const stores = queryClient.getQueryData(followedStoresQuery.queryKey) ?? [];
@@ -20,6 +21,14 @@ export function receiveRestock(queryClient: QueryClient, restock: Restock): void
   const distanceKm = getStoreDistanceKm(restock.store, user.home.position);
   const isFollowed = isStoreFollowed(queryClient, restock.store.id);
   addRestock(queryClient, { ...restock, store: { ...restock.store, distanceKm } }, isFollowed);
+}
+
+export async function refetchRestocks(queryClient: QueryClient): Promise<void> {
+  const filters = { queryKey: restockKeys.all };
+  // An invalidation joins a first load in flight, whose response can predate the connection.
+  const firstLoadCount = queryClient.isFetching({ ...filters, predicate: ({ state }) => !state.data });
+  await queryClient.invalidateQueries(filters);
+  if (firstLoadCount > 0) await queryClient.invalidateQueries(filters);
 }
 
 export function applyFeedEvent(queryClient: QueryClient, event: ServerEvent): void {

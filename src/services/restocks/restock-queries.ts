@@ -1,4 +1,5 @@
 import {
+  hashKey,
   infiniteQueryOptions,
   keepPreviousData,
   skipToken,
@@ -12,7 +13,7 @@ import { MINUTE_MS } from '@/lib/date-format';
 import { useCurrentUser } from '@/services/users/current-user';
 
 import { isStoreFollowed } from './live-restocks';
-import { findListedRestock, flattenPages } from './restock-cache';
+import { findListedRestock, flattenPages, shareRestocks } from './restock-cache';
 import { restockKeys, type FeedQuery, type ListScope, type ViewportQuery } from './restock-keys';
 import { isInScope } from './restock-rules';
 
@@ -37,6 +38,7 @@ function createListOptions(scope: ListScope) {
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
+    structuralSharing: shareRestocks,
   });
 }
 
@@ -56,6 +58,7 @@ export function useRestockFeed(query: FeedQuery) {
 
   return useInfiniteQuery({
     ...createListOptions(scope),
+    meta: { persist: hashKey(unfilteredKey) === hashKey(restockKeys.list(scope)) },
     initialData() {
       const unfiltered = queryClient.getQueryData(unfilteredKey);
       if (!unfiltered) return undefined;
@@ -91,6 +94,7 @@ export function useRestock(id: string | null) {
         : async ({ signal }) => (await getRestock({ path: { report_id: id }, signal })).data,
     initialData: () => findListed()?.restock,
     initialDataUpdatedAt: () => findListed()?.updatedAt,
+    meta: { persist: false },
   });
 }
 

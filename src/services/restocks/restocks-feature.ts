@@ -1,11 +1,10 @@
 import type { Feature } from '@/services/account/feature';
 
-import { applyFeedEvent } from './live-restocks';
-import { restockKeys } from './restock-keys';
+import { applyFeedEvent, refetchRestocks } from './live-restocks';
 import { reportWrite, voteWrite } from './restock-writes';
 
 export const restocksFeature: Feature = {
   writes: [reportWrite, voteWrite],
   handleEvent: (event, { queryClient }) => applyFeedEvent(queryClient, event),
-  catchUp: ({ queryClient }) => queryClient.invalidateQueries({ queryKey: restockKeys.all }),
+  catchUp: ({ queryClient }) => refetchRestocks(queryClient),
 };
