@@ -1,6 +1,12 @@
 import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { getRestockCards, openReportForm, searchProduct, selectStore, submitReport } from '../support/restocks';
+import {
+  getRestockCards,
+  openReportForm,
+  searchProduct,
+  selectStore,
+  sendReport,
+} from '../support/restocks';
 
 test('feed, filters and restock', async ({ getTestLogin, openApp }) => {
   const page = await openApp(getTestLogin('adult'));
@@ -67,11 +73,14 @@ test('report form', async ({ createUser, openApp }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
 
   await page.getByRole('tab', { name: 'En ligne' }).click();
-  await page.getByRole('button', { name: /^Boosterie/ }).last().click();
+  await page
+    .getByRole('button', { name: /^Boosterie/ })
+    .last()
+    .click();
   await searchProduct(page, 'etb prismatique', 'ETB Évolutions Prismatiques');
   await page.getByLabel(/^Prix vu/).fill('59,99');
   await captureScreen(page, 'report-filled');
-  await submitReport(page);
+  await sendReport(page);
   await expect(page.getByText('Indiquez le mode d’achat.')).toBeVisible();
   await captureScreen(page, 'report-errors');
 
@@ -80,7 +89,7 @@ test('report form', async ({ createUser, openApp }) => {
   await page.getByRole('tab', { name: 'En magasin' }).click();
   await selectStore(page, 'Le Dé Pipé');
   await captureScreen(page, 'report-offline');
-  await submitReport(page);
+  await sendReport(page);
   await expect(getRestockCards(page, 'En attente')).toBeVisible();
   await captureScreen(page, 'restocks-offline-pending');
 });
@@ -100,7 +109,9 @@ test('empty, loading and error', async ({ createUser, openApp }) => {
   await expect(page.getByText(/impossible/)).toBeVisible();
   await captureScreen(page, 'restocks-error');
 
-  await page.route(feedPattern, (route) => route.fulfill({ json: { items: [], nextCursor: null }, headers }));
+  await page.route(feedPattern, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null }, headers }),
+  );
   await page.getByRole('button', { name: 'Réessayer' }).click();
   await expect(page.getByText(/^Pas encore d’arrivage/)).toBeVisible();
   await captureScreen(page, 'restocks-empty');

@@ -26,7 +26,10 @@ export function receiveRestock(queryClient: QueryClient, restock: Restock): void
 export async function refetchRestocks(queryClient: QueryClient): Promise<void> {
   const filters = { queryKey: restockKeys.all };
   // An invalidation joins a first load in flight, whose response can predate the connection.
-  const firstLoadCount = queryClient.isFetching({ ...filters, predicate: ({ state }) => !state.data });
+  const firstLoadCount = queryClient.isFetching({
+    ...filters,
+    predicate: ({ state }) => !state.data,
+  });
   await queryClient.invalidateQueries(filters);
   if (firstLoadCount > 0) await queryClient.invalidateQueries(filters);
 }

@@ -1,4 +1,10 @@
-import { replaceEqualDeep, type InfiniteData, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  replaceEqualDeep,
+  type InfiniteData,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import type { MapViewport, PageRestock, Restock } from '@/api';
 
@@ -18,10 +24,15 @@ export function flattenPages({ pages }: RestockPages): Restock[] {
 export function shareRestocks(previous: unknown, next: unknown): unknown {
   // An array is the result of `flattenPages`, whose items are already shared.
   if (previous === undefined || Array.isArray(next)) return next;
-  const previousById = new Map(flattenPages(previous as RestockPages).map((item) => [item.id, item]));
+  const previousById = new Map(
+    flattenPages(previous as RestockPages).map((item) => [item.id, item]),
+  );
   const { pages, pageParams } = next as RestockPages;
   const shareItem = (item: Restock) => replaceEqualDeep(previousById.get(item.id), item);
-  return { pageParams, pages: pages.map((page) => ({ ...page, items: page.items.map(shareItem) })) };
+  return {
+    pageParams,
+    pages: pages.map((page) => ({ ...page, items: page.items.map(shareItem) })),
+  };
 }
 
 /** `update` returns undefined to leave a query alone, so that its observers are not notified. */
