@@ -1,5 +1,5 @@
 import { waitForSocket } from './support/alerts';
-import { setOffline } from './support/device';
+import { setOffline, waitForCacheSave } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getRestockCards, PARIS_HOME, postReport } from './support/restocks';
 
@@ -26,10 +26,9 @@ test('a cold start offline shows the cached feed under a stale banner', async ({
 }) => {
   const page = await openApp(await createUser(PARIS_HOME));
   await expect(getRestockCards(page, 'Cartes Voltaire')).toBeVisible();
+  await waitForCacheSave(page);
   await setOffline(page, true);
 
-  // The cache is written to SQLite a moment after it changes.
-  await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
   await page.reload();
 
   await expect(page.getByRole('status').filter({ hasText: 'Hors ligne' })).toBeVisible();
