@@ -71,7 +71,8 @@ interface PinProps {
   appearance: MarkerAppearance;
   /** The clustering library reads `coordinate` and `cluster` from its direct children. */
   coordinate: LatLng;
-  cluster: boolean;
+  /** Never true: the library copies it into its index, which then mistakes the pin for a cluster. */
+  cluster?: false;
   identifier: string;
   onPress(): void;
 }
@@ -88,7 +89,7 @@ function Pin({ appearance, cluster, ...markerProps }: PinProps) {
       ref={markerRef}
       accessibilityLabel={appearance.accessibilityLabel}
       anchor={CENTER_ANCHOR}
-      zIndex={cluster ? 0 : 1}
+      zIndex={cluster === false ? 1 : 0}
       tracksViewChanges={false}
       stopPropagation
       {...markerProps}
@@ -131,7 +132,7 @@ function NativeMap({ ref, markers, circles, onMarkerPress, ...props }: MapViewPr
           identifier={marker.id}
           appearance={marker}
           coordinate={convertToCoordinate(marker.position)}
-          cluster={!marker.isProminent}
+          cluster={marker.isProminent ? false : undefined}
           onPress={() => onMarkerPress(marker.id)}
         />
       )),
@@ -151,7 +152,6 @@ function NativeMap({ ref, markers, circles, onMarkerPress, ...props }: MapViewPr
         identifier={identifier}
         appearance={props.describeCluster(markerIds)}
         coordinate={{ latitude, longitude }}
-        cluster
         onPress={onPress}
       />
     );
