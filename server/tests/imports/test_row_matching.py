@@ -184,3 +184,8 @@ def test_unknown_condition_is_flagged():
     row = match_line("151;25;Correct", header="set;number;condition")
 
     assert (row.condition, row.unknown_condition) == ("NM", "Correct")
+
+
+@pytest.mark.parametrize("price", ["1250.5", "1 250,50 €", "€1,250.50", "1.250,50"])
+def test_maximum_price_is_read_in_any_notation(price):
+    assert match_line(f"151;25;oui;{price}", header="set;number;wanted;max price").max_price_eur == 1250.5

@@ -3,7 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import type { FilesAdapter, LocalFile } from '@/adapters/files';
-import { createImport, previewImport, type ColumnAssignment, type ImportOptions } from '@/api';
+import {
+  createImport,
+  previewImport,
+  type BodyCreateImport,
+  type ColumnAssignment,
+  type ImportOptions,
+} from '@/api';
 import { useAccount } from '@/services/account/account-context';
 import { syncBinder } from '@/services/binder/binder-sync';
 import { ApiError } from '@/services/http/api-error';
@@ -19,7 +25,7 @@ async function buildUpload(files: FilesAdapter, file: LocalFile, options: Import
   formData.append('options', JSON.stringify(options));
   return {
     // The generated type requires a body, which `bodySerializer` replaces.
-    body: { file: new Blob() },
+    body: {} as BodyCreateImport,
     bodySerializer: () => formData,
     timeout: UPLOAD_TIMEOUT_MS,
   };

@@ -10,6 +10,7 @@ from arrivage.core.text import normalize_text
 # "1,000" could be one or a thousand, so at most two zero decimals are accepted.
 QUANTITY_PATTERN = re.compile(r"[x×+]?([0-9]{1,9})(?:[.,]00?)?[x×]?", re.IGNORECASE)
 PRICE_PATTERN = re.compile(r"€?([0-9]{1,7}(?:[.,][0-9]{1,2})?)€?")
+THOUSANDS_SEPARATOR_PATTERN = re.compile(r"[.,'’](?=[0-9]{3}\b)")
 GRADE_PATTERN = re.compile(
     r"([A-Za-z]+) ?(\d+(?:[.,]5)?)(?:[.,]0)?\b.*?(Pristine|Black Label)?$", re.IGNORECASE
 )
@@ -47,7 +48,7 @@ def parse_trade_quantity(text: str, quantity: int) -> int:
 
 
 def parse_price(text: str) -> Decimal | None:
-    match = PRICE_PATTERN.fullmatch("".join(text.split()))
+    match = PRICE_PATTERN.fullmatch(THOUSANDS_SEPARATOR_PATTERN.sub("", "".join(text.split())))
     price = Decimal(match[1].replace(",", ".")) if match else None
     return price if price and price <= MAX_WANT_PRICE_EUR else None
 
