@@ -3,7 +3,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any, TypeVar
 
-from sqlalchemy import inspect, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -76,7 +76,7 @@ async def write_changed_rows(
         statement = insert(model).execution_options(render_nulls=True)
         await work.session.execute(
             statement.on_conflict_do_update(
-                index_elements=inspect(model).primary_key,
+                index_elements=model.__mapper__.primary_key,
                 set_={name: statement.excluded[name] for name in (*names, "revision")},
             ),
             changed_rows,

@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from datetime import timedelta
+from typing import Any
 
 from sqlalchemy import CompoundSelect, Select, Text, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
@@ -49,7 +50,7 @@ async def list_card_summaries(work: UnitOfWork, card_ids: Iterable[str]) -> list
     column_names = list(result.keys())
     summaries: dict[str, CardSummary] = {}
     for row in result.all():
-        fields = dict(zip(column_names, row, strict=True))
+        fields: dict[str, Any] = dict(zip(column_names, row, strict=True))
         card_id, has_image = fields["id"], fields["has_image"]
         if card_id not in summaries:
             summaries[card_id] = CardSummary(

@@ -98,8 +98,8 @@ class SetIndex:
             return SetResolution(self._add_subsets(set_ids))
         if set_ids := self.ids_by_code.get(build_code_key(untagged_text)):
             return SetResolution(self._add_subsets(set_ids))
-        if set_ids := self._find_trainer_kits(text):
-            return SetResolution(set_ids)
+        if kit_ids := self._find_trainer_kits(text):
+            return SetResolution(kit_ids)
         for key in name_keys:
             match = process.extractOne(
                 key, self.ids_by_name.keys(), scorer=fuzz.ratio, score_cutoff=MIN_SIMILARITY
@@ -140,7 +140,7 @@ class SetIndex:
 
     def _index_names(self) -> dict[str, list[str]]:
         """A catalogue name hides a derived name with the same key, which hides an alias."""
-        series_names = defaultdict(set)
+        series_names: dict[str, set[str]] = defaultdict(set)
         for card_set in self.sets.values():
             series_names[card_set.series_id] |= {card_set.series_name_fr, card_set.series_name_en}
         levels: tuple[dict[str, list[str]], ...] = (defaultdict(list), defaultdict(list), defaultdict(list))
