@@ -1,18 +1,19 @@
 """Rows that a loader writes and moderators edit. An edited column keeps its value on every reload."""
 
 from collections.abc import Mapping
-from typing import Annotated, Protocol
+from typing import Annotated
 
 from pydantic import StringConstraints
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ARRAY, Text
+from sqlalchemy.orm import Mapped, mapped_column
 
 SingleLineText = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200, pattern=r"^[^\x00-\x1f]*$")
 ]
 
 
-class EditableRow(Protocol):
-    edited_fields: Mapped[list[str]]
+class EditableRow:
+    edited_fields: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
 
 
 def apply_edited_values(row: EditableRow, values: Mapping[str, object]) -> None:

@@ -7,7 +7,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Date, Numeric, Row, bindparam, case, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from arrivage.core.geo import Position, build_radius_condition
 from arrivage.core.unit_of_work import UnitOfWork
@@ -37,7 +37,7 @@ def build_median(price: Any) -> ColumnElement[Decimal]:
 IS_VISIBLE = PriceSighting.hidden_at.is_(None)
 # Null outside the window, where the aggregates ignore it.
 RECENT_PRICE = case((PriceSighting.created_at >= bindparam("window_start"), PriceSighting.price_eur))
-LATEST_PRICE = array_agg(
+LATEST_PRICE = func.array_agg(
     aggregate_order_by(PriceSighting.price_eur, PriceSighting.created_at.desc(), PriceSighting.id)
 )[1]
 LATEST_SEEN_AT = func.max(PriceSighting.created_at).label("latest_seen_at")

@@ -2,10 +2,11 @@ from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import ARRAY, CheckConstraint, Text
+from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from arrivage.core.database import Base, UuidPrimaryKey
+from arrivage.core.edited_fields import EditableRow
 
 
 class ProductType(StrEnum):
@@ -16,7 +17,7 @@ class ProductType(StrEnum):
     OTHER = "other"
 
 
-class Product(Base):
+class Product(EditableRow, Base):
     __tablename__ = "products"
     __table_args__ = (CheckConstraint("rrp_eur > 0", name="rrp"),)
 
@@ -33,5 +34,3 @@ class Product(Base):
     release_date: Mapped[date | None]
     # False once the product has left the product list. Its reports and prices remain.
     listed: Mapped[bool] = mapped_column(server_default="true")
-    # The columns that a moderator has set, which a reload leaves alone.
-    edited_fields: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")

@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, func
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from arrivage.core.database import Base, UuidPrimaryKey
+from arrivage.core.edited_fields import EditableRow
 from arrivage.core.schemas import Country
 
 
@@ -22,7 +23,7 @@ class StoreStatus(StrEnum):
     CLOSED = "closed"
 
 
-class Store(Base):
+class Store(EditableRow, Base):
     __tablename__ = "stores"
     __table_args__ = (
         Index(None, "lat", "lng"),
@@ -48,8 +49,6 @@ class Store(Base):
     status: Mapped[StoreStatus] = mapped_column(default=StoreStatus.ACTIVE)
     # normalize_text of the name and the address.
     search_text: Mapped[str]
-    # The columns that a moderator has set, which a reload leaves alone.
-    edited_fields: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 
