@@ -8,7 +8,7 @@ import {
   submitPrice,
   typePrice,
 } from './support/prices';
-import { findStore } from './support/restocks';
+import { findStore } from './support/alerts';
 
 test('acceptance check 4: €60 against an RRP of €50.00 shows +20 %', async ({
   createUser,
