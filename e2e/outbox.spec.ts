@@ -1,5 +1,5 @@
 import { findStore, findUnreportedProduct, submitReport } from './support/alerts';
-import { answerConfirmation, setOffline, waitForCacheSave } from './support/device';
+import { answerConfirmation, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { queueSettingsChange, refuseNextSettingsChange } from './support/outbox';
 
@@ -7,7 +7,6 @@ import { queueSettingsChange, refuseNextSettingsChange } from './support/outbox'
 async function openOutboxWithPendingWrite(openApp, user) {
   const page = await openApp(user, '/alert-settings');
   await expect(page.getByRole('switch', { name: /Prix maximum/ })).toBeVisible();
-  await waitForCacheSave(page);
   await setOffline(page, true);
   await queueSettingsChange(page, /Prix maximum/);
   await page.goto('/outbox');

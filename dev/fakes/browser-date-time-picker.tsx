@@ -1,12 +1,12 @@
-import type { ChangeEvent } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
-
 import {
   controlStyles,
   formatControlText,
   type DateTimePickerProps,
 } from '@/adapters/date-time-control';
+import type { ChangeEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
 
 /** Splits `value` into the local `YYYY-MM-DD` and `HH:mm` strings that HTML inputs use. */
 function toInputValues(value: Date) {

@@ -12,7 +12,7 @@ export function storeEmail(mailDirectory: string, email: ReceivedEmail): void {
   appendFileSync(getMailboxPath(mailDirectory, email.recipient), `${JSON.stringify(email)}\n`);
 }
 
-export function listEmails(mailDirectory: string, recipient: string): ReceivedEmail[] {
+function listEmails(mailDirectory: string, recipient: string): ReceivedEmail[] {
   const mailboxPath = getMailboxPath(mailDirectory, recipient);
   if (!existsSync(mailboxPath)) return [];
   const lines = readFileSync(mailboxPath, 'utf8').trim().split('\n');

@@ -1,3 +1,4 @@
+import { currentUserQuery } from '@/services/users/current-user';
 import { openTestAccount } from '@/testing/test-account';
 
 import { deleteAccountData } from './open-account';
@@ -22,6 +23,16 @@ test('a query is restored after a restart', async () => {
   const { queryClient } = await restartApp(await openAccountWithCachedFeed());
 
   expect(queryClient.getQueryData(queryKey)).toBe('cached');
+});
+
+test('the profile survives a restart that follows it immediately', async () => {
+  const account = await openAccountWithCachedFeed();
+  account.queryClient.setQueryData(currentUserQuery.queryKey, { displayName: 'Alex' });
+  await account.close();
+
+  const { queryClient } = await openTestAccount([], { adapters: account.adapters });
+
+  expect(queryClient.getQueryData(currentUserQuery.queryKey)).toEqual({ displayName: 'Alex' });
 });
 
 test('a query whose refetch failed is restored with its last data', async () => {

@@ -3,6 +3,7 @@ import { initializeDatabase } from '@/database/database';
 import { keyValueMigration } from '@/database/key-value-table';
 import { outboxMigration } from '@/database/outbox-table';
 import { Outbox } from '@/services/outbox/outbox';
+import { persistCurrentUser } from '@/services/users/current-user';
 import type { Session } from '@/stores/session-store';
 
 import type { Account } from './account-context';
@@ -26,14 +27,16 @@ export async function openAccount(
     ...features.flatMap((feature) => feature.migrations ?? []),
   ]);
   const queryClient = createQueryClient();
-  const stopPersisting = await persistQueryCache(queryClient, database);
+  const stopPersistingCache = await persistQueryCache(queryClient, database);
+  const stopPersistingUser = await persistCurrentUser(queryClient, database);
   const definitions = features.flatMap((feature) => feature.writes ?? []);
   const outbox = new Outbox({ database, queryClient, definitions, token: session.token });
   await outbox.start();
 
   async function releaseResources() {
     outbox.stop();
-    stopPersisting();
+    stopPersistingCache();
+    stopPersistingUser();
     queryClient.clear();
     await database.close();
   }
