@@ -91,7 +91,7 @@ test('two collectors go from a match to a completed trade', async ({ createUser,
     await alexPage.getByRole('checkbox', { name: alexCard.nameFr }).click();
     await alexPage.getByRole('checkbox', { name: camilleCard.nameFr }).click();
     await getButton(alexPage, 'Envoyer l’offre').click();
-    await expect(alexPage.getByText(/En attente de la réponse de Camille/)).toBeVisible();
+    await expect(alexPage.getByText('En attente de sa réponse')).toBeVisible();
   });
 
   await test.step('Camille asks for 5 € more', async () => {
@@ -102,7 +102,7 @@ test('two collectors go from a match to a completed trade', async ({ createUser,
     await camillePage.getByRole('textbox', { name: 'Montant' }).fill('5');
     await expect(camillePage.getByText(/Alex \d+ vous paie 5\s€/)).toBeVisible();
     await getButton(camillePage, 'Envoyer la contre-offre').click();
-    await expect(getButton(alexPage, /^Contre-offre de Camille.*1 carte \+ 5\s€ ·/)).toBeVisible();
+    await expect(getButton(alexPage, /^Contre-offre reçue, Vous donnez 1 carte \+ 5\s€/)).toBeVisible();
   });
 
   await test.step('they chat, and Alex accepts', async () => {

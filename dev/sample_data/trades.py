@@ -38,8 +38,8 @@ async def build_terms(
 ) -> TermsInput:
     options = await get_trade_options(work, sender, recipient.id, None)
     return TermsInput(
-        give=build_lines(options.give[:2]),
-        receive=build_lines(options.receive[:3]),
+        give=build_lines(options.give[-4:][:2]),
+        receive=build_lines(options.receive[-4:][:3]),
         cash_eur=Decimal(cash_eur),
         message=message,
     )
@@ -92,38 +92,38 @@ async def seed_trades(work: UnitOfWork) -> None:
         user.completed_trade_count = trade_count
     script = Script(work, work.now)
 
-    await script.propose(200, alex, camille, 0, "Bonjour Camille, cet échange vous tente ?")
+    await script.propose(200, alex, camille, 0, "Bonjour Camille, cet échange vous tente ?")
     await offers.decline_offer(*await script.start_step(camille), revision_number=1)
     await script.start_step(alex)
 
-    await script.propose(150, ines, alex, 0, "Bonjour ! Je passe à Lyon 3e cette semaine.")
+    await script.propose(150, ines, alex, 0, "Bonjour ! Je passe à Lyon 3e cette semaine.")
     await offers.cancel_offer(*await script.start_step(ines))
     await script.start_step(alex)
 
-    await script.propose(120, lina, alex, 2, "Bonjour, une carte contre une carte ?")
+    await script.propose(120, lina, alex, 2, "Bonjour, une carte contre une carte ?")
     await offers.accept_offer(*await script.start_step(alex), revision_number=1)
     await script.set_meeting(lina, "Carte Blanche", days_ahead=1)
     work.now += timedelta(days=2)
     await offers.complete_offer(*await script.start_step(lina))
-    await script.send_message(alex, "Merci, à une prochaine !")
+    await script.send_message(alex, "Merci, à une prochaine !")
 
     await script.propose(50, alex, theo, 12, "Bonjour Théo, je vous les achète volontiers.")
 
     await script.propose(30, ines, alex, 0, "Je retente ma chance, avec plus de temps cette fois.")
     await offers.accept_offer(*await script.start_step(alex), revision_number=1)
 
-    await script.propose(26, alex, camille, 0, "Bonjour ! J’ai deux cartes de votre liste.")
-    await script.counter(camille, alex, -5, "Avec 5 € en plus, c’est parfait pour moi.")
+    await script.propose(26, alex, camille, 0, "Bonjour ! J’ai deux cartes de votre liste.")
+    await script.counter(camille, alex, -5, "Avec 5 € en plus, c’est parfait pour moi.")
     await offers.accept_offer(*await script.start_step(alex), revision_number=2)
     work.now = script.end_time - timedelta(hours=1)
-    await script.send_message(camille, "Ça me va ! Elles sont sous sleeve depuis l’ouverture.")
-    await script.send_message(alex, "Parfait. Dans l’après-midi ?")
+    await script.send_message(camille, "Ça me va ! Elles sont sous sleeve depuis l’ouverture.")
+    await script.send_message(alex, "Parfait. Dans l’après-midi ?")
     await script.set_meeting(camille, "Le Repaire des Cartes", days_ahead=6)
     await script.start_step(alex)
 
-    await script.propose(5, alex, margaux, 0, "Bonjour Margaux, un échange à la Part-Dieu ?")
-    await script.counter(margaux, alex, -3, "D’accord si vous ajoutez 3 €.")
+    await script.propose(5, alex, margaux, 0, "Bonjour Margaux, un échange à la Part-Dieu ?")
+    await script.counter(margaux, alex, -3, "D’accord si vous ajoutez 3 €.")
 
-    await script.propose(2, yanis, alex, 0, "Salut ! Je suis dans le quartier, dispo ce soir.")
-    await script.propose(3, ines, camille, 4, "Bonjour Camille, vos cartes sont-elles toujours disponibles ?")
+    await script.propose(2, yanis, alex, 0, "Salut ! Je suis dans le quartier, dispo ce soir.")
+    await script.propose(3, ines, camille, 4, "Bonjour Camille, vos cartes sont-elles toujours disponibles ?")
     work.now = script.end_time

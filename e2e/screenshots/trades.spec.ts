@@ -49,7 +49,7 @@ test('offers in every state', async ({ getTestLogin, openApp }) => {
   for (const offer of (await user.api.listOffers()).items) {
     await page.goto(`/offers/${offer.id}`);
     const name = `offer-${offer.status}-${offer.counterpart?.displayName.toLowerCase()}`;
-    await captureWithText(page, /Votre offre|Offre de/, name);
+    await captureWithText(page, /Votre offre|Offre reçue/, name);
     if (offer.status !== 'accepted') continue;
     if (offer.meeting) {
       await getButton(page, /^Voir le détail/).click();
@@ -111,8 +111,11 @@ test('empty, loading and error states', async ({ createUser, openApp }) => {
 });
 
 test('no meeting place nearby', async ({ createUser, openApp }) => {
-  const { alex, createOffer } = await createTraders(createUser, { lat: 48.48, lng: 2.38 });
+  const { alex, createOffer } = await createTraders(createUser);
   const page = await openApp(alex, (await createOffer({ isAccepted: true })).route);
+  // Every city of the sample data has a verified store.
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route('**/meeting-places', (route) => route.fulfill({ json: [], headers }));
   await getButton(page, 'Fixer le rendez-vous').click();
   await captureWithText(page, 'Suggérer un magasin', 'meeting-empty');
 });

@@ -8,7 +8,7 @@ import type { NewUser } from './users';
 type CreateUser = (overrides?: NewUser) => Promise<TestUser>;
 
 /** Paris has two verified stores and two others in the sample data. */
-export const PARIS = { lat: 48.859, lng: 2.38 };
+const PARIS = { lat: 48.859, lng: 2.38 };
 const LATITUDE_DEGREES_PER_200_M = 0.0018;
 
 function buildLine(card: CardSummary) {
@@ -29,11 +29,11 @@ async function stockBinder(user: TestUser, offered: CardSummary, wanted: CardSum
  * Two collectors 200 m apart, each with one card for trade that the other wants. Other tests'
  * users live nearby too, so the names are unique.
  */
-export async function createTraders(createUser: CreateUser, position = PARIS) {
+export async function createTraders(createUser: CreateUser) {
   const suffix = randomInt(100_000, 1_000_000);
-  const nearbyPosition = { ...position, lat: position.lat + LATITUDE_DEGREES_PER_200_M };
+  const nearbyPosition = { ...PARIS, lat: PARIS.lat + LATITUDE_DEGREES_PER_200_M };
   const [alex, camille] = await Promise.all([
-    createUser({ displayName: `Alex ${suffix}`, home: { position } }),
+    createUser({ displayName: `Alex ${suffix}`, home: { position: PARIS } }),
     createUser({ displayName: `Camille ${suffix}`, home: { position: nearbyPosition } }),
   ]);
   const { cards } = await alex.api.getSet({ path: { set_id: 'demo2' } });

@@ -18,16 +18,18 @@ export function CopySummary({ copy, badge }: { copy: TradeCopy; badge?: ReactNod
   const { formatMoney } = useFormat();
   const { formatCopy } = useCardText();
   const detail = (
-    <Row wrap gap="xxs">
-      <Text variant="caption" color="textSecondary">
-        {formatCopy(copy.card, copy)}
-      </Text>
-      {badge}
+    <>
+      <Row wrap gap="xxs">
+        <Text variant="caption" color="textSecondary">
+          {formatCopy(copy.card, copy)}
+        </Text>
+        {badge}
+        <Text variant="price" style={styles.value}>{formatMoney(getCopyCents(copy))}</Text>
+      </Row>
       {copy.grade ? <Text variant="caption">{t('terms.ungradedValue')}</Text> : null}
-    </Row>
+    </>
   );
-  const value = <Text variant="price">{formatMoney(getCopyCents(copy))}</Text>;
-  return <CardRow card={copy.card} detail={detail} trailing={value} />;
+  return <CardRow card={copy.card} detail={detail} />;
 }
 
 /** The title of one side of an offer, with its card count and indicative total. */
@@ -56,4 +58,5 @@ const styles = StyleSheet.create({
   // The rows below stay in place when the total appears.
   heading: { minHeight: typography.price.lineHeight },
   title: { flexGrow: 1 },
+  value: { marginLeft: 'auto' },
 });

@@ -7,9 +7,8 @@ import type { StoredWrite } from '@/database/outbox-table';
 import { useErrorMessage } from '@/hooks/use-error-message';
 
 import { Button } from '../button';
-import { FieldError } from '../field-error';
-import { Row } from '../row';
 import { SyncBadge } from '../sync-badge';
+import { Text } from '../text';
 
 /** The pending badge, or the reason for a refusal with a link to Retry and Discard. */
 export function QueuedWriteStatus({ write: { failure } }: { write: StoredWrite }) {
@@ -17,17 +16,15 @@ export function QueuedWriteStatus({ write: { failure } }: { write: StoredWrite }
   const getErrorMessage = useErrorMessage();
   return (
     <View style={styles.status}>
-      <Row wrap>
-        {failure && (
-          <Button
-            variant="text"
-            label={t('resolveFailure')}
-            onPress={() => router.push('/outbox')}
-          />
-        )}
-        <SyncBadge status={failure ? 'failed' : 'pending'} />
-      </Row>
-      <FieldError message={failure && getErrorMessage(failure)} />
+      <SyncBadge status={failure ? 'failed' : 'pending'} />
+      {failure && (
+        <>
+          <Text variant="caption" color="danger" align="right" role="alert">
+            {getErrorMessage(failure)}
+          </Text>
+          <Button variant="text" label={t('resolveFailure')} onPress={() => router.push('/outbox')} />
+        </>
+      )}
     </View>
   );
 }

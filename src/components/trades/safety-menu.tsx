@@ -78,7 +78,7 @@ export function SafetyMenu({ subject, onClose, leadingActions = [] }: SafetyMenu
     <>
       <ActionSheet
         visible={subject !== null}
-        title={subject?.messageId ? t('thread.messageMenu', { name }) : name}
+        title={subject?.messageId ? t('thread.messageMenu') : name}
         actions={subject ? listActions(subject) : []}
         onClose={onClose}
       />

@@ -40,10 +40,16 @@ function useThumbnailLayout(centreWidth: number) {
   return { count, width: Math.min(width, MAX_THUMBNAIL_WIDTH) };
 }
 
-function Side({ side, kind }: { side: PreviewSide; kind: SwapPreviewProps['kind'] }) {
+interface SideProps {
+  side: PreviewSide;
+  kind: SwapPreviewProps['kind'];
+  alignsRight?: boolean;
+}
+
+function Side({ side, kind, alignsRight }: SideProps) {
   const { t } = useTranslation('trades');
   const { formatAttributes } = useCardText();
-  const { count, width } = useThumbnailLayout(kind === 'offer' ? ARROW_COLUMN_WIDTH : spacing.sm);
+  const { count, width } = useThumbnailLayout(kind === 'offer' ? ARROW_COLUMN_WIDTH : spacing.lg);
   const hiddenCount = side.copies.slice(count).reduce((total, copy) => total + copy.quantity, 0);
 
   function getOverlayText(copy: TradeCopy, index: number) {
@@ -54,12 +60,12 @@ function Side({ side, kind }: { side: PreviewSide; kind: SwapPreviewProps['kind'
 
   return (
     <View style={styles.side}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" align={alignsRight ? 'right' : undefined}>
         {side.label}
         {side.figure ? ' · ' : ''}
         <Text variant="captionStrong">{side.figure}</Text>
       </Text>
-      <Row gap="xxs" align="flex-start">
+      <Row gap="xxs" align="flex-start" justify={alignsRight ? 'flex-end' : undefined}>
         {side.copies.slice(0, count).map((copy, index) => (
           <View key={getCopyKey(copy)} style={[styles.thumbnail, { width }]}>
             <CardImage card={copy.card} width={width} />
@@ -88,20 +94,20 @@ function Side({ side, kind }: { side: PreviewSide; kind: SwapPreviewProps['kind'
 /** One or two columns of card thumbnails, sized for a full-width panel. */
 export function SwapPreview({ sides: [first, second], kind }: SwapPreviewProps) {
   return (
-    <Row gap={kind === 'offer' ? 'xxs' : 'sm'} align="stretch">
+    <Row gap={kind === 'offer' ? 'xxs' : 'lg'} align="stretch">
       {first && <Side side={first} kind={kind} />}
       {kind === 'offer' && (
         <View style={styles.arrow}>
           <Icon name="swap-horizontal-outline" color="accent" />
         </View>
       )}
-      {second && <Side side={second} kind={kind} />}
+      {second && <Side side={second} kind={kind} alignsRight={kind === 'offer'} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  side: { flex: 1, gap: spacing.xxs, justifyContent: 'space-between' },
+  side: { flex: 1, gap: spacing.xxs },
   thumbnail: { gap: spacing.xxs },
   arrow: { justifyContent: 'center', paddingTop: spacing.lg },
   placeholder: { flexShrink: 1, paddingVertical: spacing.md },

@@ -21,13 +21,13 @@ export function useTermsText(name: string) {
   }
 
   return {
-    /** `Vous donnez 2 cartes + 5 € · Vous recevez 3 cartes` */
+    /** One line per side, such as `Vous donnez 2 cartes + 5 €`. */
     formatTerms({ give, receive, cashEur }: OfferTerms): string {
       const cashCents = convertDecimalToCents(cashEur);
       return [
         `${t('terms.give')} ${formatSide(give, cashCents).toLowerCase()}`,
         `${t('terms.receive')} ${formatSide(receive, -cashCents).toLowerCase()}`,
-      ].join(' · ');
+      ].join('\n');
     },
 
     /** Names the cards of a preview for screen readers. */
@@ -43,7 +43,7 @@ export function useTermsText(name: string) {
       const cents = computeBalanceCents(swap, cashCents);
       if (cents === null) return t('terms.unknownBalance');
       if (cents === 0) return t('terms.balanced');
-      return cents > 0 ? t('terms.gain', { cents }) : t('terms.loss', { cents: -cents, name });
+      return cents > 0 ? t('terms.gain', { cents }) : t('terms.loss', { cents: -cents });
     },
 
     /** The date of the values, and how many cards have none. */

@@ -46,6 +46,7 @@ export function Composer({ offerId, collectorName }: { offerId: string; collecto
         <TextField
           hideLabel
           multiline
+          numberOfLines={text ? undefined : 1}
           label={t('thread.composer')}
           placeholder={t('thread.composer')}
           maxLength={MAX_MESSAGE_LENGTH}

@@ -81,7 +81,7 @@ export function OfferActions({
         <Button grow disabled={disabled} {...nextStep} />
       ) : (
         <Text variant="caption" align="center" style={styles.waiting}>
-          {t('thread.waiting', { name: collector.displayName })}
+          {t('thread.waiting')}
         </Text>
       )}
     </Row>

@@ -22,7 +22,7 @@ const ICONS = {
   completed: 'checkmark-done-outline',
 } satisfies Record<Exclude<MessageKind, 'text' | 'revision'>, IconName>;
 
-export function Notice({ icon, text }: { icon?: IconName; text: string }) {
+function Notice({ icon, text }: { icon?: IconName; text: string }) {
   return (
     <Row gap="xxs" justify="center" style={styles.notice}>
       {icon && <Icon name={icon} size="sm" color="accent" />}
@@ -55,7 +55,7 @@ export function OfferChange({ message, collectorName: name, ...props }: OfferCha
       <Panel style={styles.revision}>
         <ListRow
           icon="swap-horizontal-outline"
-          title={t(`thread.${key}.${author}`, { name })}
+          title={t(`thread.${key}.${author}`)}
           subtitle={formatTerms(terms)}
           onPress={() => props.onShowTerms(terms)}
         />

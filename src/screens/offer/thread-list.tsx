@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import type { OfferView, Terms } from '@/api';
 import { Button } from '@/components/button';
+import { LabeledDivider } from '@/components/labeled-divider';
 import { QueryView } from '@/components/query-view';
 import { ListSkeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
@@ -15,7 +16,7 @@ import { useNow } from '@/hooks/use-now';
 import { useLoadOlderMessages, useThread } from '@/services/trades/thread-queries';
 
 import { MessageBubble } from './message-bubble';
-import { Notice, OfferChange } from './offer-change';
+import { OfferChange } from './offer-change';
 import { buildThreadRows, type QueuedWrite, type ThreadRow } from './thread-rows';
 import { useReadReceipt } from './use-read-receipt';
 
@@ -61,7 +62,7 @@ export function ThreadList({ offer, queuedWrites, ...props }: ThreadListProps) {
   }
 
   function renderRow(row: ThreadRow) {
-    if (row.type === 'day') return <Notice text={formatDay(row.date, now)} />;
+    if (row.type === 'day') return <LabeledDivider label={formatDay(row.date, now)} />;
     if (row.type === 'queued') {
       const { payload } = row.write;
       const body = 'body' in payload ? payload.body : t(`writes.${payload.action}`);

@@ -10,15 +10,17 @@ import { suggestSwap, sumCopies, type Swap } from '@/services/trades/offer-value
 
 interface SuggestionPanelProps {
   options: TradeOptions;
+  selection: Swap;
   onApply: (swap: Swap) => void;
 }
 
-export function SuggestionPanel({ options, onApply }: SuggestionPanelProps) {
+export function SuggestionPanel({ options, selection, onApply }: SuggestionPanelProps) {
   const { t } = useTranslation('trades');
   const { formatMoney } = useFormat();
   const swap = useMemo(() => suggestSwap(options.give, options.receive), [options]);
   if (!swap) return null;
 
+  const isApplied = selection.give === swap.give && selection.receive === swap.receive;
   const sides = (['give', 'receive'] as const).map((direction) => ({
     label: t(`terms.${direction}`),
     figure: formatMoney(sumCopies(swap[direction]).cents),
@@ -29,8 +31,9 @@ export function SuggestionPanel({ options, onApply }: SuggestionPanelProps) {
       <SwapPreview kind="offer" sides={sides} />
       <Button
         variant="secondary"
-        icon="sparkles-outline"
-        label={t('propose.applySuggestion')}
+        icon={isApplied ? 'checkmark' : 'sparkles-outline'}
+        label={t(isApplied ? 'propose.suggestionApplied' : 'propose.applySuggestion')}
+        disabled={isApplied}
         onPress={() => onApply(swap)}
       />
     </Panel>
