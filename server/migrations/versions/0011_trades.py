@@ -13,32 +13,36 @@ REFRESH_FUNCTION = """
     DECLARE
         languages CONSTANT varchar[] := ARRAY['fr', 'en', 'de', 'es', 'it', 'pt', 'other'];
     BEGIN
-        INSERT INTO match_profiles (user_id, offered_cards, wanted_cards)
-        SELECT
-            changed.user_id,
-            (
+        UPDATE match_profiles SET
+            offered_cards = (
                 SELECT coalesce(string_agg(entry, ''), '')
                 FROM (
                     SELECT pack_match_entry(card_id, bit_or(1 << array_position(languages, language)))
                     FROM binder_items
-                    WHERE user_id = changed.user_id AND trade_quantity > 0
+                    WHERE user_id = match_profiles.user_id AND trade_quantity > 0
                     GROUP BY card_id
                 ) AS offered (entry)
             ),
-            (
+            wanted_cards = (
                 SELECT coalesce(string_agg(entry, ''), '')
                 FROM (
                     -- A want without a language sets every bit.
                     SELECT pack_match_entry(card_id, coalesce(1 << array_position(languages, language), -1))
                     FROM want_items
-                    WHERE user_id = changed.user_id
+                    WHERE user_id = match_profiles.user_id
                 ) AS wanted (entry)
             )
-        FROM (SELECT DISTINCT user_id FROM changed_rows) AS changed
-        -- The rows of a deleted user also fire the trigger.
-        WHERE EXISTS (SELECT FROM users WHERE id = changed.user_id)
-        ON CONFLICT (user_id) DO UPDATE
-        SET offered_cards = excluded.offered_cards, wanted_cards = excluded.wanted_cards;
+        WHERE user_id = ANY (ARRAY(SELECT DISTINCT user_id FROM changed_rows));
+        RETURN NULL;
+    END
+    $$
+"""
+COPY_HOME_FUNCTION = """
+    CREATE FUNCTION copy_home_to_match_profile() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+        INSERT INTO match_profiles (user_id, home_lat, home_lng, offered_cards, wanted_cards)
+        VALUES (NEW.id, NEW.home_lat, NEW.home_lng, '', '')
+        ON CONFLICT (user_id) DO UPDATE SET home_lat = excluded.home_lat, home_lng = excluded.home_lng;
         RETURN NULL;
     END
     $$
@@ -51,6 +55,11 @@ PACK_FUNCTION = """
 
 def upgrade() -> None:
     create_tables()
+    op.execute(COPY_HOME_FUNCTION)
+    op.execute("""
+        CREATE TRIGGER copy_home_to_match_profile AFTER INSERT OR UPDATE OF home_lat, home_lng ON users
+        FOR EACH ROW EXECUTE FUNCTION copy_home_to_match_profile()
+    """)
     op.execute(PACK_FUNCTION)
     op.execute(REFRESH_FUNCTION)
     for table in ("binder_items", "want_items"):
@@ -81,6 +90,8 @@ def create_tables() -> None:
     op.create_table(
         "match_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("home_lat", sa.Double(), nullable=False),
+        sa.Column("home_lng", sa.Double(), nullable=False),
         sa.Column("offered_cards", sa.LargeBinary(), nullable=False),
         sa.Column("wanted_cards", sa.LargeBinary(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -88,6 +99,7 @@ def create_tables() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("match_profiles_pkey")),
     )
+    op.create_index(op.f("match_profiles_home_lat_home_lng_idx"), "match_profiles", ["home_lat", "home_lng"])
     op.create_table(
         "offers",
         sa.Column("id", sa.Uuid(), nullable=False),

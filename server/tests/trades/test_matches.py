@@ -132,6 +132,13 @@ async def test_removed_want_updates_matches_at_once(trade):
     assert (match["give"]["cardCount"], match["receive"]["cardCount"]) == (0, 1)
 
 
+async def test_moved_home_updates_matches_at_once(trade, save_rows):
+    trade.camille.user.home_lat = build_home(31).lat
+    await save_rows(trade.camille.user)
+
+    assert list_names(await list_matches(trade.alex)) == []
+
+
 async def test_nearby_collectors_of_a_card_are_counted(collector, cards, save_collector):
     for km_north in (8.5, 2.5, 0.2, 5.5):
         await save_collector(km_north=km_north, offered=cards[:1])

@@ -10,7 +10,7 @@ from arrivage.binder.models import BinderItem
 from arrivage.core.errors import NotFoundError
 from arrivage.core.geo import build_distance_km, build_radius_condition
 from arrivage.core.unit_of_work import UnitOfWork
-from arrivage.trades.models import Block
+from arrivage.trades.models import Block, MatchProfile
 from arrivage.trades.schemas import Collector, NearbyCollectors
 from arrivage.users.age import build_adult_condition
 from arrivage.users.models import User
@@ -38,13 +38,13 @@ def build_availability_condition(viewer: User, now: datetime) -> ColumnElement[b
     )
 
 
-def build_nearby_condition(viewer: User) -> ColumnElement[bool]:
-    return build_radius_condition(User.home_lat, User.home_lng, viewer.home, MATCH_RADIUS_KM)
+def build_nearby_condition(viewer: User, model: type[User | MatchProfile] = User) -> ColumnElement[bool]:
+    return build_radius_condition(model.home_lat, model.home_lng, viewer.home, MATCH_RADIUS_KM)
 
 
-def build_rounded_distance_km(viewer: User) -> ColumnElement[int]:
+def build_rounded_distance_km(viewer: User, model: type[User | MatchProfile] = User) -> ColumnElement[int]:
     """The only function of another user's position that a response, an order or a cursor may use."""
-    distance_km = build_distance_km(User.home_lat, User.home_lng, viewer.home)
+    distance_km = build_distance_km(model.home_lat, model.home_lng, viewer.home)
     return cast(func.greatest(1, func.ceil(distance_km)), Integer)
 
 

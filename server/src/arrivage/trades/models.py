@@ -5,7 +5,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from arrivage.binder.models import CardLanguage, Condition
@@ -141,7 +141,11 @@ class MatchProfile(Base):
     """A user's cards for trade and wants, packed as `ranking.ENTRY_TYPE`. Only triggers write it."""
 
     __tablename__ = "match_profiles"
+    __table_args__ = (Index(None, "home_lat", "home_lng"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    # A copy of the user's blurred home, because joining 20,000 profiles to users doubles the query's cost.
+    home_lat: Mapped[float]
+    home_lng: Mapped[float]
     offered_cards: Mapped[bytes]
     wanted_cards: Mapped[bytes]
