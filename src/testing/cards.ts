@@ -22,6 +22,8 @@ export function buildCard(fields: Partial<CardSummary> = {}): CardSummary {
     setNameEn: '151',
     setAbbreviation: 'MEW',
     setOfficialCardCount: 165,
+    setCardCount: 207,
+    setReleaseDate: '2023-09-22',
     imagePath: null,
     thumbnailPath: null,
     variants: [buildVariant('normal', '0.18'), buildVariant('reverse', '1.04')],

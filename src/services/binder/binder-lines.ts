@@ -1,7 +1,7 @@
 import type { CardLanguage, Condition, OwnedItem } from '@/api';
 import { foldAccents } from '@/lib/fold-accents';
 import type { Language } from '@/lib/language';
-import { getCardName, getSetName } from '@/services/cards/card-text';
+import { getCardName } from '@/services/cards/card-text';
 import { getCardValue, type DatedValue } from '@/services/cards/card-values';
 
 import { countCopies, getAttributesKey, type Binder, type HeldCard } from './binder';
@@ -74,7 +74,7 @@ function getSortKey(line: BinderLine, order: SortOrder, language: Language): num
     case 'name':
       return foldAccents(getCardName(card, language));
     case 'set':
-      return `${foldAccents(getSetName(card, language))}\n${String(card.position).padStart(4, '0')}`;
+      return `${card.setReleaseDate} ${card.setId} ${String(card.position).padStart(4, '0')}`;
   }
 }
 
