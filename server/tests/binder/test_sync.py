@@ -1,4 +1,7 @@
 import asyncio
+from collections import Counter
+from itertools import chain, starmap
+from random import Random
 
 import pytest
 from sqlalchemy import text, update
@@ -116,15 +119,45 @@ async def test_slow_transaction_is_not_overtaken_by_a_later_write(device, collec
     assert device.quantities == {"a": 1, "b": 1, "c": 1}
 
 
+async def refresh_values(resources, value_eur):
+    async with open_unit_of_work(resources) as work:
+        await work.session.execute(update(CardVariant).values(value_eur=value_eur, revision=text("DEFAULT")))
+
+
 async def test_refreshed_value_is_delivered_without_a_binder_change(device, resources):
     await device.add_copies(a=1)
     await device.pull_all()
-    async with open_unit_of_work(resources) as work:
-        await work.session.execute(update(CardVariant).values(value_eur=2, revision=text("DEFAULT")))
+    await refresh_values(resources, 2)
 
     page = await device.pull_page()
 
     assert page["cards"][0]["variants"][0]["valueEur"] == "2.00"
+
+
+async def test_refresh_between_two_pages_restarts_only_after_the_last_page(device, resources):
+    await device.add_copies(a=1, b=1, c=1)
+    await device.pull_page()
+    await refresh_values(resources, 2)
+
+    pages = [await device.pull_page(), await device.pull_page()]
+
+    assert [[entry["cardId"] for entry in page["entries"]] for page in pages] == [["c"], ["a", "b"]]
+
+
+@pytest.mark.parametrize("seed", range(3))
+async def test_concurrent_edits_and_pulls_on_two_devices_converge(device, collector, seed):
+    random = Random(seed)
+    card_ids_by_device = {each: random.choices("abcde", k=8) for each in (device, Device(collector))}
+
+    async def edit_and_pull(each_device, card_ids):
+        for card_id in card_ids:
+            await asyncio.gather(each_device.add_copies(**{card_id: 1}), each_device.pull_page())
+
+    await asyncio.gather(*starmap(edit_and_pull, card_ids_by_device.items()))
+
+    for each_device in card_ids_by_device:
+        await each_device.pull_all()
+        assert each_device.quantities == Counter(chain(*card_ids_by_device.values()))
 
 
 async def test_pull_excludes_other_users(device, create_client):

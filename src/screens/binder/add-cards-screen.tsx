@@ -7,9 +7,7 @@ import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { CardRow } from '@/components/cards/card-row';
 import { CardSearchResults } from '@/components/cards/card-search-results';
-import { useCardText } from '@/components/cards/use-card-text';
 import { StackHeader } from '@/components/header';
-import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
@@ -23,7 +21,7 @@ import { getDefaultVariant } from '@/services/cards/card-values';
 import { AddCopySheet } from './add-copy-sheet';
 import { openCard } from './card-tile';
 import { CopyDefaultsChip } from './copy-defaults-chip';
-import { useBinderActions } from './use-binder-actions';
+import { QuickAddButtons, QuickWantButton } from './quick-actions';
 
 function ResultDetail({ card, ownedCount }: { card: CardSummary; ownedCount: number }) {
   const { t } = useTranslation('binder');
@@ -43,45 +41,14 @@ function ResultDetail({ card, ownedCount }: { card: CardSummary; ownedCount: num
 
 export function AddCardsScreen() {
   const { t } = useTranslation('binder');
-  const { getName } = useCardText();
+
   const params = useLocalSearchParams<{ target?: string }>();
   const target = params.target === 'wants' ? 'wants' : 'binder';
+  const QuickAction = target === 'binder' ? QuickAddButtons : QuickWantButton;
   const { data: binder } = useBinder();
-  const { addCopies, addWants, removeWant } = useBinderActions();
+
   const [query, setQuery] = useState('');
   const [selectedCard, setSelectedCard] = useState<CardSummary | null>(null);
-
-  function renderAddButton(card: CardSummary) {
-    const name = getName(card);
-    const want = binder?.get(card.id)?.want;
-    if (target === 'binder') {
-      return (
-        <IconButton
-          variant="primary"
-          icon="add"
-          accessibilityLabel={t('add.addCard', { name })}
-          onPress={() => addCopies(card)}
-        />
-      );
-    }
-    if (want) {
-      return (
-        <IconButton
-          variant="primary"
-          icon="heart"
-          accessibilityLabel={t('add.unwantCard', { name })}
-          onPress={() => removeWant(card, want)}
-        />
-      );
-    }
-    return (
-      <IconButton
-        icon="heart-outline"
-        accessibilityLabel={t('add.wantCard', { name })}
-        onPress={() => addWants([card])}
-      />
-    );
-  }
 
   function openSelectedCard() {
     setSelectedCard(null);
@@ -120,7 +87,7 @@ export function AddCardsScreen() {
             detail={
               <ResultDetail card={card} ownedCount={countCopies(binder?.get(card.id)?.items)} />
             }
-            trailing={renderAddButton(card)}
+            trailing={<QuickAction card={card} held={binder?.get(card.id)} />}
           />
         )}
       />

@@ -69,7 +69,7 @@ export function BinderContent({ binder, view, ...listProps }: BinderContentProps
     () => ({ owned: sumValues(lines.owned), wants: sumValues(lines.wants) }),
     [lines],
   );
-  const totalName = view === 'wants' ? 'wants' : 'owned';
+  const totalName = view === 'wants' && lines.wants.length > 0 ? 'wants' : 'owned';
 
   const options = BINDER_VIEWS.map((value) => {
     const label = t(`views.${value}`);

@@ -14,6 +14,7 @@ import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { SyncBadge } from '@/components/sync-badge';
 import { Text } from '@/components/text';
+import { NearbyCollectors } from '@/components/trades/nearby-collectors';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -85,6 +86,7 @@ export function CardScreen() {
             />
             <CopiesPanel card={card} items={items} />
             <WantPanel card={card} want={held?.want ?? null} />
+            <NearbyCollectors cardId={card.id} />
             <RowGroup>
               <ListRow
                 icon="albums-outline"

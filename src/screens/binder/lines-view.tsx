@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Row } from '@/components/row';
-import { CardGridSkeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { useFormat } from '@/hooks/use-format';
 import { useBinderSync } from '@/services/binder/binder-hooks';
@@ -54,6 +53,7 @@ function EmptyWants() {
   const { t } = useTranslation('binder');
   return (
     <EmptyState
+      compact
       illustration="search"
       title={t('empty.wantsTitle')}
       message={t('empty.wantsMessage')}
@@ -91,7 +91,7 @@ export function LinesView({
 }: LinesViewProps) {
   const { t } = useTranslation('binder');
   const { language } = useFormat();
-  const sync = useBinderSync();
+  const { refetch } = useBinderSync();
   const isSearching = query !== null;
   const hasFilters = countFilters(filters) > 0;
 
@@ -119,8 +119,7 @@ export function LinesView({
         />
       );
     }
-    // Until its first pull ends, a new device cannot tell that the binder is empty.
-    if (sync.isLoading) return <CardGridSkeleton />;
+
     return view === 'owned' ? <EmptyBinder /> : <EmptyWants />;
   }
 
@@ -130,7 +129,7 @@ export function LinesView({
       getKey={(line) => line.key}
       renderItem={(line, width) => <LineTile line={line} width={width} />}
       emptyState={renderEmptyState()}
-      onRefresh={sync.refetch}
+      onRefresh={refetch}
       header={
         <>
           {header}

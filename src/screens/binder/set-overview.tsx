@@ -26,7 +26,7 @@ export function SetOverview({
 }) {
   const { t } = useTranslation('binder');
   const { formatMoney, formatDate } = useFormat();
-  const { formatCoverage } = useValueText();
+  const { formatSource } = useValueText();
   const { getName } = useCardText();
   const { isMinor } = useCurrentUser();
   const { addWants, offerDuplicates } = useBinderActions();
@@ -34,6 +34,12 @@ export function SetOverview({
   const duplicateCount = isMinor ? 0 : countOfferedCopies(buildDuplicateEdits(heldCards));
   const isComplete = missingCards.length === 0;
   const tone = isComplete ? 'success' : 'accent';
+  const valueDate = cost.date ?? ownedValue.date;
+  const unvaluedCount = cost.cardCount - cost.valuedCount;
+  const notes = [
+    valueDate && t('set.valueNote', { source: formatSource(valueDate) }),
+    unvaluedCount > 0 && t('set.unvaluedNote', { count: unvaluedCount }),
+  ];
 
   return (
     <>
@@ -66,9 +72,7 @@ export function SetOverview({
         ]}
       />
       <Text variant="caption" align="center">
-        {isComplete
-          ? formatCoverage(ownedValue)
-          : t('set.costNote', { coverage: formatCoverage(cost) })}
+        {notes.filter(Boolean).join('\n')}
       </Text>
       {unwantedCards.length > 0 && (
         <Button

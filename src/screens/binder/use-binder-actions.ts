@@ -22,7 +22,7 @@ export function countOfferedCopies(edits: ItemEdit[]): number {
 /** The edits that are confirmed by a toast with Undo. */
 export function useBinderActions() {
   const { t } = useTranslation(['binder', 'common']);
-  const { getName, formatCopy } = useCardText();
+  const { getName } = useCardText();
   const editBinder = useEditBinder();
 
   async function applyEdits(
@@ -44,10 +44,7 @@ export function useBinderActions() {
 
   return {
     addCopies(card: CardSummary, attributes = getDefaultAttributes(card), count = 1) {
-      const message = t('toasts.added', {
-        name: getName(card),
-        copy: formatCopy(card, attributes),
-      });
+      const message = t('toasts.added', { name: getName(card) });
       applyItemEdits(message, [buildItemEdit(card, attributes, count)]);
     },
 

@@ -11,7 +11,12 @@ import { createEntriesQuery } from './binder-entries';
 import { createSyncQuery } from './binder-sync';
 import { enqueueEdits, isPendingBinderWrite } from './binder-write';
 
-/** The local binder and wants, unsent edits included, as a query that never needs the network. */
+/** Pulls on mount, focus and reconnection. */
+export function useBinderSync() {
+  return useQuery(createSyncQuery(useAccount()));
+}
+
+/** The local binder and wants, unsent edits included, as a query that works offline. */
 export function useBinder() {
   const { database } = useAccount();
   const {
@@ -22,13 +27,12 @@ export function useBinder() {
     refetch,
   } = useQuery(createEntriesQuery(database));
   const writes = useOutboxState((state) => state.writes.filter(isPendingBinderWrite));
-  const data = useMemo(() => entries && buildBinder(entries.values(), writes), [entries, writes]);
-  return { data, error, dataUpdatedAt, isPaused, refetch };
-}
-
-/** Pulls on mount, focus and reconnection. */
-export function useBinderSync() {
-  return useQuery(createSyncQuery(useAccount()));
+  const binder = useMemo(() => entries && buildBinder(entries.values(), writes), [entries, writes]);
+  // Until its first pull ends or fails, a new device cannot tell that the binder is empty.
+  const sync = useBinderSync();
+  const isUnknown =
+    binder?.size === 0 && sync.isPending && !sync.isPaused && sync.failureCount === 0;
+  return { data: isUnknown ? undefined : binder, error, dataUpdatedAt, isPaused, refetch };
 }
 
 /** The returned function resolves to false, after showing the error, if the edits were not stored. */

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { getCard, getSet, listSets, searchCards, type CardSummary } from '@/api';
 import { selectOpenedSet, selectOpenedSets, upsertOpenedSet } from '@/database/binder-tables';
@@ -77,8 +77,13 @@ export function useCard(cardId: string) {
     queryFn: async () => (await getCard({ path: { card_id: cardId } })).data,
   });
   const heldCard = useBinder().data?.get(cardId)?.card;
-  const localCards = useLocalCards(isServerUnreachable(remote));
-  const data = remote.data?.card ?? heldCard ?? localCards?.get(cardId);
+  // Offline, the binder may be the only source of a card whose last copy is about to be removed.
+  const [lastHeldCard, setLastHeldCard] = useState(heldCard);
+  if (heldCard && heldCard !== lastHeldCard) setLastHeldCard(heldCard);
+  const localCards = useLocalCards(!heldCard && isServerUnreachable(remote));
+  const data = [remote.data?.card, heldCard, lastHeldCard, localCards?.get(cardId)].find(
+    (card) => card?.id === cardId,
+  );
   return { ...remote, data, detail: remote.data };
 }
 

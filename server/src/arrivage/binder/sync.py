@@ -23,6 +23,7 @@ class SyncCursor(NamedTuple):
     catalogue_version: str
     revision: Annotated[int, Field(ge=0, lt=2**31)] = 0
     card_id: str = ""
+    has_more: bool = False
 
 
 CURSOR_ADAPTER = TypeAdapter(SyncCursor)
@@ -32,7 +33,8 @@ async def get_sync_page(work: UnitOfWork, user_id: UUID, cursor: str | None) -> 
     """Return the entries changed after `cursor`, or all of them again if card values have changed since."""
     start = SyncCursor(await get_catalogue_version(work))
     position = start if cursor is None else decode_cursor(cursor, CURSOR_ADAPTER)
-    if position.catalogue_version != start.catalogue_version:
+    # A restart between two pages would never end while a loader keeps changing the catalogue.
+    if position.catalogue_version != start.catalogue_version and not position.has_more:
         position = start
 
     await _block_writers(work, user_id)
@@ -46,6 +48,7 @@ async def get_sync_page(work: UnitOfWork, user_id: UUID, cursor: str | None) -> 
     )
     rows = result.all()
     page_rows = rows[:SYNC_PAGE_SIZE]
+    position = position._replace(has_more=len(rows) > SYNC_PAGE_SIZE)
     if page_rows:
         position = position._replace(revision=page_rows[-1].revision, card_id=page_rows[-1].card_id)
 
@@ -54,7 +57,7 @@ async def get_sync_page(work: UnitOfWork, user_id: UUID, cursor: str | None) -> 
         entries=update.entries,
         cards=update.cards,
         cursor=urlsafe_b64encode(CURSOR_ADAPTER.dump_json(position)).decode(),
-        has_more=len(rows) > SYNC_PAGE_SIZE,
+        has_more=position.has_more,
     )
 
 
