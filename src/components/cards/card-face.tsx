@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import type { CardSummary } from '@/api';
 import { applyOpacity, colors, opacities, spacing, type Tone } from '@/constants/theme';
-import { formatCardNumber } from '@/services/cards/card-text';
+import { formatCardNumber, type CardIdentity } from '@/services/cards/card-text';
 
 import { Text } from '../text';
 
@@ -19,7 +18,7 @@ function getSetTone(setId: string): Tone {
 }
 
 /** The drawn face of a card without an image. A narrow one has room for an initial and a number. */
-export function CardFace({ card, width }: { card: CardSummary; width: number }) {
+export function CardFace({ card, width }: { card: CardIdentity; width: number }) {
   const { getName, getSetName } = useCardText();
   const tone = getSetTone(card.setId);
   const color = colors[tone];

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { CardSummary } from '@/api';
 import { colors } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
+import type { CardIdentity } from '@/services/cards/card-text';
 import { resolveApiUrl } from '@/services/http/http-client';
 
 import { CardFace } from './card-face';
@@ -14,7 +14,7 @@ const CORNER_RATIO = 0.055;
 const MAX_THUMBNAIL_WIDTH = 160;
 
 interface CardImageProps {
-  card: CardSummary;
+  card: CardIdentity;
   width: number;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CardSummary } from '@/api';
 import { spacing } from '@/constants/theme';
+import type { CardIdentity } from '@/services/cards/card-text';
 
 import { Row } from '../row';
 import { Text } from '../text';
@@ -14,7 +14,7 @@ import { useCardText } from './use-card-text';
 const THUMBNAIL_WIDTH = 46;
 
 interface CardRowProps {
-  card: CardSummary;
+  card: CardIdentity;
   /** A third line, under the name and the set. */
   detail?: ReactNode;
   /** Outside the pressable part, so it can hold a control. */

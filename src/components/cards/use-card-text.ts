@@ -15,7 +15,7 @@ export function useCardText() {
   const language = resolveLanguage(i18n.language);
 
   return useMemo(() => {
-    const getVariantLabel = (card: CardSummary, key: string) =>
+    const getVariantLabel = (card: cardText.VariantLabels, key: string) =>
       cardText.getVariantLabel(card, key, language);
 
     /** `NM · FR`, or `PSA 10 · FR` for a graded copy. */
@@ -28,11 +28,11 @@ export function useCardText() {
       /** The name of a card or a set. */
       getName: (named: Pick<CardSummary, 'nameFr' | 'nameEn'>) =>
         cardText.getCardName(named, language),
-      getSetName: (card: CardSummary) => cardText.getSetName(card, language),
+      getSetName: (card: cardText.CardIdentity) => cardText.getSetName(card, language),
       getSeriesName: (cardSet: SetSummary) =>
         language === 'fr' ? cardSet.seriesNameFr : cardSet.seriesNameEn,
       /** `151 · 025/165` */
-      formatReference: (card: CardSummary) =>
+      formatReference: (card: cardText.CardIdentity) =>
         `${cardText.getSetName(card, language)} · ${cardText.formatCardNumber(card)}`,
       /** `NM · FR`, followed by the variant unless it is the card's default. */
       formatCopy(card: CardSummary, attributes: Attributes) {

@@ -13,6 +13,7 @@ import { SearchField } from '@/components/search-field';
 import { CardGridSkeleton } from '@/components/skeleton';
 import { useBinder } from '@/services/binder/binder-hooks';
 import { countFilters, NO_FILTERS, type SortOrder } from '@/services/binder/binder-lines';
+import { useExportBinder } from '@/services/imports/use-export-binder';
 import { useCurrentUser } from '@/services/users/current-user';
 
 import { BINDER_VIEWS, BinderContent } from './binder-content';
@@ -26,6 +27,7 @@ export function BinderScreen() {
   const { isMinor } = useCurrentUser();
   const binderQuery = useBinder();
   const { offerDuplicates } = useBinderActions();
+  const exportBinder = useExportBinder();
   const [query, setQuery] = useState<string | null>(null);
   const [sortOrder, setSortOrder] = useState<SortOrder>('value');
   const [ownedFilters, setOwnedFilters] = useState(NO_FILTERS);
@@ -44,9 +46,15 @@ export function BinderScreen() {
     label: t('actions.offerDuplicates'),
     onPress: () => offerDuplicates(binderQuery.data?.values() ?? []),
   } as const;
+  const exportAction = {
+    icon: 'share-outline',
+    label: t('actions.export'),
+    onPress: () => exportBinder.mutate(),
+  } as const;
   const menuActions = [
     ...(view === 'sets' ? [] : [filtersAction]),
     ...(isMinor ? [] : [duplicatesAction]),
+    exportAction,
   ];
 
   const header = (

@@ -33,7 +33,7 @@ ITEM_KEY_COLUMNS = (
     BinderItem.grade,
 )
 
-ItemKey = tuple[str, str, str, str, str]
+ItemKey = tuple[str, ...]
 
 
 class UnknownCardError(InvalidRequestError):
