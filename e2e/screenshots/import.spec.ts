@@ -34,7 +34,9 @@ test('import of an export', async ({ createUser, openApp }) => {
   await captureScreen(page, 'import-quantity');
   await clickButton(page, 'Confirmer');
   await dialog.waitFor({ state: 'hidden' });
-  await page.getByText('Arbre de braise').scrollIntoViewIfNeeded();
+  await page
+    .getByText('Ligne 7 corrigée')
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'import-preview-rows');
 
   await clickButton(page, 'Importer 5 cartes');

@@ -44,6 +44,11 @@ def test_spreadsheet_forms_give_the_clean_result(
     ]
 
 
+@given(st.text("€♀♂☆δéœ’ポ", min_size=1), st.sampled_from(["utf-8", "utf-8-sig", "utf-16"]))
+def test_unicode_file_is_never_read_as_windows_1252(name, encoding):
+    assert analyze_content(f"set;name\n151;{name}".encode(encoding)).rows[0].name == name
+
+
 def test_quoted_delimiter_stays_in_the_name():
     row = match_line('Éclipse Cosmique,156/236,"Arceus, Dialga et Palkia GX",1', "set,number,name,quantity")
 
@@ -67,6 +72,7 @@ def test_repeated_header_is_skipped():
         (b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR", "import_not_csv"),
         (b"%PDF-1.7\n1 0 obj", "import_not_csv"),
         (b'[{"set": "151", "number": 25}]', "import_not_csv"),
+        (b"Shopping list\nSleeves\nBinder", "import_not_csv"),
         (b"<!DOCTYPE html><html>", "import_not_csv"),
         (b"PK\x03\x04\x14\x00", "import_workbook_or_archive"),
         (b'set;number;name\n151;25;"Pikachu\n151;1;Bulbizarre', "import_csv_malformed"),
@@ -107,6 +113,12 @@ def test_every_row_is_counted_once(rows):
     counts = analyze_content(buffer.getvalue().encode("utf-8-sig")).count_rows()
 
     assert counts.matched_count + counts.unmatched_count + counts.skipped_count == len(rows) + 1
+
+
+def test_card_row_that_holds_header_words_is_not_the_header():
+    analysis = analyze_lines("Pokémon;151;1;Holo", "Pokémon;151;25;Reverse")
+
+    assert (analysis.table.first_line.number, analysis.columns.has_header) == (1, False)
 
 
 @given(st.binary(max_size=200))

@@ -110,7 +110,7 @@ export const imports: typeof french = {
     missing_number: 'Missing number',
     number_is_date: 'A spreadsheet made the number a date',
     ambiguous: 'Several possible cards',
-    asian_card: 'Japanese, Chinese or Korean card',
+    asian_card: 'Asian card (JP, CN, KR)',
     sealed_product: 'Sealed product',
     other_game: 'Another game',
     invalid_quantity: 'Unreadable quantity',
@@ -124,7 +124,7 @@ export const imports: typeof french = {
   },
   language: {
     title: 'Language of the cards',
-    message: 'The file does not always state it. Your choice applies to the rows without one.',
+    message: 'Your choice applies to the rows of the file that state no language.',
     submit: 'Import',
   },
   repeat: {

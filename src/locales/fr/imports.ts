@@ -109,7 +109,7 @@ export const imports = {
     missing_number: 'Numéro manquant',
     number_is_date: 'Numéro changé en date par un tableur',
     ambiguous: 'Plusieurs cartes possibles',
-    asian_card: 'Carte japonaise, chinoise ou coréenne',
+    asian_card: 'Carte asiatique (JP, CN, KR)',
     sealed_product: 'Produit scellé',
     other_game: 'Autre jeu',
     invalid_quantity: 'Quantité illisible',
@@ -123,7 +123,7 @@ export const imports = {
   },
   language: {
     title: 'Langue des cartes',
-    message: 'Le fichier ne l’indique pas toujours. Votre choix s’applique aux lignes sans langue.',
+    message: 'Votre choix s’applique aux lignes du fichier qui n’indiquent pas de langue.',
     submit: 'Importer',
   },
   repeat: {

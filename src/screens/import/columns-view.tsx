@@ -38,7 +38,7 @@ export function ColumnsView({ fileName, preview, onSubmit, onCancel }: ColumnsVi
 
   const columns = preview.columnSamples.map(({ firstCell, nextCells }, index) => ({
     title: (hasHeader && firstCell) || t('columns.untitled', { number: index + 1 }),
-    sample: (hasHeader ? nextCells : [firstCell, ...nextCells])
+    sample: [...new Set(hasHeader ? nextCells : [firstCell, ...nextCells])]
       .filter(Boolean)
       .slice(0, 2)
       .join(' · '),

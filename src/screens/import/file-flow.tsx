@@ -39,7 +39,7 @@ export function FileFlow({ file, selectionId, onPickFile }: FileFlowProps) {
     setIsEditingColumns(false);
   }
 
-  if (creation.data) return <SummaryView result={creation.data} />;
+  if (creation.data) return <SummaryView result={creation.data} cards={preview?.cards ?? []} />;
 
   if (!preview) {
     const isFileRefused =

@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportResult } from '@/api';
+import type { ImportCard, ImportResult } from '@/api';
 import { Button } from '@/components/button';
+import { CardImage } from '@/components/cards/card-image';
 import { EmptyState } from '@/components/empty-state';
 import { StackHeader } from '@/components/header';
 import { MetricStrip } from '@/components/metric-strip';
+import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { useFormat } from '@/hooks/use-format';
 import { useShareCsv } from '@/services/imports/use-export-binder';
@@ -16,7 +18,10 @@ import { buildListItems } from './preview-items';
 import { ProblemRow } from './problem-row';
 import { RowList } from './row-list';
 
-export function SummaryView({ result }: { result: ImportResult }) {
+const SHOWN_CARD_COUNT = 4;
+const SHOWN_CARD_WIDTH = 64;
+
+export function SummaryView({ result, cards }: { result: ImportResult; cards: ImportCard[] }) {
   const { t } = useTranslation('imports');
   const { formatInteger } = useFormat();
   const { counts, unmatchedRows, unmatchedFile } = result;
@@ -65,6 +70,13 @@ export function SummaryView({ result }: { result: ImportResult }) {
               }
               message={t(hasUnmatchedRows ? 'summary.partialMessage' : 'summary.completeMessage')}
             />
+            {!hasUnmatchedRows && (
+              <Row gap="xs" justify="center">
+                {cards.slice(0, SHOWN_CARD_COUNT).map((card) => (
+                  <CardImage key={card.id} card={card} width={SHOWN_CARD_WIDTH} />
+                ))}
+              </Row>
+            )}
             <MetricStrip
               metrics={metrics.map(({ key, count }) => ({
                 label: t(`metrics.${key}`, { count }),

@@ -18,7 +18,6 @@ from arrivage.imports.schemas import (
     ColumnSample,
     ImportCard,
     ImportCounts,
-    ImportField,
     ImportOptions,
     ImportPreview,
     ImportRow,
@@ -65,9 +64,6 @@ def detect_columns(first_line: Line) -> tuple[ImportFormat, ColumnAssignment]:
     headers = [normalize_header(cell) for cell in first_line.cells]
     import_format = detect_format(headers)
     fields = import_format.assign_fields(headers)
-    # An "id" column is often a row counter, so it does not make a header usable by itself.
-    if "id" in headers and not can_identify_cards(set(fields) - {ImportField.CARD_ID}):
-        fields[headers.index("id")] = None
     has_header = can_identify_cards(fields) or not any(header.isdigit() for header in headers)
     return import_format, ColumnAssignment(
         fields=fields if has_header else [None] * len(fields), has_header=has_header

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
+from functools import lru_cache
 
 from arrivage.binder.models import Condition
 from arrivage.core.text import normalize_text
@@ -31,6 +32,7 @@ AMERICAN_SCALE = EUROPEAN_SCALE | {"lp": Condition.EX}
 CARDMARKET_SCALE = EUROPEAN_SCALE | build_scale(("1|2", "3", "4", "5|6", "7"))
 
 
+@lru_cache(maxsize=1024)
 def normalize_header(header: str) -> str:
     return normalize_text(header.replace("#", " number ").replace("°", "o").partition("(")[0]).replace(
         " ", ""
@@ -63,6 +65,9 @@ class ImportFormat:
                 if header in headers and fields[headers.index(header)] is None:
                     fields[headers.index(header)] = ImportField(field_name)
                     break
+        # An "id" column is often a row counter, so it does not make a header usable by itself.
+        if "id" in headers and not can_identify_cards(set(fields) - {ImportField.CARD_ID}):
+            fields[headers.index("id")] = None
         return fields
 
 
@@ -241,13 +246,6 @@ FORMATS = (
     ),
     ImportFormat("Dex", "Set|Number|Variant|Quantity", GENERIC_FORMAT.columns),
 )
-
-KNOWN_HEADERS = {
-    normalize_header(header)
-    for import_format in FORMATS
-    for headers in (import_format.signature, *import_format.columns.values())
-    for header in headers.split("|")
-}
 
 
 def detect_format(headers: list[str]) -> ImportFormat:

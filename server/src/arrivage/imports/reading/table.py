@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 import re
 from collections import Counter
 from collections.abc import Iterator
@@ -18,7 +19,7 @@ from arrivage.imports.errors import (
     TooManyRowsError,
     WorkbookError,
 )
-from arrivage.imports.reading.formats import KNOWN_HEADERS, normalize_header
+from arrivage.imports.reading.formats import can_identify_cards, detect_format, normalize_header
 from arrivage.imports.schemas import MAX_COLUMN_COUNT, MAX_FILE_BYTES, MAX_FILE_MEGABYTES, MAX_ROW_COUNT
 
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -37,6 +38,16 @@ class Line(NamedTuple):
     cells: list[str]
 
 
+class Layout(NamedTuple):
+    """How a delimiter splits the first rows. The best layout compares greatest."""
+
+    has_known_header: bool
+    regular_row_count: int
+    width: int
+    delimiter: str
+    header_index: int
+
+
 class Table(NamedTuple):
     first_line: Line
     next_lines: list[Line]
@@ -47,7 +58,9 @@ def decode_content(content: bytes) -> str:
         raise FileTooLargeError(f"The file exceeds {MAX_FILE_MEGABYTES} MB", max_megabytes=MAX_FILE_MEGABYTES)
     if content.startswith(WORKBOOK_SIGNATURES):
         raise WorkbookError("The file is a workbook or an archive; save or extract it as CSV")
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    # The library's own ranking takes a short UTF-8 file with "€" or "♀" for Windows-1252.
+    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     text = str(match)
     if match is None or BINARY_CHARACTER_PATTERN.search(text) or OTHER_TEXT_FORMAT_PATTERN.match(text):
         raise NotCsvError("The file is not CSV text in UTF-8, UTF-16 or Windows-1252")
@@ -79,33 +92,37 @@ def read_lines(text: str, delimiter: str, *, is_strict: bool) -> Iterator[Line]:
         ) from error
 
 
-def find_header(text: str, delimiter: str) -> tuple[tuple[int, int], int]:
-    """Return how well `delimiter` splits the first rows, and the index of the header among them."""
+def is_known_header(line: Line) -> bool:
+    headers = [normalize_header(cell) for cell in line.cells]
+    return can_identify_cards(detect_format(headers).assign_fields(headers))
+
+
+def find_layout(text: str, delimiter: str) -> Layout:
     # The slice stays under the csv module's field size limit, whatever a wrong delimiter makes of quotes.
     lines = list(islice(read_lines(text[:100_000], delimiter, is_strict=False), HEADER_SEARCH_ROW_COUNT))
-    known_counts = [len(KNOWN_HEADERS.intersection(map(normalize_header, line.cells))) for line in lines]
-    widths = [len(line.cells) for line in lines]
-    usual_width, row_count = Counter(reversed(widths)).most_common(1)[0] if lines else (0, 0)
-    regularity = row_count * MAX_COLUMN_COUNT + usual_width if usual_width > 1 else 0
-    if max(known_counts, default=0) >= 2:
-        return (max(known_counts), regularity), known_counts.index(max(known_counts))
+    width_counts = Counter(len(line.cells) for line in lines if len(line.cells) > 1)
+    regular_row_count, width = max(((count, width) for width, count in width_counts.items()), default=(0, 1))
+    known_index = next((index for index, line in enumerate(lines) if is_known_header(line)), None)
     # A title above the table fills a single cell.
-    index = next((index for index, line in enumerate(lines) if sum(map(bool, line.cells)) > 1), 0)
-    return (0, regularity), index if regularity else 0
+    first_index = next((index for index, line in enumerate(lines) if sum(map(bool, line.cells)) > 1), 0)
+    header_index = first_index if known_index is None else known_index
+    return Layout(known_index is not None, regular_row_count, width, delimiter, header_index)
 
 
 def read_table(content: bytes) -> Table:
     text = decode_content(content)
     if separator_line := SEPARATOR_LINE_PATTERN.match(text):
         text = text[separator_line.end() :]
-    headers = {delimiter: find_header(text, delimiter) for delimiter in DELIMITERS}
-    delimiter = max(headers, key=lambda candidate: headers[candidate][0])
-    header_index = headers[delimiter][1]
-    lines = list(
-        islice(read_lines(text, delimiter, is_strict=True), header_index, header_index + MAX_ROW_COUNT + 2)
-    )
+    layout = max(find_layout(text, delimiter) for delimiter in DELIMITERS)
+    all_lines = read_lines(text, layout.delimiter, is_strict=True)
+    lines = list(islice(all_lines, layout.header_index, layout.header_index + MAX_ROW_COUNT + 2))
     if not lines:
         raise EmptyFileError("The file is empty")
     if len(lines) > MAX_ROW_COUNT + 1:
         raise TooManyRowsError(f"The file has more than {MAX_ROW_COUNT} rows", max_rows=MAX_ROW_COUNT)
+    if not layout.has_known_header:
+        if layout.width == 1:
+            raise NotCsvError("The file is text without columns")
+        # The user can assign only the columns that the first line has.
+        lines[0].cells.extend([""] * (layout.width - len(lines[0].cells)))
     return Table(lines[0], lines[1:])
