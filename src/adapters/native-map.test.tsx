@@ -8,8 +8,8 @@ const mockMapMethods = { animateToRegion: jest.fn(), fitToCoordinates: jest.fn()
 
 // The clustering library is the real one; only the native views are replaced.
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   function MapView({ ref, ...props }) {
     useImperativeHandle(ref, () => mockMapMethods);
     return <View {...props} />;

@@ -14,13 +14,13 @@ interface FormPanelProps {
   title: string;
   isComplete: boolean;
   hasError: boolean;
-  onPositionChange: (y: number) => void;
+  onHeightChange: (height: number) => void;
   children: ReactNode;
 }
 
 export function FormPanel({ number, title, isComplete, hasError, ...props }: FormPanelProps) {
   return (
-    <View onLayout={(event) => props.onPositionChange(event.nativeEvent.layout.y)}>
+    <View onLayout={(event) => props.onHeightChange(event.nativeEvent.layout.height)}>
       <Panel tone={hasError ? 'danger' : undefined} style={styles.panel}>
         <Row gap="panelGap">
           <View aria-hidden style={[styles.mark, isComplete && styles.completeMark]}>

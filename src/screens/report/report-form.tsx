@@ -1,5 +1,5 @@
 import { useStore } from '@tanstack/react-form';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -53,10 +53,11 @@ export function ReportForm({ initialStore }: { initialStore: NearbyStore | null 
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const scrollRef = useRef<ScrollView>(null);
-  const panelOffsets = useRef<Partial<Record<PanelName, number>>>({});
+  const [panelHeights, setPanelHeights] = useState({ store: 0, products: 0, details: 0 });
   const { form, submission } = useReportForm(initialStore, (invalidValues) => {
-    const panel = PANELS.find((name) => !isPanelValid(name, invalidValues));
-    scrollRef.current?.scrollTo({ y: panel && panelOffsets.current[panel] });
+    const invalidIndex = PANELS.findIndex((panel) => !isPanelValid(panel, invalidValues));
+    const y = PANELS.slice(0, invalidIndex).reduce((sum, panel) => sum + panelHeights[panel], 0);
+    scrollRef.current?.scrollTo({ y });
   });
   const values = useStore(form.store, (state) => state.values);
   const wasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
@@ -73,7 +74,8 @@ export function ReportForm({ initialStore }: { initialStore: NearbyStore | null 
       title: t(`${panel}.title`),
       isComplete,
       hasError: wasSubmitted && !isComplete,
-      onPositionChange: (y: number) => (panelOffsets.current[panel] = y),
+      onHeightChange: (height: number) =>
+        setPanelHeights((heights) => ({ ...heights, [panel]: height })),
     };
   }
 
