@@ -15,7 +15,7 @@ test('feed, filters and restock', async ({ getTestLogin, openApp }) => {
 
   await page.getByRole('button', { name: 'Filtres' }).click();
   await page.getByRole('checkbox', { name: 'Tirage au sort' }).click();
-  await page.getByRole('dialog').getByRole('checkbox', { name: 'Coffret' }).click();
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Autres' }).click();
   await captureScreen(page, 'restocks-filters');
   await page.getByRole('button', { name: 'Voir les arrivages' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,7 +1,3 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import Supercluster from 'supercluster';
-
 import {
   CLUSTER_RADIUS,
   type MapAdapter,
@@ -10,6 +6,10 @@ import {
   type MarkerAppearance,
 } from '@/adapters/map';
 import { isWithinBounds, type Position } from '@/lib/geo';
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import Supercluster from 'supercluster';
+
 
 import { Backdrop } from './backdrop';
 import {

@@ -1,6 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { FlashList } from '@shopify/flash-list';
 
 import { ProductArtwork } from '@/components/artwork/product-artwork';
 import { AccountContext } from '@/services/account/account-context';

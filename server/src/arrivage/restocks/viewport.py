@@ -50,7 +50,8 @@ async def get_viewport(work: UnitOfWork, viewer: User, query: ViewportQuery) -> 
         **bounds._asdict(),
     }
 
-    if await work.session.scalar(statements.store_count, parameters) <= MAX_LISTED_STORES:
+    store_count = (await work.session.execute(statements.store_count, parameters)).scalar_one()
+    if store_count <= MAX_LISTED_STORES:
         stores = await _fetch_rows(work, statements.stores, parameters)
         return MapViewport.model_validate({"stores": stores, "clusters": []})
 
