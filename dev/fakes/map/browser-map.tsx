@@ -10,7 +10,6 @@ import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } fro
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Supercluster from 'supercluster';
 
-
 import { Backdrop } from './backdrop';
 import {
   convertToWorld,

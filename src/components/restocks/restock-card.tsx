@@ -91,12 +91,10 @@ export const RestockCard = memo(function RestockCard({
           <Text variant="caption" numberOfLines={1}>
             {details.join(' · ')}
           </Text>
-          <Row gap="xxs" style={styles.productLine}>
-            <Text numberOfLines={1} style={styles.productName}>
-              {getShortName(product)}
-            </Text>
-            {otherProducts && <Text color="textSecondary">{otherProducts}</Text>}
-          </Row>
+          <Text numberOfLines={2} style={styles.productLine}>
+            {getShortName(product)}
+            {otherProducts && <Text color="textSecondary"> {otherProducts}</Text>}
+          </Text>
         </View>
       </Row>
       <Row wrap gap="xxs">
@@ -123,6 +121,5 @@ const styles = StyleSheet.create({
   ended: { opacity: opacities.disabled },
   summary: { flex: 1 },
   productLine: { marginTop: spacing.xxs / 2 },
-  productName: { flexShrink: 1 },
   price: { marginLeft: 'auto' },
 });
