@@ -46,7 +46,7 @@ async def seed_prices(work: UnitOfWork) -> None:
     ):
         for product in random.sample(products, PRODUCTS_PER_STORE):
             markup_percent = random.choice(MARKUP_PERCENTS_BY_KIND[store.kind])
-            for days_ago in random.sample(range(HISTORY_DAYS), random.randint(3, 9)):
+            for days_ago in random.sample(range(HISTORY_DAYS), random.randint(8, 14)):
                 # Prices ease over the month, as they do after a release.
                 dated_markup_percent = markup_percent + 4 * (days_ago // 9)
                 session.add(

@@ -57,3 +57,15 @@ async def test_like_wildcards_match_nothing(collector, save_rows, query):
     await save_rows(build_store())
 
     assert await search_stores(collector, query) == []
+
+
+async def test_typo_is_not_matched_by_fragments_of_other_words(collector, save_rows):
+    await save_rows(build_store(300, "Carrefour", "Carcassonne"), build_store(1, "Carrefour", "Lyon"))
+
+    assert await search_stores(collector, "carfour", "address") == ["Lyon", "Carcassonne"]
+
+
+async def test_word_with_too_many_differences_finds_nothing(collector, save_rows):
+    await save_rows(build_store(name="Délicash", address="Recogne"))
+
+    assert await search_stores(collector, "regne delta") == []

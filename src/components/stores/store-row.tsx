@@ -8,6 +8,8 @@ import { useFormat } from '@/hooks/use-format';
 
 import { STORE_KIND_ICONS } from './store-kind-icons';
 
+const POSTCODE_PATTERN = /(^|, )\d{4,5} (?=[^,]+$)/;
+
 interface StoreRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress' | 'trailing'> {
   store: NearbyStore;
 }
@@ -18,7 +20,7 @@ export function StoreRow({ store, ...rowProps }: StoreRowProps) {
   const { formatDistance } = useFormat();
   const details = [
     store.distanceKm !== null && formatDistance(store.distanceKm),
-    store.address || t(`storeKindsLong.${store.kind}`),
+    store.address.replace(POSTCODE_PATTERN, '$1') || t(`storeKindsLong.${store.kind}`),
     store.country !== 'FR' && t(`countries.${store.country}`),
   ];
   return (

@@ -3,7 +3,7 @@ import type { stores as french } from '../fr/stores';
 export const stores: typeof french = {
   rrp: {
     known: 'RRP {{price}}',
-    estimated: 'RRP ≈ {{price}} (estimate)',
+    estimated: 'RRP {{price}} (estimate)',
     unknown: 'RRP unknown',
   },
   credits: {
@@ -36,9 +36,9 @@ export const stores: typeof french = {
     title: 'Shelf prices',
     onlineTitle: 'Prices seen',
     caption: '14-day median',
-    sightings_one: '{{count}} sighting',
-    sightings_other: '{{count}} sightings',
-    noRecentSighting: 'No sighting in 14 days',
+    sightings_one: '{{count}} sighting',
+    sightings_other: '{{count}} sightings',
+    noRecentSighting: 'no recent sighting',
     latest: 'Last seen {{age}}',
     medianLabel: 'median {{price}}',
     enterHint: 'Opens the number pad to enter a price',

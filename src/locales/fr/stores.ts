@@ -1,7 +1,7 @@
 export const stores = {
   rrp: {
     known: 'Conseillé {{price}}',
-    estimated: 'Conseillé ≈ {{price}} (estimé)',
+    estimated: 'Conseillé {{price}} (estimé)',
     unknown: 'Prix conseillé inconnu',
   },
   credits: {
@@ -34,9 +34,9 @@ export const stores = {
     title: 'Prix en rayon',
     onlineTitle: 'Prix relevés',
     caption: 'Médiane sur 14 jours',
-    sightings_one: '{{count}} relevé',
-    sightings_other: '{{count}} relevés',
-    noRecentSighting: 'Aucun relevé en 14 jours',
+    sightings_one: '{{count}} relevé',
+    sightings_other: '{{count}} relevés',
+    noRecentSighting: 'aucun relevé récent',
     latest: 'Dernier relevé {{age}}',
     medianLabel: 'médiane {{price}}',
     enterHint: 'Ouvre le pavé numérique pour relever un prix',

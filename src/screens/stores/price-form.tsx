@@ -40,7 +40,7 @@ interface PriceFormProps {
 export function PriceForm({ store, item, onSaved }: PriceFormProps) {
   const { product, statistics, queuedWrite } = item;
   const { t } = useTranslation(['stores', 'common']);
-  const { formatMoney } = useFormat();
+  const { formatMoney, formatInteger } = useFormat();
   const getErrorMessage = useErrorMessage();
   const { outbox } = useAccount();
   const [entry, setEntry] = useState('');
@@ -75,7 +75,9 @@ export function PriceForm({ store, item, onSaved }: PriceFormProps) {
     { label: t('pad.rrp'), cents: convertDecimalToCents(product.rrpEur) },
     { label: t('pad.last', { price: formatMoney(lastCents) }), cents: lastCents },
   ];
-  const amount = t('pad.amount', { digits: (entry || '0').replace('.', t('pad.separatorSymbol')) });
+  const [euroDigits, centDigits] = entry.split('.');
+  const decimals = centDigits === undefined ? '' : t('pad.separatorSymbol') + centDigits;
+  const amount = t('pad.amount', { digits: formatInteger(Number(euroDigits)) + decimals });
 
   function changeEntry(nextEntry: string, nextShortcutLabel: string | null = null) {
     setEntry(nextEntry);

@@ -36,7 +36,7 @@ export function StoreSummary({ store }: { store: StoreDetail }) {
     <>
       {!isOpen && <Banner title={t('store.closed')} message={t('store.closedMessage')} />}
       <Panel tone="accent">
-        <Text selectable>{location.filter(Boolean).join(' · ')}</Text>
+        <Text selectable>{location.filter(Boolean).join(isOnline ? ' · ' : ', ')}</Text>
         {(store.urlVerified || store.verifiedPublic) && (
           <Row wrap>
             {store.urlVerified && (

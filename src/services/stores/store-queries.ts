@@ -32,6 +32,8 @@ export const onlineStoresQuery = queryOptions({
 export const followedStoresQuery = queryOptions({
   queryKey: [...STORE_LISTS_KEY, 'followed'],
   queryFn: async ({ signal }) => (await listFollowedStores({ signal })).data,
+  // The saved cache can predate a follow that was sent just before the app was closed.
+  staleTime: 0,
 });
 
 /** The number of stores around the home, for every radius at once. */

@@ -6,8 +6,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Date, Numeric, Row, bindparam, case, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import ColumnElement, Date, Numeric, Row, Select, bindparam, desc, func, literal, select, true
 
 from arrivage.core.geo import Position, build_radius_condition
 from arrivage.core.unit_of_work import UnitOfWork
@@ -26,36 +25,52 @@ HISTORY_DAYS = 30
 MAX_STORES_PER_LIST = 50
 TIME_ZONE = ZoneInfo("Europe/Paris")
 
-
-def build_median(price: Any) -> ColumnElement[Decimal]:
-    """The mean of the two middle values, because percentile_cont computes in binary floating point."""
-    lower = func.percentile_disc(0.5).within_group(price)
-    upper = func.percentile_disc(0.5).within_group(price.desc())
-    return func.round((lower + upper) * Decimal("0.5"), 2, type_=Numeric(10, 2))
-
-
 IS_VISIBLE = PriceSighting.hidden_at.is_(None)
-# Null outside the window, where the aggregates ignore it.
-RECENT_PRICE = case((PriceSighting.created_at >= bindparam("window_start"), PriceSighting.price_eur))
-LATEST_PRICE = func.array_agg(
-    aggregate_order_by(PriceSighting.price_eur, PriceSighting.created_at.desc(), PriceSighting.id)
-)[1]
-LATEST_SEEN_AT = func.max(PriceSighting.created_at).label("latest_seen_at")
-RECENT_MEDIAN = build_median(RECENT_PRICE)
-STATISTICS_COLUMNS = (
-    LATEST_PRICE.label("latest_price_eur"),
-    LATEST_SEEN_AT,
-    RECENT_MEDIAN.label("median_price_eur"),
-    func.count(RECENT_PRICE).label("sighting_count"),
-)
+# The mean of the two middle values, because percentile_cont computes in binary floating point.
+MEDIAN_PRICE = func.round(
+    (
+        func.percentile_disc(0.5).within_group(PriceSighting.price_eur)
+        + func.percentile_disc(0.5).within_group(PriceSighting.price_eur.desc())
+    )
+    * Decimal("0.5"),
+    2,
+    type_=Numeric(10, 2),
+).label("median_price_eur")
+SIGHTING_COUNT = func.count().label("sighting_count")
+
+
+def add_statistics(
+    statement: Select[*tuple[Any, ...]], store_id: ColumnElement[UUID], product_id: ColumnElement[UUID]
+) -> Select[*tuple[Any, ...]]:
+    """Add the columns of `PriceStatistics`, and drop the rows that have no sighting.
+
+    Two index lookups per row, so the cost does not grow with the history. Binds `window_start`.
+    """
+    conditions = (PriceSighting.store_id == store_id, PriceSighting.product_id == product_id, IS_VISIBLE)
+    latest = (
+        select(
+            PriceSighting.price_eur.label("latest_price_eur"),
+            PriceSighting.created_at.label("latest_seen_at"),
+        )
+        .where(*conditions)
+        .order_by(PriceSighting.created_at.desc())
+        .limit(1)
+        .lateral()
+    )
+    recent = (
+        select(MEDIAN_PRICE, SIGHTING_COUNT)
+        .where(*conditions, PriceSighting.created_at >= bindparam("window_start"))
+        # Always true. It makes PostgreSQL skip the rows that `latest` has dropped.
+        .where(PriceSighting.created_at <= latest.c.latest_seen_at)
+        .lateral()
+    )
+    return statement.join(latest, true()).join(recent, true()).add_columns(*latest.c, *recent.c)
+
+
 # Built once: building this statement takes longer than running it.
-SHELF_PRICES_STATEMENT = (
-    select(*PRODUCT_SUMMARY_COLUMNS, *STATISTICS_COLUMNS)
-    .join_from(PriceSighting, Product)
-    .where(PriceSighting.store_id == bindparam("store_id"), IS_VISIBLE)
-    .group_by(Product.id)
-    .order_by(LATEST_SEEN_AT.desc(), Product.id)
-)
+SHELF_PRICES_STATEMENT = add_statistics(
+    select(*PRODUCT_SUMMARY_COLUMNS).select_from(Product), bindparam("store_id"), Product.id.expression
+).order_by(desc("latest_seen_at"), Product.id)
 
 
 def build_statistics(row: Row[*tuple[Any, ...]], rrp_eur: Decimal | None) -> dict[str, Any]:
@@ -93,14 +108,15 @@ async def list_store_prices(
     work: UnitOfWork, product: Product, origin: Position, store_condition: ColumnElement[bool]
 ) -> list[StorePrice]:
     """The stores that priced `product` in the last 30 days, cheapest first."""
+    statement = add_statistics(
+        select_stores_from(origin).select_from(Store), Store.id.expression, literal(product.id)
+    )
+    columns = statement.selected_columns
     rows = await work.session.execute(
-        select_stores_from(origin)
-        .add_columns(*STATISTICS_COLUMNS)
-        .join_from(Store, PriceSighting)
-        .where(PriceSighting.product_id == product.id, IS_VISIBLE, IS_ACTIVE, store_condition)
-        .where(PriceSighting.created_at >= work.now - timedelta(days=HISTORY_DAYS))
-        .group_by(Store.id)
-        .order_by(func.coalesce(RECENT_MEDIAN, LATEST_PRICE), "distance_km", Store.id)
+        statement.where(
+            IS_ACTIVE, store_condition, columns.latest_seen_at >= work.now - timedelta(days=HISTORY_DAYS)
+        )
+        .order_by(func.coalesce(columns.median_price_eur, columns.latest_price_eur), "distance_km", Store.id)
         .limit(MAX_STORES_PER_LIST),
         {"window_start": work.now - MEDIAN_WINDOW},
     )
@@ -114,8 +130,8 @@ async def list_daily_prices(work: UnitOfWork, product_id: UUID, start_time: date
     rows = await work.session.execute(
         select(
             func.timezone(TIME_ZONE.key, PriceSighting.created_at).cast(Date).label("day"),
-            build_median(PriceSighting.price_eur).label("median_price_eur"),
-            func.count().label("sighting_count"),
+            MEDIAN_PRICE,
+            SIGHTING_COUNT,
         )
         .where(PriceSighting.product_id == product_id, PriceSighting.created_at >= start_time, IS_VISIBLE)
         .group_by("day")

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from arrivage.core.dependencies import Work
-from arrivage.core.pagination import MAX_PAGE_SIZE, PageSize
+from arrivage.core.pagination import PageSize
 from arrivage.stores import follows, search, service
 from arrivage.stores.dependencies import Origin
 from arrivage.stores.schemas import NearbyStore, StoreCounts, StoreDetail
@@ -14,11 +14,9 @@ router = APIRouter(tags=["stores"])
 
 
 @router.get("/stores/nearby")
-async def list_nearby_stores(
-    origin: Origin, work: Work, limit: PageSize = MAX_PAGE_SIZE
-) -> list[NearbyStore]:
-    """Active stores within 50 km, nearest first."""
-    return await service.list_nearby_stores(work, origin, limit)
+async def list_nearby_stores(origin: Origin, work: Work) -> list[NearbyStore]:
+    """The 300 nearest active stores within 50 km."""
+    return await service.list_nearby_stores(work, origin)
 
 
 @router.get("/stores/online")

@@ -13,6 +13,8 @@ from arrivage.stores.schemas import NearbyStore, StoreCounts, StoreDetail, Store
 from arrivage.users.models import MAX_ALERT_RADIUS_KM
 
 NEARBY_RADIUS_KM = 50
+# The app keeps these for offline reports. In Paris and Brussels they reach about 10 km.
+MAX_NEARBY_STORE_COUNT = 300
 STORE_SUMMARY_COLUMNS = tuple(getattr(Store, name) for name in StoreSummary.model_fields)
 IS_ACTIVE = Store.status == StoreStatus.ACTIVE
 
@@ -76,13 +78,13 @@ async def get_store_detail(work: UnitOfWork, store_id: UUID, origin: Position) -
     )
 
 
-async def list_nearby_stores(work: UnitOfWork, origin: Position, limit: int) -> list[NearbyStore]:
+async def list_nearby_stores(work: UnitOfWork, origin: Position) -> list[NearbyStore]:
     return await fetch_stores(
         work,
         select_stores_from(origin)
         .where(IS_ACTIVE, build_radius_condition(Store.lat, Store.lng, origin, NEARBY_RADIUS_KM))
         .order_by("distance_km", Store.id)
-        .limit(limit),
+        .limit(MAX_NEARBY_STORE_COUNT),
     )
 
 
