@@ -25,7 +25,9 @@ def draw_pockets(card_indexes: tuple[int, ...], column_count: int) -> Image.Imag
     width, height = column_count * POCKET_SIZE[0] + 2 * MARGIN, row_count * POCKET_SIZE[1] + 2 * MARGIN
     page = Image.new("RGB", (width, height), TABLE_COLOR)
     draw = ImageDraw.Draw(page)
-    draw.rounded_rectangle((MARGIN - 30, MARGIN - 30, width - MARGIN + 30, height - MARGIN + 30), 28, PAGE_COLOR)
+    draw.rounded_rectangle(
+        (MARGIN - 30, MARGIN - 30, width - MARGIN + 30, height - MARGIN + 30), 28, PAGE_COLOR
+    )
     for position, card_index in enumerate(card_indexes):
         row, column = divmod(position, column_count)
         left, top = MARGIN + column * POCKET_SIZE[0], MARGIN + row * POCKET_SIZE[1]

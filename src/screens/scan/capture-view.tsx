@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '@/adapters/adapters-context';
 import type { Photo } from '@/adapters/photos';
@@ -19,9 +19,6 @@ import { FramingGuide } from './framing-guide';
 import { SearchByNameButton } from './search-by-name-button';
 import { usePhotoSource } from './use-photo-source';
 
-const GUIDE_HEIGHT_RATIO = 0.34;
-const COMPACT_GUIDE_HEIGHT_RATIO = 0.22;
-
 interface CaptureViewProps {
   mode: ScanMode;
   onModeChange: (mode: ScanMode) => void;
@@ -33,11 +30,9 @@ interface CaptureViewProps {
 export function CaptureView({ mode, onModeChange, onPhoto, previousScan }: CaptureViewProps) {
   const { t } = useTranslation(['scan', 'common']);
   const { systemSettings } = useAdapters();
-  const { height } = useWindowDimensions();
   const isOnline = useIsOnline();
   const source = usePhotoSource(mode, onPhoto);
   const isCameraDenied = source.data?.status === 'denied';
-  const hasBanner = Boolean(previousScan) || isCameraDenied || source.isError || !isOnline;
 
   return (
     <Screen
@@ -94,10 +89,7 @@ export function CaptureView({ mode, onModeChange, onPhoto, previousScan }: Captu
       )}
       {previousScan}
       <Panel tone="accent" style={styles.guide}>
-        <FramingGuide
-          mode={mode}
-          height={height * (hasBanner ? COMPACT_GUIDE_HEIGHT_RATIO : GUIDE_HEIGHT_RATIO)}
-        />
+        <FramingGuide mode={mode} />
         <Text variant="price" role="heading" align="center">
           {t(`capture.guide.${mode}`)}
         </Text>

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { ScanMode } from '@/api';
@@ -43,30 +44,36 @@ function CardSketch({ transform, strokeWidth }: { transform: string; strokeWidth
 }
 
 /** Shows how to fill the frame, before the system camera opens. */
-export function FramingGuide({ mode, height }: { mode: ScanMode; height: number }) {
+export function FramingGuide({ mode }: { mode: ScanMode }) {
   return (
-    <Svg aria-hidden width="100%" height={height} viewBox="-124 -161 248 322">
-      {mode === 'page' ? (
-        POCKET_OFFSETS.map((offset) => (
-          <CardSketch key={offset} transform={offset} strokeWidth={1} />
-        ))
-      ) : (
-        <CardSketch
-          transform={`scale(${SINGLE_CARD_SCALE})`}
-          strokeWidth={1.3 / SINGLE_CARD_SCALE}
-        />
-      )}
-      {CORNER_TRANSFORMS.map((transform) => (
-        <Path
-          key={transform}
-          d={CORNER_PATH}
-          transform={transform}
-          fill="none"
-          stroke={colors.accent}
-          strokeWidth={3}
-          strokeLinecap="round"
-        />
-      ))}
-    </Svg>
+    <View aria-hidden style={styles.container}>
+      <Svg width="100%" height="100%" viewBox="-124 -161 248 322" style={StyleSheet.absoluteFill}>
+        {mode === 'page' ? (
+          POCKET_OFFSETS.map((offset) => (
+            <CardSketch key={offset} transform={offset} strokeWidth={1} />
+          ))
+        ) : (
+          <CardSketch
+            transform={`scale(${SINGLE_CARD_SCALE})`}
+            strokeWidth={1.3 / SINGLE_CARD_SCALE}
+          />
+        )}
+        {CORNER_TRANSFORMS.map((transform) => (
+          <Path
+            key={transform}
+            d={CORNER_PATH}
+            transform={transform}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={3}
+            strokeLinecap="round"
+          />
+        ))}
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, minHeight: 130, maxHeight: 380 },
+});

@@ -13,6 +13,7 @@ import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { getCardValue } from '@/services/cards/card-values';
 
+import { getCardFooter } from './photo-region';
 import { PhotoView } from './photo-view';
 import { PrintChoices } from './print-choices';
 import { replaceCard, type ScanResult } from './scan-results';
@@ -20,6 +21,7 @@ import { useResultText } from './use-result-text';
 
 const CARD_WIDTH = 126;
 const CARD_HEIGHT = 176;
+const FOOTER_HEIGHT = 72;
 
 interface ResultEditorProps {
   photo: Photo;
@@ -69,6 +71,14 @@ export function ResultEditor({ photo, result, onChange, ...actions }: ResultEdit
           icon="eye-outline"
           title={t('sheet.checkTitle', { confidence: formatConfidence(result) })}
           message={t(hasOtherPrints ? 'sheet.checkPrint' : 'sheet.checkCard')}
+          action={{ label: t('sheet.approve'), onPress: actions.onConfirm }}
+        />
+      )}
+      {hasOtherPrints && result.outline && (
+        <PhotoView
+          photo={photo}
+          height={FOOTER_HEIGHT}
+          focusPoints={getCardFooter(result.outline)}
         />
       )}
       {hasOtherPrints && (

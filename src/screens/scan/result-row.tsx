@@ -2,16 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
-import { CardRow } from '@/components/cards/card-row';
+import { CardImage } from '@/components/cards/card-image';
 import { useCardText } from '@/components/cards/use-card-text';
 import { Checkbox } from '@/components/checkbox';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { spacing } from '@/constants/theme';
+import { formatCardNumber } from '@/services/cards/card-text';
 
 import type { ScanResult } from './scan-results';
 import { getResultTone, useResultText } from './use-result-text';
 
+const THUMBNAIL_WIDTH = 46;
 // Below this width, in units of unscaled text, the value moves under the name.
 const MIN_TRAILING_LAYOUT_WIDTH = 360;
 
@@ -24,12 +27,13 @@ interface ResultRowProps {
 
 export function ResultRow({ result, ownedCount, onSelect, onOpen }: ResultRowProps) {
   const { t } = useTranslation('scan');
-  const { getName, formatCopy } = useCardText();
+  const { getName, getSetName, formatCopy, formatReference } = useCardText();
   const { formatStatus, formatValue } = useResultText();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_TRAILING_LAYOUT_WIDTH;
 
-  const copy = formatCopy(result.card, result.attributes);
+  const { card } = result;
+  const copy = formatCopy(card, result.attributes);
   const figures = (
     <>
       <Text variant="price">{formatValue(result)}</Text>
@@ -41,31 +45,46 @@ export function ResultRow({ result, ownedCount, onSelect, onOpen }: ResultRowPro
     <Row role="listitem" style={styles.row}>
       <Checkbox
         hideLabel
-        label={`${getName(result.card)}, ${formatValue(result)}, ${formatStatus(result)}`}
+        label={`${getName(card)}, ${formatValue(result)}, ${formatStatus(result)}`}
         checked={result.isSelected}
         onChange={onSelect}
       />
-      <View style={styles.card}>
-        <CardRow
-          card={result.card}
-          onPress={onOpen}
-          detail={
-            <>
-              <Text variant="caption" color="textSecondary">
-                {ownedCount > 0 ? `${copy} · ${t('results.owned', { count: ownedCount })}` : copy}
-              </Text>
-              {isNarrow && <Row wrap>{figures}</Row>}
-            </>
-          }
-          trailing={!isNarrow && <View style={styles.figures}>{figures}</View>}
-        />
-      </View>
+      <Touchable
+        accessibilityLabel={`${getName(card)}, ${formatReference(card)}, ${copy}`}
+        onPress={onOpen}
+        style={styles.card}
+      >
+        <CardImage card={card} width={THUMBNAIL_WIDTH} />
+        <View style={styles.text}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {getName(card)}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {getSetName(card)}
+          </Text>
+          <Text variant="caption">{`${formatCardNumber(card)} · ${copy}`}</Text>
+          {ownedCount > 0 && (
+            <Text variant="caption" color="accent">
+              {t('results.owned', { count: ownedCount })}
+            </Text>
+          )}
+          {isNarrow && <Row wrap>{figures}</Row>}
+        </View>
+        {!isNarrow && <View style={styles.figures}>{figures}</View>}
+      </Touchable>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: 0, marginLeft: -spacing.panelGap },
-  card: { flex: 1 },
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.panelGap,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1 },
   figures: { alignItems: 'flex-end', gap: spacing.xxs / 2 },
 });

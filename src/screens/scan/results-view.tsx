@@ -31,7 +31,7 @@ import {
   type ScanResult,
 } from './scan-results';
 
-const PHOTO_HEIGHT_RATIO = 0.35;
+const PHOTO_HEIGHT_RATIO = 0.38;
 const MIN_PHOTO_HEIGHT = 270;
 
 interface ResultsViewProps extends ScanRequest {

@@ -1,5 +1,6 @@
 """Tells apart prints that share their artwork."""
 
+from dataclasses import dataclass
 from datetime import date
 
 import cv2
@@ -28,18 +29,35 @@ _CARD_WEIGHT = 4
 _COLOR_WEIGHT = 8
 
 
-def compare_prints(photo: PhotoPyramid, first: Candidate, second: Candidate) -> float:
-    """Return the evidence, in about standard deviations, for `first` against `second`."""
+@dataclass(frozen=True)
+class PrintEvidence:
+    """Evidence for one print against another, in about standard deviations."""
+
+    picture: float
+    number: float
+
+    @property
+    def total(self) -> float:
+        return self.picture + self.number
+
+    @property
+    def conservative_total(self) -> float:
+        """A better picture match may only reflect a better reference scan, so it counts for less."""
+        return min(self.total, 0.6 * self.picture + self.number)
+
+
+def compare_prints(photo: PhotoPyramid, first: Candidate, second: Candidate) -> PrintEvidence:
+    """Return the evidence for `first` against `second`."""
     ours, theirs = first.alignment, second.alignment
-    evidence = (
+    picture = (
         _ARTWORK_WEIGHT * (ours.artwork_correlation - theirs.artwork_correlation)
         + _CARD_WEIGHT * (ours.card_correlation - theirs.card_correlation)
         + _COLOR_WEIGHT * (ours.color_correlation - theirs.color_correlation)
     )
     rectified = photo.rectify_card(ours.homography)
-    for box in {_get_number_box(first), _get_number_box(second)}:
-        evidence += _compare_numbers(rectified, first.reference, second.reference, box)
-    return evidence
+    boxes = {_get_number_box(first), _get_number_box(second)}
+    number = sum(_compare_numbers(rectified, first.reference, second.reference, box) for box in boxes)
+    return PrintEvidence(picture, number)
 
 
 def _get_number_box(candidate: Candidate) -> Box:

@@ -23,7 +23,7 @@ MAX_CARD_COUNTS = {ScanMode.SINGLE: 1, ScanMode.PAGE: 9}
 
 _SEARCH_PASSES = {
     ScanMode.SINGLE: (SearchPass(440, 300, 900, 8), SearchPass(860, 1000, 2500, 16)),
-    ScanMode.PAGE: (SearchPass(860, 1500, 4000, 60), SearchPass(1400, 2500, 6000, 60)),
+    ScanMode.PAGE: (SearchPass(860, 1500, 4000, 60), SearchPass(1200, 2500, 6000, 60)),
 }
 _MIN_PHOTO_SIDE = 48
 _MAX_PHOTO_ASPECT_RATIO = 12
@@ -108,9 +108,13 @@ def _identify_print(
 
     winner = rivals[0]
     for rival in rivals[1:]:
-        if compare_prints(photo, winner, rival) + get_prior(winner) < get_prior(rival):
+        if compare_prints(photo, winner, rival).total + get_prior(winner) < get_prior(rival):
             winner = rival
-    margins = {rival.card_id: compare_prints(photo, winner, rival) for rival in rivals if rival is not winner}
+    margins = {
+        rival.card_id: compare_prints(photo, winner, rival).conservative_total
+        for rival in rivals
+        if rival is not winner
+    }
     sibling_ids = index.get_sibling_ids(winner.card_id)
     unseen_ids = [card_id for card_id in sibling_ids if not index.has_image(card_id)]
     has_unchecked_sibling = bool(unseen_ids) or len(sibling_ids) > _MAX_ALIGNED_SIBLING_COUNT
