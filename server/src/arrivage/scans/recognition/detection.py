@@ -179,7 +179,7 @@ class CardDetector:
         is_free = np.ones(self._gray.shape, np.uint8)
         for outline in self._get_resolved_outlines():
             cv2.fillConvexPoly(is_free, outline.astype(np.int32), 0)
-        height, width = is_free.shape
+        height, width = self._gray.shape
         x, y = features.keypoints[:, 0].astype(int), features.keypoints[:, 1].astype(int)
         return features.select(is_free[y.clip(0, height - 1), x.clip(0, width - 1)] > 0)
 
