@@ -1,10 +1,9 @@
 import pytest
-from PIL import Image
 
 from arrivage.cards.images import save_card_image
 from arrivage.scans.loader import load_scan_index
 from tests.factories.cards import build_card, build_card_set, build_variant
-from tests.factories.scans import draw_card
+from tests.factories.scans import draw_card, encode_photo
 
 
 @pytest.fixture
@@ -18,7 +17,5 @@ async def catalogue(resources, save_rows):
         build_card("004", name_fr="Deux", illustrator="Ken Abe"),
     )
     for number in ("001", "002"):
-        save_card_image(
-            resources.settings, f"sv03.5-{number}", Image.fromarray(draw_card(number)[:, :, ::-1])
-        )
+        save_card_image(resources.settings, f"sv03.5-{number}", encode_photo(draw_card(number), "WEBP"))
     await load_scan_index(resources, None)
