@@ -1,0 +1,127 @@
+"""What waits for a moderator. The queue is a query over the domains' tables and stores nothing."""
+
+from contextlib import suppress
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, Subquery, and_, func, literal, or_, select, tuple_, union_all
+from sqlalchemy.exc import NoResultFound
+
+from arrivage.core.pagination import decode_cursor, split_page
+from arrivage.core.unit_of_work import UnitOfWork
+from arrivage.corrections.models import Correction, CorrectionField, CorrectionStatus, CorrectionTarget
+from arrivage.moderation.audit import CURSOR_ADAPTER
+from arrivage.moderation.queue_items import build_item
+from arrivage.moderation.schemas import QueueCounts, QueueItemKind, QueuePage, QueueSection
+from arrivage.restocks.models import RestockReport, UrlStatus
+from arrivage.safety.models import AbuseReport, AbuseReportStatus
+from arrivage.stores.models import Store, StoreKind
+from arrivage.stores.service import IS_ACTIVE
+from arrivage.users.models import User
+
+IS_USER_STORE = Store.source_key.is_(None)
+IS_STORE_CREATION = and_(
+    Correction.target_type == CorrectionTarget.STORE, Correction.field == CorrectionField.CREATION
+)
+
+# The thousands of unverified websites of OpenStreetMap stay out until a user proposes one.
+HAS_PENDING_LINK = and_(
+    IS_ACTIVE,
+    Store.url.is_not(None),
+    ~Store.url_verified,
+    or_(IS_USER_STORE, Store.edited_fields.any_() == "url"),
+)
+STORE_LINK_PROPOSED_AT = (
+    select(func.max(Correction.created_at))
+    .filter_by(target_id=Store.id, field=CorrectionField.URL, status=CorrectionStatus.APPROVED)
+    .scalar_subquery()
+)
+
+FIRST_REPORTED_AT = (
+    select(func.min(RestockReport.created_at)).filter_by(store_id=Store.id, hidden_at=None).scalar_subquery()
+)
+# A store that a collector added, or a card shop that one has visited, on which no moderator has ruled.
+IS_MEETING_CANDIDATE = and_(
+    IS_ACTIVE,
+    Store.kind != StoreKind.ONLINE,
+    ~Store.verified_public,
+    Store.edited_fields.all_() != "verified_public",
+    or_(IS_USER_STORE, and_(Store.kind == StoreKind.SPECIALIST, FIRST_REPORTED_AT.is_not(None))),
+)
+
+
+def _select_keys(
+    section: QueueSection, kind: QueueItemKind, row_id: Any, queued_at: Any, *conditions: ColumnElement[bool]
+) -> Select[str, str, UUID, datetime]:
+    return select(
+        literal(section.value).label("section"),
+        literal(kind.value).label("kind"),
+        row_id.label("id"),
+        queued_at.label("queued_at"),
+    ).where(*conditions)
+
+
+def _build_queue(moderator: User, now: datetime) -> Subquery:
+    correction_columns = (QueueItemKind.CORRECTION, Correction.id, Correction.created_at)
+    is_pending = Correction.status == CorrectionStatus.PENDING
+    return union_all(
+        _select_keys(QueueSection.CORRECTIONS, *correction_columns, is_pending, ~IS_STORE_CREATION),
+        _select_keys(QueueSection.STORES, *correction_columns, is_pending, IS_STORE_CREATION),
+        _select_keys(
+            QueueSection.STORES,
+            QueueItemKind.MEETING_PLACE,
+            Store.id,
+            func.coalesce(FIRST_REPORTED_AT, Store.created_at),
+            IS_MEETING_CANDIDATE,
+        ),
+        _select_keys(
+            QueueSection.LINKS,
+            QueueItemKind.STORE_LINK,
+            Store.id,
+            func.coalesce(STORE_LINK_PROPOSED_AT, Store.created_at),
+            HAS_PENDING_LINK,
+        ),
+        _select_keys(
+            QueueSection.LINKS,
+            QueueItemKind.REPORT_LINK,
+            RestockReport.id,
+            RestockReport.created_at,
+            RestockReport.url_status == UrlStatus.PENDING,
+            RestockReport.hidden_at.is_(None),
+            RestockReport.expires_at > now,
+        ),
+        _select_keys(
+            QueueSection.ABUSE,
+            QueueItemKind.ABUSE_REPORT,
+            AbuseReport.id,
+            AbuseReport.created_at,
+            AbuseReport.status == AbuseReportStatus.OPEN,
+            AbuseReport.target_user_id.is_distinct_from(moderator.id),
+        ),
+    ).subquery()
+
+
+async def count_items(work: UnitOfWork, moderator: User) -> QueueCounts:
+    queue = _build_queue(moderator, work.now)
+    rows = await work.session.execute(select(queue.c.section, func.count()).group_by(queue.c.section))
+    return QueueCounts.model_validate(dict(rows.all()))
+
+
+async def list_items(
+    work: UnitOfWork, moderator: User, section: QueueSection, limit: int, cursor: str | None
+) -> QueuePage:
+    queue = _build_queue(moderator, work.now)
+    sort_key = (queue.c.queued_at, queue.c.id)
+    statement = select(queue).filter_by(section=section.value).order_by(*sort_key).limit(limit + 1)
+    if cursor is not None:
+        statement = statement.where(tuple_(*sort_key) > decode_cursor(cursor, CURSOR_ADAPTER))
+    rows, next_cursor = split_page(
+        (await work.session.execute(statement)).all(), limit, lambda row: (row.queued_at, row.id)
+    )
+    items = []
+    for row in rows:
+        # A concurrent account deletion or decision can remove the row between the two reads.
+        with suppress(NoResultFound):
+            items.append(await build_item(work, QueueItemKind(row.kind), row.id, row.queued_at))
+    return QueuePage(items=items, next_cursor=next_cursor)
