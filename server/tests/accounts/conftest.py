@@ -15,6 +15,7 @@ async def trade(create_client, save_rows, job_queue):
     """`trade.alex` has used every feature, and has an open offer with `trade.camille`."""
     trade = await create_trade(create_client, save_rows)
     alex, camille, stranger = trade.alex, trade.camille, await create_client()
+    moderator = await create_client(role="moderator")
     product, other_store = build_product(), build_store()
     await save_rows(product, other_store)
     await trade.propose(headers={"Idempotency-Key": uuid4().hex})
@@ -43,6 +44,10 @@ async def trade(create_client, save_rows, job_queue):
         ),
         alex.put(f"/blocks/{stranger.user.id}"),
         stranger.put(f"/blocks/{alex.user.id}"),
+        moderator.put(
+            f"/moderation/restrictions/display_name/{alex.user.id}",
+            json={"reason": f"{alex.user.display_name} is misleading"},
+        ),
     ):
         (await request).raise_for_status()
     return trade

@@ -13,6 +13,7 @@ from arrivage.core.database import Base
 from arrivage.core.schemas import ApiModel
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.corrections.models import Correction
+from arrivage.moderation.models import AuditAction, AuditEntry, HiddenDisplayName
 from arrivage.prices.models import PriceSighting
 from arrivage.products.models import Product
 from arrivage.restocks.models import RestockProduct, RestockReport, RestockVote
@@ -57,6 +58,10 @@ def build_ownership_conditions(user_id: UUID) -> dict[type[Base], ColumnElement[
         Message: Message.sender_id == user_id,
         Block: Block.blocker_id == user_id,
         AbuseReport: AbuseReport.reporter_id == user_id,
+        # Only sanctions: the handling of an abuse report could reveal who made it.
+        AuditEntry: (AuditEntry.user_id == user_id)
+        & AuditEntry.action.not_in((AuditAction.APPROVED, AuditAction.REJECTED)),
+        HiddenDisplayName: HiddenDisplayName.user_id == user_id,
     }
 
 

@@ -87,18 +87,24 @@ async def get_store_content(work: UnitOfWork, store_id: UUID) -> StoreContent:
 async def edit_store(work: UnitOfWork, moderator: User, store_id: UUID, changes: StoreChanges) -> Store:
     previous_values = read_values(await lock_row(work, Store, store_id))
     store = await update_store(work, store_id, changes)
-    target = AuditTarget(AuditSubject.STORE, store.id, store.name, changes=list_changes(previous_values, store))
+    target = AuditTarget(
+        AuditSubject.STORE, store.id, store.name, changes=list_changes(previous_values, store)
+    )
     record_action(work, moderator, AuditAction.UPDATED, target)
     return store
 
 
 async def add_product(work: UnitOfWork, moderator: User, new_product: NewProduct) -> Product:
     product = await create_product(work, new_product)
-    record_action(work, moderator, AuditAction.CREATED, AuditTarget(AuditSubject.PRODUCT, product.id, product.name))
+    record_action(
+        work, moderator, AuditAction.CREATED, AuditTarget(AuditSubject.PRODUCT, product.id, product.name)
+    )
     return product
 
 
-async def edit_product(work: UnitOfWork, moderator: User, product_id: UUID, changes: ProductChanges) -> Product:
+async def edit_product(
+    work: UnitOfWork, moderator: User, product_id: UUID, changes: ProductChanges
+) -> Product:
     previous_values = read_values(await lock_row(work, Product, product_id))
     product = await update_product(work, product_id, changes)
     target = AuditTarget(

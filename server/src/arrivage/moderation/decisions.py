@@ -97,7 +97,9 @@ async def _decide_abuse_report(
     # Reports about a user can concern different conduct; those about one piece of content are one case.
     is_about_content = report.message_id or report.restock_report_id
     for closed_report in open_reports if decision.approved and is_about_content else [report]:
-        closed_report.status = AbuseReportStatus.ACTIONED if decision.approved else AbuseReportStatus.DISMISSED
+        closed_report.status = (
+            AbuseReportStatus.ACTIONED if decision.approved else AbuseReportStatus.DISMISSED
+        )
     return AuditTarget(AuditSubject.ABUSE_REPORT, report.id, user_id=report.target_user_id)
 
 

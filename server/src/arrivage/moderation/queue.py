@@ -20,10 +20,10 @@ from arrivage.stores.models import Store, StoreKind
 from arrivage.stores.service import IS_ACTIVE
 from arrivage.users.models import User
 
-IS_USER_STORE = Store.source_key.is_(None)
 IS_STORE_CREATION = and_(
     Correction.target_type == CorrectionTarget.STORE, Correction.field == CorrectionField.CREATION
 )
+IS_USER_STORE = Store.id.in_(select(Correction.target_id).where(IS_STORE_CREATION))
 
 # The thousands of unverified websites of OpenStreetMap stay out until a user proposes one.
 HAS_PENDING_LINK = and_(

@@ -35,7 +35,11 @@ async def get_queue_counts(moderator: CurrentModerator, work: Work) -> QueueCoun
 
 @router.get("/queue")
 async def list_queue_items(
-    moderator: CurrentModerator, work: Work, section: QueueSection, limit: PageSize = 20, cursor: Cursor = None
+    moderator: CurrentModerator,
+    work: Work,
+    section: QueueSection,
+    limit: PageSize = 20,
+    cursor: Cursor = None,
 ) -> QueuePage:
     """Oldest first."""
     return await queue.list_items(work, moderator, section, limit, cursor)
