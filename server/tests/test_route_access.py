@@ -9,7 +9,8 @@ import pytest
 from fastapi.routing import iter_route_contexts
 from pydantic import SecretStr
 
-from arrivage.alerts.unsubscribe import sign_user_id
+from arrivage.alerts.unsubscribe import build_unsubscribe_url
+from tests.factories.users import build_user
 from tests.support.fakes import START_TIME
 
 ADMITTED = "admitted"
@@ -45,9 +46,12 @@ def get_expected_results(caller):
 async def call_route(api_client, route, settings):
     """Return the code of a 401, 403 or 5xx. Any other answer comes from past the access check."""
     method, template = route.split()
-    row_id = uuid4()
-    path = re.sub(r"{\w+}", str(row_id), template.replace("{signature}", sign_user_id(settings, row_id)))
-    response = await api_client.request(method, path)
+    url = re.sub(r"{\w+}", str(uuid4()), template)
+    # These two routes read their input before they check the caller.
+    if template.startswith("/unsubscribe/"):
+        url = build_unsubscribe_url(settings, build_user(language="fr"))
+    files = {"photo": b"not a photo"} if template == "/scans" else None
+    response = await api_client.request(method, url, files=files)
     is_refused = response.status_code in (401, 403) or response.is_server_error
     return response.json()["code"] if is_refused else ADMITTED
 
@@ -61,7 +65,7 @@ def create_caller(client, create_client):
     return create
 
 
-def test_every_route_has_one_audience(app):
+async def test_every_route_has_one_audience(app):
     routes = [
         f"{method} {context.path}"
         for context in iter_route_contexts(app.routes)

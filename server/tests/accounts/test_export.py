@@ -4,7 +4,13 @@ from arrivage.accounts.export import build_ownership_conditions
 from arrivage.models import metadata
 
 # Derived data and the server's own bookkeeping.
-UNEXPORTED_TABLES = {"binder_revisions", "binder_tombstones", "idempotency_records", "match_profiles"}
+UNEXPORTED_TABLES = {
+    "binder_revisions",
+    "binder_tombstones",
+    "idempotency_records",
+    "imported_files",
+    "match_profiles",
+}
 
 
 def test_every_table_that_refers_to_users_is_exported_or_exempt():

@@ -24,7 +24,7 @@ async def target_ids(trade, store, product, report_id, save_rows):
 
 
 async def list_medians(client, store):
-    return [price["medianEur"] for price in (await client.get(f"/stores/{store.id}/prices")).json()]
+    return [price["medianPriceEur"] for price in (await client.get(f"/stores/{store.id}/prices")).json()]
 
 
 @pytest.mark.parametrize(

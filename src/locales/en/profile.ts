@@ -21,7 +21,7 @@ export const profile: typeof french = {
     corrections: 'My corrections',
     approvedCorrections_one: '{{count}} accepted',
     approvedCorrections_other: '{{count, integer}} accepted',
-    outbox: 'Waiting to send',
+    outbox: 'Outbox',
     noWrites: 'Everything is sent',
     pendingWrites: '{{count, integer}} pending',
     failedWrites: '{{count, integer}} failed',

@@ -70,7 +70,10 @@ export const profile = {
     rules: 'Règles et contact',
     sources: 'Sources des données',
     tcgdex: { title: 'TCGdex', subtitle: 'Catalogue et visuels des cartes' },
-    cardmarket: { title: 'Cardmarket', subtitle: 'Valeurs indicatives, d’après son guide des prix' },
+    cardmarket: {
+      title: 'Cardmarket',
+      subtitle: 'Valeurs indicatives, d’après son guide des prix',
+    },
   },
   suspension: {
     title: 'Votre compte est suspendu',

@@ -19,6 +19,7 @@ import { currentUserQuery, useCurrentUser } from '@/services/users/current-user'
 import { DeleteAccountRow, ExportAccountRow } from './account-data-rows';
 import { AdulthoodPanel } from './adulthood-panel';
 import { LanguageRow } from './language-row';
+import { ModerationPanel } from './moderation-panel';
 import { OutboxRow } from './outbox-row';
 import { ProfileIdentity } from './profile-identity';
 
@@ -55,6 +56,7 @@ export function ProfileScreen() {
         ]}
       />
       {user.canConfirmAdulthood && <AdulthoodPanel />}
+      {user.role === 'moderator' && <ModerationPanel />}
       <RowGroup title={t('groups.settings')}>
         <ListRow
           icon="notifications-outline"

@@ -1,0 +1,1 @@
+export { ModeratedStoreScreen as default } from '@/screens/moderation/moderated-store-screen';
