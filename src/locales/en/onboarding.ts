@@ -79,7 +79,11 @@ export const onboarding: typeof french = {
         },
         visibility: {
           heading: 'What others see',
-          body: 'Your reports and prices are anonymous. For trading, adult members see your display name, your number of trades, a distance rounded to the kilometre, the cards you trade and the cards you want. Never your email, age or postcode. Moderators can read a reported conversation.',
+          body: 'Your reports and prices are anonymous. For trading, adult members see your display name, your number of trades, a distance rounded to the kilometre, the cards you trade and the cards you want. Never your email, age or postcode.',
+        },
+        moderation: {
+          heading: 'What moderators see',
+          body: 'When content is reported for abuse, moderators see it with its author’s display name. For a message, they also see the two before it, and nothing else of the conversation. They are not told who reported it.',
         },
         photos: {
           heading: 'Your photos',
@@ -91,7 +95,7 @@ export const onboarding: typeof french = {
         },
         rights: {
           heading: 'Your rights',
-          body: 'From your profile, you can export your data or delete your account. Deletion erases your profile, binder, wants and messages; your reports remain, with no link to you. You can also complain to the CNIL or to your country’s authority.',
+          body: 'From your profile, you can export your data or delete your account. Deletion erases your profile, binder, wants and messages; your reports remain, with no link to you. Our contact address is under Profile, About. You can also complain to the CNIL or to your country’s authority.',
         },
       },
     },
@@ -116,7 +120,7 @@ export const onboarding: typeof french = {
         },
         conduct: {
           heading: 'Respect others',
-          body: 'Harassment, hate speech, scams and spam are not tolerated. You can block or report a member. Moderators can hide content and suspend an account.',
+          body: 'Harassment, hate speech, scams and spam are not tolerated. You can block or report a member. Moderators can hide content and suspend an account. A suspended member sees the reason, can appeal by email, and can still download or delete their data.',
         },
       },
     },

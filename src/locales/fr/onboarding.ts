@@ -77,7 +77,11 @@ export const onboarding = {
         },
         visibility: {
           heading: 'Ce que voient les autres',
-          body: 'Vos signalements et vos prix sont anonymes. Pour les échanges, les membres majeurs voient votre pseudo, votre nombre d’échanges, une distance arrondie au kilomètre, vos cartes à échanger et celles que vous recherchez. Jamais votre e-mail, votre âge ni votre code postal. La modération peut lire une conversation signalée.',
+          body: 'Vos signalements et vos prix sont anonymes. Pour les échanges, les membres majeurs voient votre pseudo, votre nombre d’échanges, une distance arrondie au kilomètre, vos cartes à échanger et celles que vous recherchez. Jamais votre e-mail, votre âge ni votre code postal.',
+        },
+        moderation: {
+          heading: 'Ce que voit la modération',
+          body: 'Quand un abus est signalé, la modération voit le contenu et le pseudo de son auteur. Pour un message, elle voit aussi les deux précédents, et rien d’autre de la conversation. Elle ne sait pas qui l’a signalé.',
         },
         photos: {
           heading: 'Vos photos',
@@ -89,7 +93,7 @@ export const onboarding = {
         },
         rights: {
           heading: 'Vos droits',
-          body: 'Depuis votre profil, vous pouvez exporter vos données ou supprimer votre compte. La suppression efface votre profil, votre classeur, vos recherches et vos messages ; vos signalements restent, sans lien avec vous. Vous pouvez aussi saisir la CNIL ou l’autorité de votre pays.',
+          body: 'Depuis votre profil, vous pouvez exporter vos données ou supprimer votre compte. La suppression efface votre profil, votre classeur, vos recherches et vos messages ; vos signalements restent, sans lien avec vous. Notre adresse de contact figure dans Profil, À propos. Vous pouvez aussi saisir la CNIL ou l’autorité de votre pays.',
         },
       },
     },
@@ -114,7 +118,7 @@ export const onboarding = {
         },
         conduct: {
           heading: 'Respectez les autres',
-          body: 'Le harcèlement, les propos haineux, les arnaques et le spam ne sont pas tolérés. Vous pouvez bloquer ou signaler un membre. La modération peut masquer un contenu et suspendre un compte.',
+          body: 'Le harcèlement, les propos haineux, les arnaques et le spam ne sont pas tolérés. Vous pouvez bloquer ou signaler un membre. La modération peut masquer un contenu et suspendre un compte. Un membre suspendu en voit le motif, peut le contester par e-mail, et peut toujours télécharger ou supprimer ses données.',
         },
       },
     },
