@@ -110,7 +110,7 @@ export const imports: typeof french = {
     missing_number: 'Missing number',
     number_is_date: 'A spreadsheet made the number a date',
     ambiguous: 'Several possible cards',
-    asian_card: 'Asian card (JP, CN, KR)',
+    asian_card: 'Asian edition',
     sealed_product: 'Sealed product',
     other_game: 'Another game',
     invalid_quantity: 'Unreadable quantity',

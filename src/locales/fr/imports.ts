@@ -109,7 +109,7 @@ export const imports = {
     missing_number: 'Numéro manquant',
     number_is_date: 'Numéro changé en date par un tableur',
     ambiguous: 'Plusieurs cartes possibles',
-    asian_card: 'Carte asiatique (JP, CN, KR)',
+    asian_card: 'Édition asiatique',
     sealed_product: 'Produit scellé',
     other_game: 'Autre jeu',
     invalid_quantity: 'Quantité illisible',

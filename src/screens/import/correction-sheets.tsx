@@ -5,6 +5,7 @@ import type { CardSummary, ImportRow } from '@/api';
 import { Button } from '@/components/button';
 import { CardPickerSheet } from '@/components/cards/card-picker-sheet';
 import { CardRow } from '@/components/cards/card-row';
+import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
@@ -31,17 +32,16 @@ function QuantityForm({
   return (
     <>
       <Text color="textSecondary">{t('correction.quantityMessage')}</Text>
-      <CardRow
-        card={card}
-        trailing={
-          <Stepper
-            accessibilityLabel={t('fields.quantity')}
-            value={quantity}
-            min={1}
-            onChange={setQuantity}
-          />
-        }
-      />
+      <CardRow card={card} />
+      <Row justify="space-between">
+        <Text variant="rowTitle">{t('fields.quantity')}</Text>
+        <Stepper
+          accessibilityLabel={t('fields.quantity')}
+          value={quantity}
+          min={1}
+          onChange={setQuantity}
+        />
+      </Row>
       <Button label={t('common:actions.confirm')} onPress={() => onCorrect({ card, quantity })} />
     </>
   );

@@ -6,6 +6,7 @@ import math
 import re
 from collections import Counter
 from collections.abc import Iterator
+from functools import cache
 from itertools import islice
 from typing import NamedTuple
 
@@ -81,10 +82,11 @@ def read_lines(text: str, delimiter: str, *, is_strict: bool) -> Iterator[Line]:
         io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=is_strict
     )
     line_number = 1
+    clean_repeated_cell = cache(clean_cell)
     try:
         for cells in reader:
             if "".join(cells).strip(" \t\xa0\x1a"):
-                yield Line(line_number, [clean_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]])
+                yield Line(line_number, list(map(clean_repeated_cell, cells[:MAX_COLUMN_COUNT])))
             line_number = reader.line_num + 1
     except csv.Error as error:
         raise MalformedCsvError(
