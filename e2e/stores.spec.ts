@@ -1,3 +1,4 @@
+import { findStore } from './support/alerts';
 import { answerConfirmation, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
@@ -8,7 +9,6 @@ import {
   submitPrice,
   typePrice,
 } from './support/prices';
-import { findStore } from './support/alerts';
 
 test('acceptance check 4: €60 against an RRP of €50.00 shows +20 %', async ({
   createUser,

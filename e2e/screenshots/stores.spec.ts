@@ -1,7 +1,7 @@
+import { findStore } from '../support/alerts';
 import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getRow, submitPrice, typePrice } from '../support/prices';
-import { findStore } from '../support/alerts';
 
 test('store and price sheet', async ({ getTestLogin, openApp }) => {
   const user = getTestLogin('adult');

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { searchStores, type NearbyStore } from '@/api';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { createFuzzySearch } from '@/lib/fuzzy-search';
 
 import { useOrigin } from './origin';
 import { useFollowedStores, useNearbyStores, useOnlineStores } from './store-queries';
 
+const DEBOUNCE_DELAY_MS = 200;
 const SEARCH_CACHE_TIME_MS = 5 * 60_000;
 
 export interface StoreSearch {
@@ -33,19 +33,21 @@ function useCachedStoreSearch() {
 /** Answers each keystroke from the cached stores, then with the server's national search. */
 export function useStoreSearch(text: string): StoreSearch {
   const query = text.trim();
-  const debouncedQuery = useDebouncedValue(query);
   const origin = useOrigin();
   const searchCachedStores = useCachedStoreSearch();
   const remote = useQuery({
-    queryKey: ['stores', 'search', debouncedQuery, origin],
-    queryFn: async ({ signal }) =>
-      (await searchStores({ query: { query: debouncedQuery, ...origin }, signal })).data,
-    enabled: debouncedQuery !== '',
+    queryKey: ['stores', 'search', query, origin],
+    async queryFn({ signal }) {
+      // The next keystroke aborts `signal` during this delay, so that typing sends few requests.
+      await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_DELAY_MS));
+      return (await searchStores({ query: { query, ...origin }, signal })).data;
+    },
+    enabled: query !== '',
     gcTime: SEARCH_CACHE_TIME_MS,
     meta: { persist: false },
   });
 
-  if (query === debouncedQuery && remote.data) {
+  if (remote.data) {
     return { stores: remote.data, isSearching: false, isPartial: false };
   }
   const isPartial = query !== '' && (remote.isPaused || remote.isError);
