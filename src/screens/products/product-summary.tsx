@@ -8,7 +8,7 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { useFormat } from '@/hooks/use-format';
 
-const ARTWORK_SIZE = 76;
+const ARTWORK_SIZE = 64;
 
 export function ProductSummary({ product }: { product: CatalogueProduct }) {
   const { t } = useTranslation('stores');
@@ -16,7 +16,7 @@ export function ProductSummary({ product }: { product: CatalogueProduct }) {
   const { rrpEur, rrpEstimated } = product;
   return (
     <Panel tone="accent">
-      <Row gap="md">
+      <Row gap="sm">
         <ProductArtwork type={product.type} size={ARTWORK_SIZE} />
         <View style={styles.price}>
           <Text variant="overline">{t(rrpEstimated ? 'product.rrpEstimated' : 'product.rrp')}</Text>

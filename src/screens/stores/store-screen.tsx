@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { StoreDetail } from '@/api';
 import { Button } from '@/components/button';
@@ -22,13 +23,17 @@ import { ShelfPrices } from './shelf-prices';
 import { StoreSummary } from './store-summary';
 
 const MAX_PAST_RESTOCK_COUNT = 5;
+// In a narrower header, the long name of the kind would push the distance out of view.
+const MIN_LONG_KIND_WIDTH = 380;
 
 function StoreHeader({ store }: { store: StoreDetail | undefined }) {
   const { t } = useTranslation(['stores', 'common']);
   const { formatDistance } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const kindLabels = width / fontScale < MIN_LONG_KIND_WIDTH ? 'storeKinds' : 'storeKindsLong';
   if (!store) return <StackHeader title={t('store.title')} />;
   const overline = [
-    t(`common:storeKindsLong.${store.kind}`),
+    t(`common:${kindLabels}.${store.kind}`),
     store.distanceKm !== null && formatDistance(store.distanceKm),
   ];
   return (
