@@ -1,6 +1,7 @@
 import { findStore, findUnreportedProduct, submitReport } from './support/alerts';
 import { answerConfirmation, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { verifyEmail } from './support/onboarding';
 import { queueSettingsChange, refuseNextSettingsChange } from './support/outbox';
 
 /** Leaves one write in the outbox, then restarts the app offline on the outbox screen. */
@@ -25,6 +26,25 @@ test('a write survives a cold start offline and is sent on reconnection', async 
 
   await expect(page.getByText('Tout est envoyé')).toBeVisible();
   expect((await user.api.getAlertSettings()).maxGapPercent).toBe(10);
+});
+
+test('a write refused with a 401 is sent after the same user signs in', async ({
+  createUser,
+  openApp,
+  stack,
+}) => {
+  const user = await createUser();
+  const page = await openOutboxWithPendingWrite(openApp, user);
+  await user.api.signOut();
+  await setOffline(page, false);
+  await expect(page.getByText('Votre session a expiré')).toBeVisible();
+  const replay = page.waitForResponse(
+    (response) => response.request().method() === 'PUT' && response.ok(),
+  );
+
+  await verifyEmail(page, stack, user.email);
+
+  expect(await (await replay).json()).toMatchObject({ maxGapPercent: 10 });
 });
 
 test('a refused write shows its reason and can be retried', async ({ createUser, openApp }) => {
