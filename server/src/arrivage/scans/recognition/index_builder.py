@@ -39,6 +39,7 @@ _MAX_LIST_COUNT = 8192
 _TRAINING_POINTS_PER_LIST = 40
 _RETRAINING_GROWTH_FACTOR = 3
 _ADD_BATCH_SIZE = 256
+_IMAGES_PER_THREAD = 1000
 
 
 @dataclass(frozen=True)
@@ -73,6 +74,8 @@ def update_index(
         extracted = _extract_features(image_directory, pending, report_progress)
         update = IndexUpdate(len(kept_ids) + len(extracted), len(extracted))
         features = [item for _, item in extracted]
+        # Idle OpenMP threads spin, which makes a small build many times slower on a busy host.
+        faiss.omp_set_num_threads(min(1 + len(features) // _IMAGES_PER_THREAD, os.cpu_count() or 1))
 
         if previous and manifest:
             updated = Manifest(
