@@ -102,7 +102,9 @@ test('two collectors go from a match to a completed trade', async ({ createUser,
     await camillePage.getByRole('textbox', { name: 'Montant' }).fill('5');
     await expect(camillePage.getByText(/Alex \d+ vous paie 5\s€/)).toBeVisible();
     await getButton(camillePage, 'Envoyer la contre-offre').click();
-    await expect(getButton(alexPage, /^Contre-offre reçue, Vous donnez 1 carte \+ 5\s€/)).toBeVisible();
+    await expect(
+      getButton(alexPage, /^Contre-offre reçue, Vous donnez 1 carte \+ 5\s€/),
+    ).toBeVisible();
   });
 
   await test.step('they chat, and Alex accepts', async () => {

@@ -24,7 +24,9 @@ export function CopySummary({ copy, badge }: { copy: TradeCopy; badge?: ReactNod
           {formatCopy(copy.card, copy)}
         </Text>
         {badge}
-        <Text variant="price" style={styles.value}>{formatMoney(getCopyCents(copy))}</Text>
+        <Text variant="price" style={styles.value}>
+          {formatMoney(getCopyCents(copy))}
+        </Text>
       </Row>
       {copy.grade ? <Text variant="caption">{t('terms.ungradedValue')}</Text> : null}
     </>

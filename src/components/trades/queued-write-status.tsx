@@ -22,7 +22,11 @@ export function QueuedWriteStatus({ write: { failure } }: { write: StoredWrite }
           <Text variant="caption" color="danger" align="right" role="alert">
             {getErrorMessage(failure)}
           </Text>
-          <Button variant="text" label={t('resolveFailure')} onPress={() => router.push('/outbox')} />
+          <Button
+            variant="text"
+            label={t('resolveFailure')}
+            onPress={() => router.push('/outbox')}
+          />
         </>
       )}
     </View>

@@ -3,13 +3,23 @@ import type { ThreadMessage } from '@/api';
 import { buildThreadRows, type QueuedWrite } from './thread-rows';
 
 function buildMessage(sentAt: string, fields = {}): ThreadMessage {
-  return { id: sentAt, kind: 'text', isMine: true, clientId: null, sentAt, ...fields } as ThreadMessage;
+  return {
+    id: sentAt,
+    kind: 'text',
+    isMine: true,
+    clientId: null,
+    sentAt,
+    ...fields,
+  } as ThreadMessage;
 }
 
 test('each day starts with a separator', () => {
   const times = ['2027-01-09T23:58', '2027-01-09T23:59', '2027-01-10T00:01'];
 
-  const rows = buildThreadRows(times.map((time) => buildMessage(time)), []);
+  const rows = buildThreadRows(
+    times.map((time) => buildMessage(time)),
+    [],
+  );
 
   expect(rows.map((row) => row.type)).toEqual(['day', 'message', 'message', 'day', 'message']);
 });

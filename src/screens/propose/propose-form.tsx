@@ -101,7 +101,9 @@ export function ProposeForm({ header, banner, options, ...props }: ProposeFormPr
   return (
     <Screen header={header} footer={footer}>
       {banner}
-      {!countered && <SuggestionPanel options={options} selection={draft} onApply={applySuggestion} />}
+      {!countered && (
+        <SuggestionPanel options={options} selection={draft} onApply={applySuggestion} />
+      )}
       {(['give', 'receive'] as const).map((direction) => (
         <SidePanel
           key={direction}

@@ -6,11 +6,19 @@ function buildCopy(cardId: string, valueEur: string | null, fields = {}): Availa
   const variants = [{ key: 'normal', valueEur, valueDate: valueEur && '2027-01-09' }];
   const attributes = { variant: 'normal', condition: 'NM', language: 'fr', grade: '' };
   const availability = { quantity: 1, isWanted: true, maxPriceEur: null };
-  return { card: { id: cardId, variants }, ...attributes, ...availability, ...fields } as AvailableCopy;
+  return {
+    card: { id: cardId, variants },
+    ...attributes,
+    ...availability,
+    ...fields,
+  } as AvailableCopy;
 }
 
 test('the balance counts quantities and the cash paid', () => {
-  const swap = { give: [buildCopy('a', '10.10', { quantity: 2 })], receive: [buildCopy('b', '30')] };
+  const swap = {
+    give: [buildCopy('a', '10.10', { quantity: 2 })],
+    receive: [buildCopy('b', '30')],
+  };
 
   expect(computeBalanceCents(swap, 500)).toBe(480);
 });
