@@ -17,7 +17,7 @@ const MAIN_TYPES: readonly ProductType[] = ['etb', 'display', 'booster'];
 const CURRENT_MAIN_PRODUCT_COUNT = 6;
 
 /** Starts with the main products of the latest released set, and ends with unreleased ones. */
-export function sortCurrentFirst(products: readonly CatalogueProduct[], now: number) {
+function sortCurrentFirst(products: readonly CatalogueProduct[], now: number) {
   const released = products.filter(
     ({ releaseDate }) => releaseDate === null || Date.parse(releaseDate) <= now,
   );
