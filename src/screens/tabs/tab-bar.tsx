@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useUnreadAlertCount } from '@/services/alerts/alert-queries';
+import { useQueueItemCount } from '@/services/moderation/moderation-queries';
 import { useUnreadOfferCount } from '@/services/trades/offer-queries';
 
 import { ReportButton } from './report-button';
@@ -18,12 +19,16 @@ function TradesTabItem(props: TabItemProps) {
   return <TabItem {...props} unreadCount={useUnreadOfferCount()} />;
 }
 
+function ProfileTabItem(props: TabItemProps) {
+  return <TabItem {...props} unreadCount={useQueueItemCount()} />;
+}
+
 const TABS = {
   index: { label: 'restocks', icon: 'storefront', Item: TabItem },
   binder: { label: 'binder', icon: 'albums', Item: TabItem },
   trades: { label: 'trades', icon: 'swap-horizontal', Item: TradesTabItem },
   inbox: { label: 'inbox', icon: 'notifications', Item: InboxTabItem },
-  profile: { label: 'profile', icon: 'person', Item: TabItem },
+  profile: { label: 'profile', icon: 'person', Item: ProfileTabItem },
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
