@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Row } from '@/components/row';
 import { SegmentedControl } from '@/components/segmented-control';
+import { spacing } from '@/constants/theme';
 import type { Binder } from '@/services/binder/binder';
 import {
   listOwnedLines,
@@ -24,23 +26,24 @@ type BinderView = (typeof BINDER_VIEWS)[number];
 
 function AddButtons({ view }: { view: BinderView }) {
   const { t } = useTranslation('binder');
+  const buttonProps = { grow: true, style: styles.addButton };
   const addPath = view === 'wants' ? '/cards/add?target=wants' : '/cards/add';
   return (
     <Row wrap>
       <Button
-        grow
+        {...buttonProps}
         icon="scan-outline"
         label={t('actions.scan')}
         onPress={() => router.push('/scan')}
       />
       <Button
-        grow
+        {...buttonProps}
         variant="secondary"
         label={t('actions.add')}
         onPress={() => router.push(addPath)}
       />
       <Button
-        grow
+        {...buttonProps}
         variant="secondary"
         label={t('actions.import')}
         onPress={() => router.push('/import')}
@@ -99,3 +102,7 @@ export function BinderContent({ binder, view, ...listProps }: BinderContentProps
     return <SetsView binder={binder} header={header} query={listProps.query ?? ''} />;
   return <LinesView key={view} view={view} lines={lines[view]} header={header} {...listProps} />;
 }
+
+const styles = StyleSheet.create({
+  addButton: { paddingHorizontal: spacing.xs },
+});

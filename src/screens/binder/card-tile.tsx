@@ -99,14 +99,14 @@ export function CardTile({
           {getName(card)}
         </Text>
       </Row>
-      <Row wrap justify="space-between" style={styles.captionRow}>
+      <View style={styles.captionRow}>
         <Text variant="caption" numberOfLines={1}>
           {caption}
         </Text>
         <Text variant="caption" color="accent">
           {formatMoney(valueCents)}
         </Text>
-      </Row>
+      </View>
     </Touchable>
   );
 }
@@ -133,5 +133,10 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity('background', PILL_OPACITY),
   },
   name: { flex: 1 },
-  captionRow: { columnGap: spacing.xxs, rowGap: 0 },
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xxs,
+  },
 });

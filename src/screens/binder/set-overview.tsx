@@ -66,7 +66,6 @@ export function SetOverview({
       </Panel>
       <MetricStrip
         metrics={[
-          { label: t('set.missing'), value: missingCards.length },
           { label: t('set.ownedValue'), value: formatMoney(ownedValue.cents) },
           { label: t('set.cost'), value: formatMoney(isComplete ? 0 : cost.cents), tone },
         ]}

@@ -8,7 +8,8 @@ export function useValueText() {
   const { formatDate } = useFormat();
 
   /** Without a time, `date` would be read as UTC, which is the day before in the Americas. */
-  const formatSource = (date: string) => t('value.source', { date: formatDate(`${date}T12:00`) });
+  const formatSource = (date: string) =>
+    t('value.source', { date: formatDate(`${date}T12:00`) }).replace(/ /g, '\u00A0');
 
   /** `208 cartes cotées sur 212 · Cardmarket, 9 janv.` */
   function formatCoverage({ valuedCount, cardCount, date }: ValueTotal): string {
