@@ -1,4 +1,3 @@
-
 import { nativeAdapters } from '@/adapters/native-adapters';
 import { registerApp } from '@/register-app';
 import Constants from 'expo-constants';

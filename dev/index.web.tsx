@@ -3,7 +3,6 @@ import '@expo/metro-runtime';
 import { registerApp } from '@/register-app';
 import { TextInput } from 'react-native';
 
-
 import { API_URL_KEY } from './browser-controls';
 import { browserAdapters, browserControls } from './fakes/browser-adapters';
 

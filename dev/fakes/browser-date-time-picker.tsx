@@ -7,7 +7,6 @@ import type { ChangeEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
-
 /** Splits `value` into the local `YYYY-MM-DD` and `HH:mm` strings that HTML inputs use. */
 function toInputValues(value: Date) {
   const localTime = new Date(value.getTime() - value.getTimezoneOffset() * 60_000).toISOString();
