@@ -37,7 +37,7 @@ test('a new store, a correction and a link go from submission to the store page'
   await page.getByLabel('Votre correction').fill('5 rue Neuve, 59000 Lille');
   await clickButton(page, 'Envoyer la suggestion');
   await expect(page.getByText('Un modérateur va l’examiner')).toBeVisible();
-  await expect(page.getByText('Lien vérifié')).toBeHidden();
+  await expect(page.getByText('Lien vérifié', { exact: true })).toBeHidden();
 
   await approveCard(queue, 'Valider', 'Lieu de rencontre', name);
   await openSection(queue, 'Corrections');
@@ -47,8 +47,8 @@ test('a new store, a correction and a link go from submission to the store page'
 
   await page.reload();
   await expect(page.getByText('5 rue Neuve, 59000 Lille')).toBeVisible();
-  await expect(page.getByText('Lien vérifié')).toBeVisible();
-  await expect(page.getByText('Lieu de rencontre')).toBeVisible();
+  await expect(page.getByText('Lien vérifié', { exact: true })).toBeVisible();
+  await expect(page.getByText('Lieu de rencontre', { exact: true })).toBeVisible();
 });
 
 test('a reported message leaves the open thread, and returns when restored', async ({

@@ -6,8 +6,8 @@ export const moderation: typeof french = {
   more: 'Show more',
   saved: 'Change saved.',
   deletedUser: 'Deleted account',
-  confirmations_one: '{{count}} confirmation',
-  confirmations_other: '{{count}} confirmations',
+  confirmations_one: '{{count}} confirmation',
+  confirmations_other: '{{count}} confirmations',
   queue: {
     overline: 'To review',
     itemCount_one: '{{count}} item to review',
@@ -102,7 +102,7 @@ export const moderation: typeof french = {
     titles: {
       user: 'Profile of {{name}}',
       message: 'Message from {{name}}',
-      restock_report: 'Restock reported by {{name}}',
+      restock_report: 'Restock posted by {{name}}',
     },
     suspended: 'Account suspended',
     history_one: '{{count}} earlier report upheld',

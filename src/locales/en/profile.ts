@@ -72,7 +72,7 @@ export const profile: typeof french = {
     rules: 'Rules and contact',
     sources: 'Data sources',
     tcgdex: { title: 'TCGdex', subtitle: 'Card catalogue and images' },
-    cardmarket: { title: 'Cardmarket', subtitle: 'Indicative values, from its price guide' },
+    cardmarket: { title: 'Cardmarket', subtitle: 'Indicative card values' },
   },
   suspension: {
     title: 'Your account is suspended',

@@ -4,8 +4,8 @@ export const moderation = {
   more: 'Afficher la suite',
   saved: 'Modification enregistrée.',
   deletedUser: 'Compte supprimé',
-  confirmations_one: '{{count}} confirmation',
-  confirmations_other: '{{count}} confirmations',
+  confirmations_one: '{{count}} confirmation',
+  confirmations_other: '{{count}} confirmations',
   queue: {
     overline: 'À examiner',
     itemCount_one: '{{count}} élément à examiner',
@@ -100,7 +100,7 @@ export const moderation = {
     titles: {
       user: 'Profil de {{name}}',
       message: 'Message de {{name}}',
-      restock_report: 'Arrivage signalé par {{name}}',
+      restock_report: 'Arrivage publié par {{name}}',
     },
     suspended: 'Compte suspendu',
     history_one: '{{count}} signalement déjà retenu',

@@ -72,12 +72,12 @@ export const profile = {
     tcgdex: { title: 'TCGdex', subtitle: 'Catalogue et visuels des cartes' },
     cardmarket: {
       title: 'Cardmarket',
-      subtitle: 'Valeurs indicatives, d’après son guide des prix',
+      subtitle: 'Valeurs indicatives des cartes',
     },
   },
   suspension: {
     title: 'Votre compte est suspendu',
-    message: 'Décision de la modération du {{date}} : vos données sont conservées.',
+    message: 'La modération a pris cette décision le {{date}}, sans effacer vos données.',
     reason: 'Motif',
     appeal: 'Contester la décision',
   },

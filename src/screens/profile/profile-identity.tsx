@@ -29,7 +29,7 @@ export function ProfileIdentity({ user }: { user: Profile }) {
         <Text variant="screenTitle" align="center" numberOfLines={2} style={styles.name}>
           {user.displayName}
         </Text>
-        <Icon name="pencil" size="sm" color="accent" />
+        <Icon name="create-outline" size="sm" color="accent" />
       </Touchable>
       <Chip
         selected
