@@ -33,8 +33,8 @@ export const common: typeof french = {
   unreadLabel_one: '{{label}}, {{count}} unread',
   unreadLabel_other: '{{label}}, {{count}} unread',
   stepProgress: 'Step {{step}} of {{stepCount}}',
-  gapLabel: '{{gap}} against the recommended price',
-  estimatedGapLabel: '{{gap}} against the estimated recommended price',
+  gapLabel: '{{gap}} vs the recommended price',
+  estimatedGapLabel: '{{gap}} vs the estimated recommended price',
   priceField: {
     placeholder: '0.00',
     invalid: 'Enter a price, for example 59.99.',
@@ -49,7 +49,7 @@ export const common: typeof french = {
     offlineMessage: 'This page will load as soon as you’re back online.',
     staleOffline: 'Offline',
     staleError: 'Couldn’t refresh',
-    staleMessage: 'Last updated {{age}}',
+    staleMessage: 'Updated {{age}}',
   },
   crash: {
     title: 'Something went wrong',
@@ -72,16 +72,16 @@ export const common: typeof french = {
   },
   languages: { fr: 'Français', en: 'English' },
   productTypes: {
-    display: 'Display',
+    display: 'Booster box',
     etb: 'ETB',
-    box: 'Gift box',
+    box: 'Collection',
     booster: 'Boosters',
     other: 'Other',
   },
   storeKinds: {
     specialist: 'Card shop',
     supermarket: 'Supermarket',
-    toy: 'Toys',
+    toy: 'Toy store',
     online: 'Online',
   },
   storeKindsLong: {
@@ -101,8 +101,8 @@ export const common: typeof french = {
   errors: {
     unknown: 'Something unexpected happened. Try again in a moment.',
     network_error: 'The server can’t be reached. Check your connection.',
-    timeout: 'The server is taking too long to answer. Try again in a moment.',
-    invalid_response: 'The server’s answer couldn’t be read. Update the app.',
+    timeout: 'The server is taking too long to respond. Try again in a moment.',
+    invalid_response: 'The server’s response couldn’t be read. Update the app.',
     internal_error: 'The server ran into a problem. Try again in a moment.',
     service_unavailable: 'The service is temporarily unavailable. Try again in a moment.',
     unauthorized: 'Your session has expired. Sign in again.',

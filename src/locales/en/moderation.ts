@@ -20,10 +20,10 @@ export const moderation: typeof french = {
     },
     emptyTitle: 'All caught up',
     empty: {
-      abuse: 'No abuse report is waiting for your decision.',
-      corrections: 'No correction is waiting for your decision.',
-      links: 'No link is waiting to be verified.',
-      stores: 'No store or meeting place to confirm.',
+      abuse: 'No abuse reports to review.',
+      corrections: 'No corrections to review.',
+      links: 'No links to verify.',
+      stores: 'No stores or meetup spots to confirm.',
     },
     emptyAction: 'Verify a store',
   },
@@ -54,7 +54,7 @@ export const moderation: typeof french = {
     },
     meeting_place: {
       approve: 'Verify',
-      approved: 'Meeting place verified.',
+      approved: 'Meetup spot verified.',
       reject: 'Reject',
       rejectTitle: 'Reject this place',
     },
@@ -64,7 +64,7 @@ export const moderation: typeof french = {
     abuse_report: 'Abuse report',
     report_link: 'Restock link',
     store_link: 'Store website',
-    meeting_place: 'Meeting place',
+    meeting_place: 'Meetup spot',
     restock_report: 'Restock',
     price: 'Price',
     message: 'Message',
@@ -79,7 +79,7 @@ export const moderation: typeof french = {
     kind: 'Store type',
     url: 'Website',
     url_verified: 'Verified link',
-    verified_public: 'Meeting place',
+    verified_public: 'Meetup spot',
     status: 'Status',
     lat: 'Latitude',
     lng: 'Longitude',
@@ -89,7 +89,7 @@ export const moderation: typeof french = {
     ean: 'Barcode',
     listed: 'In the catalogue',
     level: 'Quantity',
-    purchase_mode: 'Way to buy',
+    purchase_mode: 'How to buy',
     price_eur: 'Price',
   },
   correction: {
@@ -100,7 +100,7 @@ export const moderation: typeof french = {
   },
   abuse: {
     titles: {
-      user: 'Profile of {{name}}',
+      user: '{{name}}’s profile',
       message: 'Message from {{name}}',
       restock_report: 'Restock posted by {{name}}',
     },
@@ -156,7 +156,7 @@ export const moderation: typeof french = {
     },
     content: {
       false: 'False information',
-      typo: 'Typing mistake',
+      typo: 'Typo',
     },
   },
   sanction: {
@@ -168,7 +168,7 @@ export const moderation: typeof french = {
       },
       message: {
         title: 'Hide the message',
-        subtitle: 'It leaves the conversation.',
+        subtitle: 'It’s removed from the conversation.',
       },
       restock_report: {
         title: 'Hide the restock',
@@ -226,21 +226,21 @@ export const moderation: typeof french = {
       label: 'Stores',
       search: 'Name, town or postcode',
       nearby: 'Near you',
-      emptyTitle: 'No store found',
+      emptyTitle: 'No stores found',
       emptyMessage: 'Try the name of the chain and the town.',
       add: 'Suggest a store',
     },
     products: {
       label: 'Products',
       search: 'Name or set',
-      emptyTitle: 'No product found',
+      emptyTitle: 'No products found',
       emptyMessage: 'Check the spelling, or add it to the catalogue.',
     },
   },
   product: {
     add: 'Add a product',
     edit: 'Edit product',
-    rrpHint: 'Without an RRP, no gap is shown.',
+    rrpHint: 'Without an RRP, prices can’t be compared.',
     estimated: 'This price is an estimate. A new one counts as official.',
   },
   store: {
@@ -250,12 +250,12 @@ export const moderation: typeof french = {
     pending: 'Awaiting confirmation',
     pendingMessage: 'It is placed at the centre of its town: set its position before approving it.',
     meetingQuestion: 'Is this store open to the public and suitable for a trade in person?',
-    meetingBadge: 'Meeting',
+    meetingBadge: 'Meetups',
     meetingEffect: 'Offered for completing trades.',
     linkEffect: 'The website is shown on the store’s page.',
     closed: 'Permanently closed',
     closedBadge: 'Closed',
-    closedEffect: 'The store leaves the map and the search.',
+    closedEffect: 'The store is removed from the map and search.',
     closeTitle: 'Mark {{name}} as closed?',
     urlHint: 'A changed link loses its verification.',
     position: 'Position',
@@ -268,6 +268,6 @@ export const moderation: typeof french = {
   errors: {
     already_decided: 'This item has just been handled or changed. The list is up to date.',
     moderator_not_suspendable:
-      'A moderator cannot be suspended. Contact the operator of the service.',
+      'A moderator can’t be suspended. Contact the operator of the service.',
   },
 };

@@ -7,7 +7,7 @@ export const onboarding: typeof french = {
     example: '1.2 km away · 12 min',
     alerts: 'An alert as soon as a shelf fills up near you.',
     privacy: 'Your exact location never leaves your phone.',
-    independence: 'An independent app, not affiliated with the game’s owners.',
+    independence: 'An independent app, not affiliated with the game’s publishers.',
     consent: 'By continuing, you accept these rules:',
     start: 'Get started',
     skip: 'I already have an account',
@@ -26,17 +26,17 @@ export const onboarding: typeof french = {
     birthdayRequired: 'Choose an answer to continue.',
   },
   refused: {
-    title: 'Just a little longer',
+    title: 'Not quite yet',
     message:
       'Arrivage is for collectors aged 13 and over. No account was created, and your answer stays on this phone.',
   },
   minor: {
-    title: 'Trades and messages from 18',
-    message: 'Restocks, alerts and the binder are yours right now.',
+    title: 'Trades and messages are 18+',
+    message: 'Restocks, alerts and the binder are all yours already.',
   },
   location: {
     overline: 'Your area',
-    title: 'Where do you look?',
+    title: 'Where do you shop?',
     message: 'Your location is blurred on your phone before anything is sent.',
     postcodeOnlyMessage: 'Your postcode is enough to find the stores around you.',
     required: 'Set your area to continue.',
@@ -48,7 +48,7 @@ export const onboarding: typeof french = {
     postcode: 'Postcode',
     postcodeExample: 'For example {{postcode}}',
     place: 'Town',
-    blurred: 'Area blurred by at least 500 m',
+    blurred: 'Area blurred to at least 500 m',
     fallback: 'Enter your postcode instead.',
     position: {
       denied: 'Location access denied',
@@ -71,7 +71,7 @@ export const onboarding: typeof french = {
       sections: {
         account: {
           heading: 'What we keep',
-          body: 'Your email address or Apple identifier, display name, year of birth, blurred area and settings, along with your binder, reports, offers and messages. This data is used only to run Arrivage: no advertising, no trackers, no resale.',
+          body: 'Your email address or Apple ID, display name, year of birth, blurred area and settings, along with your binder, reports, offers and messages. This data is used only to run Arrivage: no advertising, no trackers, no selling it on.',
         },
         location: {
           heading: 'Your location',
@@ -83,15 +83,15 @@ export const onboarding: typeof french = {
         },
         moderation: {
           heading: 'What moderators see',
-          body: 'When content is reported for abuse, moderators see it with its author’s display name. For a message, they also see the two before it, and nothing else of the conversation. They are not told who reported it.',
+          body: 'When content is reported for abuse, moderators see it with its author’s display name. For a message, they also see the two before it, and nothing else in the conversation. They are not told who reported it.',
         },
         photos: {
           heading: 'Your photos',
-          body: 'A photo of cards is sent without its location, analysed, then forgotten. The server does not keep it.',
+          body: 'A photo of cards is sent without its location, analysed, then deleted. The server doesn’t keep it.',
         },
         minors: {
           heading: 'If you are under 18',
-          body: 'Arrivage is open from age 13. Under 15, only the postcode is offered. Under 18, trading and messaging are turned off and no member can find you.',
+          body: 'Arrivage is for ages 13 and over. Under 15, only the postcode is offered. Under 18, trading and messaging are turned off and no member can find you.',
         },
         rights: {
           heading: 'Your rights',
