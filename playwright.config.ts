@@ -1,5 +1,9 @@
+import { existsSync } from 'node:fs';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
+
+if (existsSync('.env')) process.loadEnvFile('.env');
 
 const executablePath =
   process.env.CHROMIUM_PATH ||

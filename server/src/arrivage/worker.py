@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from celery.signals import setup_logging
+
 import arrivage.alerts.tasks
 import arrivage.auth.tasks
 import arrivage.binder.tasks
@@ -17,6 +19,8 @@ from arrivage.core.runner import run_async
 from arrivage.core.settings import Settings
 
 configure_logging()
+# A receiver of this signal keeps Celery from replacing the handler of configure_logging.
+setup_logging.connect(lambda **_: None, weak=False)
 app = create_celery(Settings())
 
 

@@ -33,6 +33,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
         # uvicorn's own request lines contain client addresses and positions.
         access_log=False,
         log_level="warning",
+        log_config=None,
         forwarded_allow_ips=settings.trusted_proxies,
         ws_max_size=MAX_SOCKET_FRAME_BYTES,
         ws_per_message_deflate=False,

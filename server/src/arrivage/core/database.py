@@ -10,6 +10,13 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from arrivage.core.settings import Settings
 
+CONNECTION_SETTINGS = {
+    # JIT compilation takes longer than any query of this server.
+    "jit": "off",
+    # Without it, the requests that wait for one stuck transaction would hold every connection.
+    "lock_timeout": "10s",
+}
+
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 
 
@@ -40,8 +47,7 @@ def create_engine(settings: Settings) -> AsyncEngine:
     return create_async_engine(
         # asyncpg parses the address itself, because the dialect refuses standard options such as sslmode.
         "postgresql+asyncpg://",
-        # JIT compilation takes longer than any query of this server.
-        connect_args={"dsn": settings.database_url, "timeout": 5, "server_settings": {"jit": "off"}},
+        connect_args={"dsn": settings.database_url, "timeout": 5, "server_settings": CONNECTION_SETTINGS},
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,

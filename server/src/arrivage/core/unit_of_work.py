@@ -17,8 +17,8 @@ from arrivage.core.events import Delivery, Disconnection, Event, publish_instruc
 from arrivage.core.resources import Resources
 
 CONNECTION_WAIT_SECONDS = 10
-# Serialization failure, deadlock, and shutdown of the server.
-TRANSIENT_SQL_STATES = {"40001", "40P01", "57P01", "57P02", "57P03"}
+# A referenced row deleted concurrently, a deadlock, a lock timeout, and a shutdown of the server.
+TRANSIENT_SQL_STATES = {"23503", "40P01", "55P03", "57P01", "57P02", "57P03"}
 # A parameter that PostgreSQL cannot represent: NUL, a lone surrogate or an oversized number.
 UNSTORABLE_VALUE_SQL_STATES = {"22000", "22003", "22021", "22P05"}
 
@@ -92,7 +92,7 @@ async def _connect_session(session: AsyncSession) -> None:
     try:
         await session.connection()
     except (OSError, asyncpg.PostgresError, DBAPIError) as error:
-        logger.error("database_unreachable", error=str(error))
+        logger.error("database_unreachable", error=str(getattr(error, "orig", error)))
         raise UnavailableError(
             "Cannot connect to PostgreSQL at DATABASE_URL", retry_after_seconds=5
         ) from error
