@@ -12,6 +12,8 @@ export class BinderServer {
   entries = new Map();
   exchanges = [];
   refusesWrites = false;
+  /** The `values` of a last page. */
+  values = null;
   private revision = 0;
   private appliedKeys = new Set();
 
@@ -69,6 +71,7 @@ export class BinderServer {
     const entries = changed.slice(0, PAGE_SIZE);
     return {
       ...this.buildUpdate(entries),
+      values: changed.length > PAGE_SIZE ? null : this.values,
       cursor: String(entries.at(-1)?.revision ?? cursor),
       hasMore: changed.length > PAGE_SIZE,
     };

@@ -65,6 +65,35 @@ async def test_trade_quantity_stays_between_zero_and_the_quantity(collector, del
     assert list_quantities(response) == [(2, expected)]
 
 
+def build_move(count, condition):
+    """Moves `count` near-mint copies to `condition`."""
+    source = {"variant": "normal", "condition": "NM", "language": "fr"}
+    return build_item_change("a", count, condition=condition, source=source)
+
+
+async def test_move_takes_the_copies_for_trade_first(collector):
+    await post_items(collector, build_item_change("a", 5, tradeQuantityDelta=1))
+
+    response = await post_items(collector, build_move(2, "EX"))
+
+    assert sorted(list_quantities(response)) == [(2, 1), (3, 0)]
+
+
+async def test_same_move_from_two_devices_creates_no_copy(collector):
+    await post_items(collector, build_item_change("a", 2))
+    await post_items(collector, build_move(2, "EX"))
+
+    response = await post_items(collector, build_move(2, "EX"))
+
+    assert list_quantities(response) == [(2, 0)]
+
+
+async def test_move_to_the_same_attributes_changes_nothing(collector):
+    await post_items(collector, build_item_change("a", 2, tradeQuantityDelta=1))
+
+    assert list_quantities(await post_items(collector, build_move(2, "NM"))) == [(2, 1)]
+
+
 async def test_concurrent_increments_all_count(collector, fetch_all):
     await asyncio.gather(*(post_items(collector, build_item_change("a")) for _ in range(8)))
 

@@ -1,5 +1,6 @@
 import asyncio
 from collections import Counter
+from datetime import date
 from itertools import chain, starmap
 from random import Random
 
@@ -9,7 +10,7 @@ from sqlalchemy import text, update
 from arrivage.binder import sync
 from arrivage.binder.schemas import ItemChange
 from arrivage.binder.service import apply_changes
-from arrivage.cards.models import CardVariant
+from arrivage.cards.models import Card, CardVariant
 from arrivage.core.unit_of_work import open_unit_of_work
 from tests.factories.binder import build_item_change
 
@@ -119,25 +120,68 @@ async def test_slow_transaction_is_not_overtaken_by_a_later_write(device, collec
     assert device.quantities == {"a": 1, "b": 1, "c": 1}
 
 
-async def refresh_values(resources, value_eur):
+async def update_catalogue(resources, model, **fields):
     async with open_unit_of_work(resources) as work:
-        await work.session.execute(update(CardVariant).values(value_eur=value_eur, revision=text("DEFAULT")))
+        await work.session.execute(update(model).values(**fields, revision=text("DEFAULT")))
 
 
-async def test_refreshed_value_is_delivered_without_a_binder_change(device, resources):
+async def refresh_values(resources, value_eur):
+    await update_catalogue(
+        resources, CardVariant, value_eur=value_eur, value_date=value_eur and date(2027, 1, 9)
+    )
+
+
+async def test_refreshed_values_are_delivered_without_the_entries(device, collector, resources):
     await device.add_copies(a=1)
+    await collector.post("/binder/changes", json={"wants": [{"cardId": "b", "terms": {}}]})
     await device.pull_all()
     await refresh_values(resources, 2)
 
     page = await device.pull_page()
 
-    assert page["cards"][0]["variants"][0]["valueEur"] == "2.00"
+    assert page["entries"] == []
+    assert page["values"] == {card_id: {"normal": ["2.00", "2027-01-09"]} for card_id in "ab"}
 
 
-async def test_refresh_between_two_pages_restarts_only_after_the_last_page(device, resources):
-    await device.add_copies(a=1, b=1, c=1)
+async def test_refreshed_values_are_delivered_once(device, resources):
+    await device.add_copies(a=1)
+    await device.pull_all()
+    await refresh_values(resources, 2)
+    await device.pull_all()
+
+    assert (await device.pull_page())["values"] is None
+
+
+async def test_card_that_lost_its_value_is_delivered(device, resources):
+    await device.add_copies(a=1)
+    await device.pull_all()
+    await refresh_values(resources, None)
+
+    assert (await device.pull_page())["values"] == {"a": {}}
+
+
+async def test_refresh_between_two_pages_is_delivered_with_the_last_page(device, resources):
+    await device.add_copies(a=1, b=1, c=1, d=1, e=1)
     await device.pull_page()
     await refresh_values(resources, 2)
+
+    pages = [await device.pull_page(), await device.pull_page()]
+
+    assert [sorted(page["values"] or ()) for page in pages] == [[], list("abcde")]
+
+
+async def test_changed_card_is_delivered_without_a_binder_change(device, resources):
+    await device.add_copies(a=1)
+    await device.pull_all()
+    await update_catalogue(resources, Card, name_fr="Dracaufeu")
+
+    assert (await device.pull_page())["cards"][0]["nameFr"] == "Dracaufeu"
+
+
+async def test_card_change_between_two_pages_restarts_only_after_the_last_page(device, resources):
+    await device.add_copies(a=1, b=1, c=1)
+    await device.pull_page()
+    await update_catalogue(resources, Card, has_image=True)
 
     pages = [await device.pull_page(), await device.pull_page()]
 

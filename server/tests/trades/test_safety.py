@@ -2,7 +2,7 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, text, update
 
 from arrivage.core.unit_of_work import open_unit_of_work
 from arrivage.safety.models import AbuseReport
@@ -26,6 +26,16 @@ async def delete_account(resources, client):
     async with open_unit_of_work(resources) as work:
         await prepare_offers_for_account_deletion(work, client.user.id)
         await work.session.execute(delete(User).filter_by(id=client.user.id))
+
+
+async def wait_until_blocked(work):
+    """Return once another transaction waits for a lock of `work`."""
+    statement = text(
+        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    async with asyncio.timeout(30):
+        while not await work.session.scalar(statement):  # noqa: ASYNC110
+            await asyncio.sleep(0.01)
 
 
 async def test_block_hides_matches_both_ways(trade):
@@ -74,6 +84,19 @@ async def test_offer_racing_with_block_does_not_stay_open(trade):
     await asyncio.gather(trade.propose(), block_user(trade.camille, trade.alex), trade.propose())
 
     assert (await trade.camille.get("/offer-counts")).json()["openCount"] == 0
+
+
+async def test_offer_racing_with_its_senders_suspension_is_refused(trade, resources):
+    async with open_unit_of_work(resources) as work:
+        await work.session.execute(
+            update(User)
+            .filter_by(id=trade.alex.user.id)
+            .values(suspended_at=work.now, suspension_reason="Spam")
+        )
+        proposal = asyncio.create_task(trade.propose())
+        await wait_until_blocked(work)
+
+    assert (await proposal).json().get("code") == "account_suspended"
 
 
 async def test_block_is_listed_for_the_blocker_only(trade):
@@ -128,6 +151,19 @@ async def test_offer_is_deleted_with_its_last_party(trade, resources, fetch_all)
 
     await delete_account(resources, trade.alex)
     await delete_account(resources, trade.camille)
+
+    assert await fetch_all(select(Offer.id)) == []
+
+
+async def test_offer_is_deleted_when_both_parties_leave_concurrently(trade, resources, fetch_all):
+    await trade.reach_status("declined")
+
+    async with open_unit_of_work(resources) as work:
+        await prepare_offers_for_account_deletion(work, trade.alex.user.id)
+        second_deletion = asyncio.create_task(delete_account(resources, trade.camille))
+        await wait_until_blocked(work)
+        await work.session.execute(delete(User).filter_by(id=trade.alex.user.id))
+    await second_deletion
 
     assert await fetch_all(select(Offer.id)) == []
 

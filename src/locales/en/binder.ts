@@ -210,6 +210,7 @@ export const binder: typeof french = {
   },
   errors: {
     binder_card_unknown: 'This card is not in the catalogue.',
+    binder_edits_unsent: 'Some changes are still waiting to be sent. You can export once they are.',
     binder_quantity_limit: 'The binder holds at most {{maxQuantity, integer}} identical copies.',
   },
 };

@@ -210,6 +210,8 @@ export const binder = {
   },
   errors: {
     binder_card_unknown: 'Cette carte ne figure pas dans le catalogue.',
+    binder_edits_unsent:
+      'Des modifications attendent d’être envoyées. L’export sera possible juste après leur envoi.',
     binder_quantity_limit:
       'Le classeur accepte au plus {{maxQuantity, integer}} exemplaires identiques.',
   },

@@ -174,7 +174,7 @@ export const trades = {
     confirm: 'Confirmer le rendez-vous',
     emptyTitle: 'Aucun lieu vérifié à moins de 30 km',
     emptyMessage: 'Les échanges se font dans des magasins vérifiés par la modération.',
-    suggestStore: 'Suggérer un magasin',
+    suggestStore: 'Proposer un magasin',
     verified: 'lieu public vérifié',
     unverified: 'ce lieu n’est plus vérifié, choisissez-en un autre',
     directions: 'Itinéraire vers {{name}}',

@@ -14,7 +14,7 @@ import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { getAttributesKey } from '@/services/binder/binder';
-import { buildItemEdit, buildMoveEdits, compareItems } from '@/services/binder/binder-edits';
+import { buildItemEdit, buildMoveEdit, compareItems } from '@/services/binder/binder-edits';
 import { useEditBinder } from '@/services/binder/binder-hooks';
 import { getCardValue } from '@/services/cards/card-values';
 import { useCurrentUser } from '@/services/users/current-user';
@@ -39,6 +39,7 @@ function ItemSection({ card, item, onEdit }: ItemSectionProps) {
   const { removeCopies } = useBinderActions();
   const copy = formatCopy(card, item);
   const value = getCardValue(card, item.variant);
+  const variantLabel = getVariantLabel(card, item.variant);
 
   function changeQuantity(quantity: number) {
     if (quantity < item.quantity) removeCopies(card, item, 1);
@@ -54,7 +55,9 @@ function ItemSection({ card, item, onEdit }: ItemSectionProps) {
       <Row>
         <View style={styles.text}>
           <Text variant="rowTitle">{`${item.grade || t(`conditions.${item.condition}`)} · ${t(`languages.${item.language}`)}`}</Text>
-          <Text variant="caption">{`${getVariantLabel(card, item.variant)} · ${formatMoney(value?.cents)}`}</Text>
+          <Text variant="caption">
+            {value ? `${variantLabel} · ${formatMoney(value.cents)}` : variantLabel}
+          </Text>
           {item.grade !== '' && value && <Text variant="caption">{t('value.ungraded')}</Text>}
         </View>
         <IconButton
@@ -122,7 +125,7 @@ export function CopiesPanel({ card, items }: { card: CardSummary; items: OwnedIt
               submitLabel={t('common:actions.save')}
               onSubmit={(attributes, count) => {
                 closeEditor();
-                void editBinder({ items: buildMoveEdits(card, editedItem, attributes, count) });
+                void editBinder({ items: [buildMoveEdit(card, editedItem, attributes, count)] });
               }}
             />
             <Button

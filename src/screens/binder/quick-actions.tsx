@@ -5,7 +5,7 @@ import type { CardSummary } from '@/api';
 import { useCardText } from '@/components/cards/use-card-text';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
-import { getAttributesKey, type HeldCard } from '@/services/binder/binder';
+import { findItem, type HeldCard } from '@/services/binder/binder';
 import { buildItemEdit, buildWantEdit, getDefaultAttributes } from '@/services/binder/binder-edits';
 import { useEditBinder } from '@/services/binder/binder-hooks';
 import { useCopyDefaultsStore } from '@/stores/copy-defaults-store';
@@ -25,9 +25,7 @@ export function QuickAddButtons({ card, held }: QuickActionProps) {
   const editBinder = useEditBinder();
   const { removeCopies } = useBinderActions();
   const attributes = { ...getDefaultAttributes(card), ...useCopyDefaultsStore() };
-  const item = held?.items.find(
-    (owned) => getAttributesKey(owned) === getAttributesKey(attributes),
-  );
+  const item = held && findItem(held.items, attributes);
 
   function addCopy() {
     void selectionAsync();

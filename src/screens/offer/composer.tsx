@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { FieldError } from '@/components/field-error';
 import { IconButton } from '@/components/icon-button';
@@ -18,6 +18,7 @@ export function Composer({ offerId, collectorName }: { offerId: string; collecto
   const { t } = useTranslation('trades');
   const { outbox } = useAccount();
   const getErrorMessage = useErrorMessage();
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const body = text.trim();
@@ -29,10 +30,13 @@ export function Composer({ offerId, collectorName }: { offerId: string; collecto
   }
 
   async function sendMessage() {
+    const payload = { offerId, collectorName, body, clientId: randomUUID() };
     changeText('');
     try {
-      await outbox.submit(messageWrite, { offerId, collectorName, body, clientId: randomUUID() });
+      await outbox.submit(messageWrite, payload);
     } catch (error) {
+      // Once the field is unmounted, only the outbox can keep the message and show the refusal.
+      if (!inputRef.current) return outbox.enqueue(messageWrite, payload);
       // A refused message returns to the field, ahead of anything typed since.
       setText((typedText) => `${body} ${typedText}`.trim());
       setErrorMessage(getErrorMessage(error));
@@ -44,6 +48,7 @@ export function Composer({ offerId, collectorName }: { offerId: string; collecto
       <FieldError message={errorMessage} />
       <Row align="flex-end">
         <TextField
+          ref={inputRef}
           hideLabel
           multiline
           numberOfLines={text ? undefined : 1}

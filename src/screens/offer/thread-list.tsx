@@ -55,10 +55,7 @@ export function ThreadList({ offer, queuedWrites, ...props }: ThreadListProps) {
   const activeMeeting = offer.status === 'accepted' ? offer.meeting : null;
 
   function loadOlderMessages() {
-    const [oldest] = messages;
-    if (oldest && query.data?.hasOlder && !olderMessages.isPending) {
-      olderMessages.mutate(oldest.sequence);
-    }
+    if (query.data?.hasOlder && !olderMessages.isPending) olderMessages.mutate();
   }
 
   function renderRow(row: ThreadRow) {

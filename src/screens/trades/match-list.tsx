@@ -1,6 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/empty-state';
@@ -11,28 +10,18 @@ import { useQueuedWrites } from '@/services/outbox/outbox-hooks';
 import type { useMatches } from '@/services/trades/match-queries';
 import { listPageItems } from '@/services/trades/paging';
 import { blockWrite } from '@/services/trades/safety';
-import { tradeKeys } from '@/services/trades/trade-keys';
 
 import { MatchCard } from './match-card';
 
 export function MatchList({ query }: { query: ReturnType<typeof useMatches> }) {
   const { t } = useTranslation('trades');
-  const queryClient = useQueryClient();
   const [menuSubject, setMenuSubject] = useState<SafetySubject | null>(null);
-  const blockedIds = useQueuedWrites(blockWrite).map(({ payload }) => payload.userId);
+  const pendingBlocks = useQueuedWrites(blockWrite).filter(({ failure }) => !failure);
   // A collector whose rank changes between two requests can be on two pages.
   const matchesById = new Map(
     listPageItems(query.data).map((match) => [match.collector.id, match]),
   );
-  blockedIds.forEach((id) => matchesById.delete(id));
-
-  // The tab stays mounted, and no event announces other collectors' binder changes.
-  useFocusEffect(
-    useCallback(() => {
-      const filters = { queryKey: tradeKeys.matches, stale: true };
-      void queryClient.refetchQueries(filters, { cancelRefetch: false });
-    }, [queryClient]),
-  );
+  pendingBlocks.forEach(({ payload }) => matchesById.delete(payload.userId));
 
   const emptyState = (
     <EmptyState

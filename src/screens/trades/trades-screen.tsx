@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { TabHeader } from '@/components/header';
@@ -21,7 +21,7 @@ export function TradesScreen() {
   const { t } = useTranslation('trades');
   const { formatInteger } = useFormat();
   const view = useLocalSearchParams<{ view?: string }>().view === 'offers' ? 'offers' : 'matches';
-  const matches = useMatches();
+  const matches = useMatches(useIsFocused());
   const offerCounts = useOfferCounts().data;
 
   function buildOption(value: TradesView, count = 0) {

@@ -4,7 +4,7 @@ import { buildBinder } from './binder';
 import {
   buildDuplicateEdits,
   buildItemEdit,
-  buildMoveEdits,
+  buildMoveEdit,
   buildRemovalEdit,
   invertItemEdit,
 } from './binder-edits';
@@ -49,9 +49,17 @@ test('undoing a removal restores the copies for trade', () => {
 test('a copy whose condition changes merges with the copies in that condition', () => {
   const [nearMint, excellent] = [buildItem({ quantity: 2 }), buildItem({ condition: 'EX' })];
 
-  const items = applyEdits([nearMint, excellent], buildMoveEdits(card, nearMint, excellent, 1));
+  const items = applyEdits([nearMint, excellent], [buildMoveEdit(card, nearMint, excellent, 1)]);
 
   expect(items).toEqual([buildItem(), buildItem({ condition: 'EX', quantity: 2 })]);
+});
+
+test('a change of condition that another device has already made adds no copy', () => {
+  const excellent = buildItem({ condition: 'EX' });
+
+  const items = applyEdits([excellent], [buildMoveEdit(card, buildItem(), excellent, 1)]);
+
+  expect(items).toEqual([excellent]);
 });
 
 describe('offering duplicates', () => {

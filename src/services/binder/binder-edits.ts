@@ -35,14 +35,15 @@ export function buildRemovalEdit(card: CardSummary, item: OwnedItem, count: numb
 }
 
 /** Gives `attributes` to `count` copies of `item`. */
-export function buildMoveEdits(
+export function buildMoveEdit(
   card: CardSummary,
   item: OwnedItem,
   attributes: CopyAttributes,
   count: number,
-): ItemEdit[] {
-  const removal = buildRemovalEdit(card, item, count);
-  return [removal, buildItemEdit(card, attributes, count, -removal.tradeQuantityDelta)];
+): ItemEdit {
+  const { variant, condition, language, grade } = item;
+  const source = { variant, condition, language, grade };
+  return { ...buildItemEdit(card, attributes, count), source };
 }
 
 const CONDITION_RANKS = { NM: 0, EX: 1, GD: 2, PL: 3, PO: 4 };
@@ -58,13 +59,13 @@ export function compareItems(first: OwnedItem, second: OwnedItem): number {
 }
 
 function buildCardDuplicateEdits({ card, items }: HeldCard): ItemEdit[] {
-  const keptPrints = new Set<string>();
+  const keptKeys = new Set<string>();
   return [...items].sort(compareItems).flatMap((item) => {
-    const print = `${item.language} ${item.variant}`;
+    const key = `${item.language} ${item.variant}`;
     const untradedCount = item.quantity - item.tradeQuantity;
     if (untradedCount === 0) return [];
-    const offeredCount = untradedCount - (keptPrints.has(print) ? 0 : 1);
-    keptPrints.add(print);
+    const offeredCount = untradedCount - (keptKeys.has(key) ? 0 : 1);
+    keptKeys.add(key);
     return offeredCount > 0 && item.grade === ''
       ? [buildItemEdit(card, item, 0, offeredCount)]
       : [];

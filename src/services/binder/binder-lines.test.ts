@@ -40,6 +40,17 @@ describe('the total', () => {
   });
 });
 
+test('the cards added on one day sort from the latest, unsent ones first', () => {
+  const heldCards = Object.entries({ a: 1, b: 2, unsent: undefined }).map(([id, revision]) => ({
+    ...holdCard(buildCard({ id }), buildItem()),
+    revision,
+  }));
+
+  const lines = sortLines(listOwnedLines(heldCards), 'recent', 'fr');
+
+  expect(listIds(lines)).toEqual(['unsent', 'b', 'a']);
+});
+
 describe('the grid', () => {
   const lines = listOwnedLines([
     holdCard(

@@ -85,10 +85,17 @@ function compareKeys(first: number | string, second: number | string): number {
 /** Compares precomputed keys, because a collator call per comparison is slow on Hermes. */
 export function sortLines(lines: BinderLine[], order: SortOrder, language: Language): BinderLine[] {
   return lines
-    .map((line) => ({ line, sortKey: getSortKey(line, order, language) }))
+    .map((line) => ({
+      line,
+      sortKey: getSortKey(line, order, language),
+      // `addedOn` has no time, so the revision orders the cards of one day.
+      secondaryKey: order === 'recent' ? -(line.held.revision ?? Infinity) : 0,
+    }))
     .sort(
       (first, second) =>
-        compareKeys(first.sortKey, second.sortKey) || compareKeys(first.line.key, second.line.key),
+        compareKeys(first.sortKey, second.sortKey) ||
+        compareKeys(first.secondaryKey, second.secondaryKey) ||
+        compareKeys(first.line.key, second.line.key),
     )
     .map(({ line }) => line);
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { configureHttpClient } from '@/services/http/http-client';
 import { BinderServer } from '@/testing/binder-server';
-import { buildCard, buildItem } from '@/testing/cards';
+import { buildCard, buildItem, buildVariant } from '@/testing/cards';
 import { createTestAdapters, openTestAccount } from '@/testing/test-account';
 
 import { buildBinder, countCopies } from './binder';
@@ -136,6 +136,49 @@ test('a late page does not undo a newer write', async () => {
   await device.start();
 
   expect(await device.countCopies('a')).toBe(0);
+});
+
+test('refreshed values replace the stored ones', async () => {
+  const device = await new Device().start();
+  await device.addCopies('a', 1);
+  await synchronize(device);
+  server.values = { a: { reverse: ['2.50', '2027-01-11'] } };
+
+  await synchronize(device);
+  await device.start();
+
+  expect((await device.readBinder()).get('a').card.variants).toEqual([
+    buildVariant('normal', null),
+    buildVariant('reverse', '2.50', '2027-01-11'),
+  ]);
+});
+
+test('refreshed values do not undo a change on the same page', async () => {
+  const [first, second] = [await new Device().start(), await new Device().start()];
+  await first.addCopies('a', 1);
+  await synchronize(first, second);
+  server.values = { a: {} };
+  await first.addCopies('a', 1);
+
+  await synchronize(first, second);
+  await second.start();
+
+  expect(await second.countCopies('a')).toBe(2);
+});
+
+test('a discarded write that the server had applied returns with the next pull', async () => {
+  const device = await new Device().start();
+  await device.addCopies('a', 1);
+  server.advanceExchange();
+  server.dropExchange();
+  await device.startPull();
+  await completeExchanges();
+  const { outbox } = device.account;
+
+  await outbox.discard(outbox.store.getState().writes[0].id);
+  await completeExchanges();
+
+  expect(await device.countCopies('a')).toBe(1);
 });
 
 test('a refused write leaves the binder and stays in the outbox', async () => {

@@ -1,13 +1,14 @@
 import { queryOptions } from '@tanstack/react-query';
 
+import type { SqlExecutor } from '@/adapters/sqlite';
 import { getBinderPage, type BinderSyncPage } from '@/api';
-import { upsertEntries } from '@/database/binder-tables';
+import { selectEntries, upsertEntries, type StoredEntry } from '@/database/binder-tables';
 import { readValue, writeValue } from '@/database/key-value-table';
 import type { Account } from '@/services/account/account-context';
 import type { Outbox } from '@/services/outbox/outbox';
 
 import { listEditedCards } from './binder';
-import { cacheEntries, joinCards } from './binder-entries';
+import { applyValues, cacheEntries, joinCards, SYNC_QUERY_KEY } from './binder-entries';
 import { isPendingBinderWrite } from './binder-write';
 
 const CURSOR_KEY = 'binder.cursor';
@@ -35,6 +36,17 @@ function waitForOverlappingWrites({ store }: Outbox, page: BinderSyncPage): Prom
   });
 }
 
+/** Returns the entries that it has written. */
+async function storePage(transaction: SqlExecutor, page: BinderSyncPage): Promise<StoredEntry[]> {
+  const revaluedEntries = page.values
+    ? applyValues(await selectEntries(transaction), page.values)
+    : [];
+  const entries = [...revaluedEntries, ...joinCards(page)];
+  await upsertEntries(transaction, entries);
+  await writeValue(transaction, CURSOR_KEY, page.cursor);
+  return entries;
+}
+
 /** Each page commits with its cursor, so an interrupted pull resumes where it stopped. */
 async function pullChanges(account: Account, signal: AbortSignal): Promise<void> {
   const { database, outbox, queryClient, token } = account;
@@ -46,11 +58,7 @@ async function pullChanges(account: Account, signal: AbortSignal): Promise<void>
     await waitForOverlappingWrites(outbox, page);
     if (signal.aborted) return;
 
-    const entries = joinCards(page);
-    await database.runInTransaction(async (transaction) => {
-      await upsertEntries(transaction, entries);
-      await writeValue(transaction, CURSOR_KEY, page.cursor);
-    });
+    const entries = await database.runInTransaction((transaction) => storePage(transaction, page));
     cacheEntries(queryClient, entries);
     ({ cursor, hasMore } = page);
   }
@@ -59,7 +67,7 @@ async function pullChanges(account: Account, signal: AbortSignal): Promise<void>
 /** Its data says only that a pull has completed; its state says when, and whether the last one failed. */
 export function createSyncQuery(account: Account) {
   return queryOptions({
-    queryKey: ['binder-sync'],
+    queryKey: SYNC_QUERY_KEY,
     queryFn: ({ signal }) => pullChanges(account, signal).then(() => true),
   });
 }

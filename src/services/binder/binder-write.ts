@@ -9,17 +9,17 @@ import type { Outbox } from '@/services/outbox/outbox';
 import type { WriteDefinition } from '@/services/outbox/write-definition';
 
 import { listEditedCards, type BinderEdits } from './binder';
-import { cacheEntries, joinCards } from './binder-entries';
+import { cacheEntries, joinCards, SYNC_QUERY_KEY } from './binder-entries';
 
 const MAX_CHANGES_PER_REQUEST = 500;
 const DESCRIBED_CARD_COUNT = 3;
 
 function buildRequestBody({ items, wants }: BinderEdits): BinderChanges {
   return {
-    items: items.map(({ card, attributes, ...deltas }) => ({
+    items: items.map(({ card, attributes, ...change }) => ({
       cardId: card.id,
       ...attributes,
-      ...deltas,
+      ...change,
     })),
     wants: wants.map(({ card, terms }) => ({ cardId: card.id, terms })),
   };
@@ -41,6 +41,8 @@ export const binderWrite: WriteDefinition<BinderEdits, BinderUpdate> = {
   },
   storeResult: (transaction, update) => upsertEntries(transaction, joinCards(update)),
   onSent: (queryClient, update) => cacheEntries(queryClient, joinCards(update)),
+  // The server may have applied a discarded write whose response was lost.
+  onDiscarded: (queryClient) => void queryClient.invalidateQueries({ queryKey: SYNC_QUERY_KEY }),
 };
 
 export function isPendingBinderWrite(write: StoredWrite): write is StoredWrite<BinderEdits> {

@@ -9,6 +9,8 @@ export interface ItemEdit {
   attributes: CopyAttributes;
   quantityDelta: number;
   tradeQuantityDelta: number;
+  /** Moves the copies from this item of the card, as far as it still has them. */
+  source?: CopyAttributes;
 }
 
 export interface WantEdit {
@@ -28,6 +30,8 @@ export interface HeldCard {
   card: CardSummary;
   items: OwnedItem[];
   want: Want | null;
+  /** The binder revision of the card's last change; absent if the server does not have the card yet. */
+  revision?: number;
   /** True while a write about this card is unsent. */
   isPending?: boolean;
 }
@@ -47,10 +51,14 @@ export function countCopies(items: readonly OwnedItem[] = []): number {
   return items.reduce((count, item) => count + item.quantity, 0);
 }
 
+export function findItem(items: readonly OwnedItem[], attributes: CopyAttributes) {
+  const key = getAttributesKey(attributes);
+  return items.find((item) => getAttributesKey(item) === key);
+}
+
 /** Mirrors the server: a quantity stops at 0, and a trade quantity stays within the quantity. */
-function applyItemEdit(items: OwnedItem[], edit: ItemEdit, addedOn: string): OwnedItem[] {
-  const key = getAttributesKey(edit.attributes);
-  const previous = items.find((item) => getAttributesKey(item) === key);
+function applyIncrements(items: OwnedItem[], edit: ItemEdit, addedOn: string): OwnedItem[] {
+  const previous = findItem(items, edit.attributes);
   const otherItems = items.filter((item) => item !== previous);
   const quantity = (previous?.quantity ?? 0) + edit.quantityDelta;
   if (quantity <= 0) return otherItems;
@@ -58,6 +66,21 @@ function applyItemEdit(items: OwnedItem[], edit: ItemEdit, addedOn: string): Own
   const unboundedTradeQuantity = (previous?.tradeQuantity ?? 0) + edit.tradeQuantityDelta;
   const tradeQuantity = Math.min(Math.max(unboundedTradeQuantity, 0), quantity);
   return [...otherItems, { addedOn, ...edit.attributes, ...previous, quantity, tradeQuantity }];
+}
+
+function applyItemEdit(items: OwnedItem[], edit: ItemEdit, addedOn: string): OwnedItem[] {
+  if (!edit.source) return applyIncrements(items, edit, addedOn);
+  const sourceItem = findItem(items, edit.source);
+  const count = Math.min(edit.quantityDelta, sourceItem?.quantity ?? 0);
+  const tradeCount = Math.min(count, sourceItem?.tradeQuantity ?? 0);
+  const removal = {
+    attributes: edit.source,
+    quantityDelta: -count,
+    tradeQuantityDelta: -tradeCount,
+  };
+  const addition = { ...edit, quantityDelta: count, tradeQuantityDelta: tradeCount };
+  const remainingItems = applyIncrements(items, { ...edit, ...removal }, addedOn);
+  return applyIncrements(remainingItems, addition, addedOn);
 }
 
 function isHeld(entry: StoredEntry): entry is StoredEntry & HeldCard {

@@ -27,8 +27,9 @@ const matchesQuery = infiniteQueryOptions({
   ...CURSOR_PAGING,
 });
 
-export function useMatches() {
-  return useInfiniteQuery(matchesQuery);
+/** While `isVisible` is false, a binder change only marks the matches as stale. */
+export function useMatches(isVisible: boolean) {
+  return useInfiniteQuery({ ...matchesQuery, subscribed: isVisible });
 }
 
 export function useNearbyCollectors(cardId: string) {

@@ -38,7 +38,7 @@ export function computeBalanceCents({ give, receive }: Swap, cashCents: number):
  * The price of one received `copy`: its share of the cards given plus the cash paid. Shares follow
  * the indicative values, and are equal when one is unknown.
  */
-export function computeUnitPriceCents(copy: TradeCopy, swap: Swap, cashCents: number): number {
+function computeUnitPriceCents(copy: TradeCopy, swap: Swap, cashCents: number): number {
   const costCents = (sumCopies(swap.give).cents ?? 0) + cashCents;
   const { cents, valuedCount, cardCount } = sumCopies(swap.receive);
   const copyCents = getCopyCents(copy);

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { listMessages, type ThreadMessage } from '@/api';
 
-import { buildThreadQuery, receiveMessage } from './thread-queries';
+import { buildThreadQuery, loadOlderMessages, receiveMessage } from './thread-queries';
 
 jest.mock('@/api', () => ({ listMessages: jest.fn() }));
 
@@ -11,14 +11,23 @@ const threadQuery = buildThreadQuery('offer-1');
 const SERVER_PAGE_SIZE = 2;
 
 /** A server with small pages, and a device that shows the thread. */
-async function openThread() {
+async function openThread(messageCount = 0) {
   const server = { messages: [] as ThreadMessage[], lastSequence: 0, threadVersion: 0 };
-  jest.mocked(listMessages).mockImplementation((async ({ query: { after } }) => {
+
+  function postMessage() {
+    const message = { offerId: 'offer-1', sequence: ++server.lastSequence } as ThreadMessage;
+    server.messages.push(message);
+    return message;
+  }
+
+  Array.from({ length: messageCount }, postMessage);
+  jest.mocked(listMessages).mockImplementation((async ({ query: { after, before = Infinity } }) => {
     const { messages, lastSequence, threadVersion } = server;
-    const newer = messages.filter(({ sequence }) => sequence > (after ?? 0));
-    const items = after === undefined ? newer : newer.slice(0, SERVER_PAGE_SIZE);
-    return { data: { items, hasMore: items.length < newer.length, lastSequence, threadVersion } };
-  }) as (options: { query: { after?: number } }) => Promise<unknown> as never);
+    const range = messages.filter(({ sequence }) => sequence > (after ?? 0) && sequence < before);
+    const items =
+      after === undefined ? range.slice(-SERVER_PAGE_SIZE) : range.slice(0, SERVER_PAGE_SIZE);
+    return { data: { items, hasMore: items.length < range.length, lastSequence, threadVersion } };
+  }) as (options: { query: { after?: number; before?: number } }) => Promise<unknown> as never);
 
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   const observer = new QueryObserver(queryClient, threadQuery);
@@ -27,11 +36,9 @@ async function openThread() {
 
   return {
     server,
-    postMessage() {
-      const message = { offerId: 'offer-1', sequence: ++server.lastSequence } as ThreadMessage;
-      server.messages.push(message);
-      return message;
-    },
+    postMessage,
+    loadOlder: () => loadOlderMessages(queryClient, 'offer-1'),
+    hasOlder: () => queryClient.getQueryData(threadQuery.queryKey)?.hasOlder,
     deliverEvent: (message: ThreadMessage) => receiveMessage(queryClient, message),
     reconnect: () => observer.refetch(),
     listSequences: () =>
@@ -56,6 +63,24 @@ test('an event after a gap fetches the missed messages', async () => {
   await thread.deliverEvent(thread.postMessage());
 
   expect(thread.listSequences()).toEqual([1, 2, 3, 4, 5, 6]);
+});
+
+test('older messages load page by page, up to the first one', async () => {
+  const thread = await openThread(5);
+
+  await thread.loadOlder();
+  await thread.loadOlder();
+
+  expect([thread.listSequences(), thread.hasOlder()]).toEqual([[1, 2, 3, 4, 5], false]);
+});
+
+test('older messages that load during a catch-up are kept', async () => {
+  const thread = await openThread(4);
+  thread.postMessage();
+
+  await Promise.all([thread.loadOlder(), thread.reconnect()]);
+
+  expect(thread.listSequences()).toEqual([1, 2, 3, 4, 5]);
 });
 
 test('a hidden message leaves the cached thread', async () => {

@@ -57,16 +57,16 @@ export async function receiveMessage(queryClient: QueryClient, message: ThreadMe
   await refreshQueries(queryClient, tradeKeys.inbox, ...(isComplete ? [] : [queryKey]));
 }
 
+export async function loadOlderMessages(queryClient: QueryClient, offerId: string): Promise<void> {
+  const { queryKey } = buildThreadQuery(offerId);
+  const before = queryClient.getQueryData(queryKey)?.messages[0]?.sequence;
+  const page = await fetchPage(offerId, { before });
+  queryClient.setQueryData(queryKey, (thread) => thread && addOlderPage(thread, page));
+}
+
 export function useLoadOlderMessages(offerId: string) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (before: number) => fetchPage(offerId, { before }),
-    onSuccess: (page) =>
-      queryClient.setQueryData(
-        buildThreadQuery(offerId).queryKey,
-        (thread) => thread && addOlderPage(thread, page),
-      ),
-  });
+  return useMutation({ mutationFn: () => loadOlderMessages(queryClient, offerId) });
 }
 
 export function useMarkThreadRead(offerId: string) {

@@ -2,10 +2,10 @@ import type { Direction } from '@/api';
 
 export const tradeKeys = {
   all: ['trades'] as const,
-  /** Everything that depends on binders, wants and blocks. */
+  /** The prefix of everything that depends on the user's own binder and wants. */
   discovery: ['trades', 'discovery'] as const,
   matches: ['trades', 'discovery', 'matches'] as const,
-  nearbyCollectors: (cardId: string) => ['trades', 'discovery', 'card', cardId] as const,
+  nearbyCollectors: (cardId: string) => ['trades', 'nearby-collectors', cardId] as const,
   options: (collectorId: string, cardId?: string) =>
     ['trades', 'discovery', 'options', collectorId, cardId ?? null] as const,
   copies: (collectorId: string, direction: Direction, query: string) =>

@@ -16,6 +16,8 @@ MAX_WANT_PRICE_EUR = 1_000_000
 
 QuantityDelta = Annotated[int, Field(ge=-MAX_QUANTITY, le=MAX_QUANTITY)]
 WantPrice = Annotated[Decimal, Field(gt=0, le=MAX_WANT_PRICE_EUR, decimal_places=2)]
+# By card id, then by variant key. A variant without a value is absent.
+CardValues = dict[str, dict[str, tuple[Decimal, date]]]
 
 
 class CopyAttributes(ApiModel):
@@ -29,6 +31,11 @@ class ItemChange(CopyAttributes):
     card_id: CardId
     quantity_delta: QuantityDelta = 0
     trade_quantity_delta: QuantityDelta = 0
+    source: CopyAttributes | None = Field(
+        None,
+        description="Moves the copies from this item of the same card, as far as it still has them. "
+        "Those for trade move first, and `tradeQuantityDelta` is ignored.",
+    )
 
 
 class WantTerms(ApiModel):
@@ -71,6 +78,9 @@ class BinderUpdate(ApiModel):
 
 
 class BinderSyncPage(BinderUpdate):
+    values: CardValues | None = Field(
+        description="The values of every owned or wanted card, on the last page after a price refresh."
+    )
     cursor: str
     has_more: bool
 

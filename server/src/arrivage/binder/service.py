@@ -1,3 +1,4 @@
+from collections import ChainMap
 from collections.abc import Collection, Iterable, Sequence
 from datetime import date
 from typing import Any, NamedTuple
@@ -20,7 +21,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
 from arrivage.binder.models import MAX_QUANTITY, BinderItem, BinderRevision, BinderTombstone, WantItem
-from arrivage.binder.schemas import BinderChanged, ItemChange, WantChange
+from arrivage.binder.schemas import BinderChanged, CopyAttributes, ItemChange, WantChange
 from arrivage.cards.models import Card
 from arrivage.core.errors import InvalidRequestError
 from arrivage.core.unit_of_work import UnitOfWork
@@ -72,6 +73,10 @@ def collect_card_ids(items: Sequence[ItemChange], wants: Sequence[WantChange]) -
     return {change.card_id for change in items} | {change.card_id for change in wants}
 
 
+def build_item_key(card_id: str, attributes: CopyAttributes) -> ItemKey:
+    return card_id, attributes.variant, attributes.condition, attributes.language, attributes.grade
+
+
 def match_any(column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:
     """`column = ANY(values)`, which takes one parameter where IN takes one per value."""
     return column == any_(literal(list(values), ARRAY(Text)))
@@ -106,9 +111,18 @@ async def _apply_item_changes(work: UnitOfWork, context: WriteContext, changes: 
     )
     stored: dict[ItemKey, tuple[int, int]] = {tuple(row[2:]): (row[0], row[1]) for row in rows}
     updated: dict[ItemKey, tuple[int, int]] = {}
+    current = ChainMap(updated, stored)
     for change in changes:
-        key = (change.card_id, change.variant, change.condition, change.language, change.grade)
-        updated[key] = _add_increments(*updated.get(key, stored.get(key, (0, 0))), change)
+        delta, trade_delta = change.quantity_delta, change.trade_quantity_delta
+        if change.source is not None:
+            source_key = build_item_key(change.card_id, change.source)
+            quantity, trade_quantity = current.get(source_key, (0, 0))
+            delta = min(max(delta, 0), quantity)
+            trade_delta = min(delta, trade_quantity)
+            updated[source_key] = (quantity - delta, trade_quantity - trade_delta)
+        key = build_item_key(change.card_id, change)
+        quantity, trade_quantity = current.get(key, (0, 0))
+        updated[key] = _clamp_quantities(change.card_id, quantity + delta, trade_quantity + trade_delta)
 
     await _upsert_rows(
         work,
@@ -121,14 +135,13 @@ async def _apply_item_changes(work: UnitOfWork, context: WriteContext, changes: 
     await _delete_rows(work, context, BinderItem, ITEM_KEY_COLUMNS, deleted_keys)
 
 
-def _add_increments(quantity: int, trade_quantity: int, change: ItemChange) -> tuple[int, int]:
-    quantity = max(quantity + change.quantity_delta, 0)
+def _clamp_quantities(card_id: str, quantity: int, trade_quantity: int) -> tuple[int, int]:
+    quantity = max(quantity, 0)
     if quantity > MAX_QUANTITY:
         raise QuantityLimitError(
-            f"The quantity of cardId {change.card_id!r} would exceed {MAX_QUANTITY}",
-            max_quantity=MAX_QUANTITY,
+            f"The quantity of cardId {card_id!r} would exceed {MAX_QUANTITY}", max_quantity=MAX_QUANTITY
         )
-    return quantity, min(max(trade_quantity + change.trade_quantity_delta, 0), quantity)
+    return quantity, min(max(trade_quantity, 0), quantity)
 
 
 async def _apply_want_changes(work: UnitOfWork, context: WriteContext, changes: Sequence[WantChange]) -> None:

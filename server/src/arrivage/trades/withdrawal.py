@@ -14,6 +14,7 @@ from arrivage.trades.participation import (
     lock_participation,
     publish_offer_update,
     select_locked_participations,
+    select_participations,
 )
 from arrivage.trades.states import OPEN_STATUSES, OfferStatus
 
@@ -34,7 +35,9 @@ async def cancel_open_offers(work: UnitOfWork, user_id: UUID, counterpart_id: UU
 async def prepare_offers_for_account_deletion(work: UnitOfWork, user_id: UUID) -> None:
     """Call before deleting the user, whose party rows and messages then cascade."""
     await cancel_open_offers(work, user_id)
-    for participation in await fetch_participations(work, select_locked_participations(user_id)):
+    # A statement that waits for a lock still returns a counterpart whose deletion held that lock.
+    await work.session.execute(select_locked_participations(user_id))
+    for participation in await fetch_participations(work, select_participations(user_id)):
         if participation.counterpart_id is None:
             await work.session.delete(participation.offer)
         else:
