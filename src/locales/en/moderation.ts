@@ -9,7 +9,7 @@ export const moderation: typeof french = {
   confirmations_one: '{{count}} confirmation',
   confirmations_other: '{{count}} confirmations',
   queue: {
-    overline: 'To review',
+    title: 'Queue',
     itemCount_one: '{{count}} item to review',
     itemCount_other: '{{count, integer}} items to review',
     sections: {

@@ -7,7 +7,7 @@ export const moderation = {
   confirmations_one: '{{count}} confirmation',
   confirmations_other: '{{count}} confirmations',
   queue: {
-    overline: 'À examiner',
+    title: 'À traiter',
     itemCount_one: '{{count}} élément à examiner',
     itemCount_other: '{{count, integer}} éléments à examiner',
     sections: {

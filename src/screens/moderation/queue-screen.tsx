@@ -36,8 +36,8 @@ export function QueueScreen() {
       header={
         <>
           <StackHeader
-            overline={t('queue.overline')}
-            title={t('title')}
+            overline={t('title')}
+            title={t('queue.title')}
             actions={
               <>
                 <IconButton

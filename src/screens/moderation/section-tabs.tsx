@@ -18,7 +18,7 @@ interface SectionTabsProps {
 export function SectionTabs({ counts, value, onChange }: SectionTabsProps) {
   const { t } = useTranslation('moderation');
   return (
-    <View role="tablist" aria-label={t('queue.overline')} style={styles.tabs}>
+    <View role="tablist" aria-label={t('queue.title')} style={styles.tabs}>
       {SECTIONS.map((section) => {
         const label = t(`queue.sections.${section}`);
         const count = counts?.[section];

@@ -52,7 +52,7 @@ async def find_stores(work: UnitOfWork, moderator: User, query: str) -> list[Sto
         statuses = (StoreStatus.ACTIVE, StoreStatus.CLOSED)
         stores = await search_stores(work, query, moderator.home, MAX_STORE_COUNT, statuses)
     else:
-        stores = await list_nearby_stores(work, moderator.home, MAX_STORE_COUNT)
+        stores = (await list_nearby_stores(work, moderator.home))[:MAX_STORE_COUNT]
     rows = await work.session.execute(
         select(Store.id, Store.status).where(Store.id.in_([store.id for store in stores]))
     )
