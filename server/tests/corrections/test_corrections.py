@@ -179,6 +179,17 @@ async def test_suggestion_is_listed_only_after_approval(collector, decide_correc
     assert body["name"] in await list_names(collector, list_path)
 
 
+@pytest.mark.parametrize("path", ["/restocks", "/prices"])
+async def test_suggested_product_cannot_be_published_before_approval(collector, targets, path):
+    correction = (await collector.post("/corrections/products", json=NEW_PRODUCT)).json()
+    price = {"productId": correction["targetId"], "priceEur": "30"}
+    fields = price if path == "/prices" else {"products": [price], "level": "few"}
+
+    response = await collector.post(path, json={"storeId": str(targets["store"].id), **fields})
+
+    assert response.json()["code"] == "product_not_found"
+
+
 @pytest.mark.usefixtures("targets")
 async def test_rejected_store_is_deleted(collector, decide_correction, fetch_all):
     await decide_correction(

@@ -1,7 +1,9 @@
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 
 import pytest
 
+from arrivage.core.unit_of_work import open_unit_of_work
+from arrivage.prices.statistics import list_daily_prices
 from tests.factories.prices import build_sighting
 from tests.factories.products import build_product
 from tests.factories.stores import build_online_store, build_store
@@ -112,3 +114,14 @@ async def test_history_days_are_paris_days(get_detail, save_rows, store, product
     await save_rows(build_sighting(store, product, created_at=datetime.combine(yesterday, time(23, 30), UTC)))
 
     assert [day["day"] for day in (await get_detail())["history"]] == [START_TIME.date().isoformat()]
+
+
+async def test_history_day_lasts_25_hours_when_summer_time_ends(resources, save_rows, store, product):
+    midnight = datetime(2026, 10, 24, 22, tzinfo=UTC)
+    times = [midnight + timedelta(hours=hours) for hours in (0, 24.5, 25)]
+    await save_rows(*(build_sighting(store, product, created_at=created_at) for created_at in times))
+
+    async with open_unit_of_work(resources) as work:
+        history = await list_daily_prices(work, product.id, date(2026, 10, 26))
+
+    assert [(entry.day.day, entry.sighting_count) for entry in history] == [(25, 2), (26, 1)]

@@ -61,6 +61,7 @@ async def test_like_wildcards_match_nothing(collector, save_rows, query):
 
 async def test_typo_is_not_matched_by_fragments_of_other_words(collector, save_rows):
     await save_rows(build_store(300, "Carrefour", "Carcassonne"), build_store(1, "Carrefour", "Lyon"))
+    await save_rows(build_store(2, "Fnac", "Carouge"))
 
     assert await search_stores(collector, "carfour", "address") == ["Lyon", "Carcassonne"]
 
@@ -69,3 +70,21 @@ async def test_word_with_too_many_differences_finds_nothing(collector, save_rows
     await save_rows(build_store(name="Délicash", address="Recogne"))
 
     assert await search_stores(collector, "regne delta") == []
+
+
+async def test_fewer_typos_rank_before_a_shorter_distance(collector, save_rows):
+    await save_rows(build_store(1, "Cultira"), build_store(300, "Cultura"))
+
+    assert await search_stores(collector, "kultura") == ["Cultura", "Cultira"]
+
+
+async def test_unfinished_word_tolerates_a_typo(collector, save_rows):
+    await save_rows(build_store(name="Micromania"))
+
+    assert await search_stores(collector, "mikrom") == ["Micromania"]
+
+
+async def test_postcode_tolerates_no_typo(collector, save_rows):
+    await save_rows(build_store(name="Fnac", address="69002 Lyon"))
+
+    assert await search_stores(collector, "fnac 69003") == []

@@ -61,7 +61,7 @@ def is_published(target: Target) -> bool:
         case Store():
             return target.status is not StoreStatus.PENDING
         case Product():
-            return target.listed or target.source_key is not None or "listed" in target.edited_fields
+            return target.is_published
         case RestockReport():
             return target.hidden_at is None
 

@@ -1,12 +1,25 @@
 """The latest and median prices that the store and product screens show."""
 
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Date, Numeric, Row, Select, bindparam, desc, func, literal, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    DateTime,
+    Numeric,
+    Row,
+    Select,
+    bindparam,
+    desc,
+    func,
+    literal,
+    select,
+    true,
+)
 
 from arrivage.core.geo import Position, build_radius_condition
 from arrivage.core.unit_of_work import UnitOfWork
@@ -26,11 +39,13 @@ MAX_STORES_PER_LIST = 50
 TIME_ZONE = ZoneInfo("Europe/Paris")
 
 IS_VISIBLE = PriceSighting.hidden_at.is_(None)
+# Selects the upper of two middle values, from the same sort as the lower one.
+UPPER_MIDDLE_FRACTION = 0.5 + 1e-9
 # The mean of the two middle values, because percentile_cont computes in binary floating point.
 MEDIAN_PRICE = func.round(
     (
         func.percentile_disc(0.5).within_group(PriceSighting.price_eur)
-        + func.percentile_disc(0.5).within_group(PriceSighting.price_eur.desc())
+        + func.percentile_disc(UPPER_MIDDLE_FRACTION).within_group(PriceSighting.price_eur)
     )
     * Decimal("0.5"),
     2,
@@ -126,15 +141,25 @@ async def list_store_prices(
     ]
 
 
-async def list_daily_prices(work: UnitOfWork, product_id: UUID, start_time: datetime) -> list[DailyPrice]:
-    rows = await work.session.execute(
-        select(
-            func.timezone(TIME_ZONE.key, PriceSighting.created_at).cast(Date).label("day"),
-            MEDIAN_PRICE,
-            SIGHTING_COUNT,
+async def list_daily_prices(work: UnitOfWork, product_id: UUID, last_day: date) -> list[DailyPrice]:
+    """One index range per day, which avoids converting and sorting the time of every sighting."""
+    one_day = timedelta(days=1)
+    last_midnight = literal(datetime.combine(last_day, time()), DateTime)
+    midnights = func.generate_series(last_midnight - (HISTORY_DAYS - 1) * one_day, last_midnight, one_day)
+    days = select(midnights.label("midnight")).subquery()
+    prices = (
+        select(MEDIAN_PRICE, SIGHTING_COUNT)
+        .where(
+            PriceSighting.product_id == product_id,
+            PriceSighting.created_at >= func.timezone(TIME_ZONE.key, days.c.midnight),
+            PriceSighting.created_at < func.timezone(TIME_ZONE.key, days.c.midnight + one_day),
+            IS_VISIBLE,
         )
-        .where(PriceSighting.product_id == product_id, PriceSighting.created_at >= start_time, IS_VISIBLE)
-        .group_by("day")
+        .lateral()
+    )
+    rows = await work.session.execute(
+        select(days.c.midnight.cast(Date).label("day"), *prices.c)
+        .join_from(days, prices, prices.c.sighting_count > 0)
         .order_by("day")
     )
     return [DailyPrice.model_validate(row) for row in rows]
@@ -144,13 +169,11 @@ async def get_product_detail(
     work: UnitOfWork, product_id: UUID, origin: Position, radius_km: int
 ) -> ProductDetail:
     product = await get_product(work, product_id)
-    today = work.now.astimezone(TIME_ZONE).date()
-    first_day = today - timedelta(days=HISTORY_DAYS - 1)
     is_nearby = build_radius_condition(Store.lat, Store.lng, origin, radius_km)
     return ProductDetail(
         product=CatalogueProduct.model_validate(product),
         radius_km=radius_km,
         nearby_prices=await list_store_prices(work, product, origin, is_nearby),
         online_prices=await list_store_prices(work, product, origin, Store.kind == StoreKind.ONLINE),
-        history=await list_daily_prices(work, product_id, datetime.combine(first_day, time(), TIME_ZONE)),
+        history=await list_daily_prices(work, product_id, work.now.astimezone(TIME_ZONE).date()),
     )

@@ -34,3 +34,8 @@ class Product(EditableRow, Base):
     release_date: Mapped[date | None]
     # False once the product has left the product list. Its reports and prices remain.
     listed: Mapped[bool] = mapped_column(server_default="true")
+
+    @property
+    def is_published(self) -> bool:
+        """False for a user's suggestion that no moderator has listed yet."""
+        return self.listed or self.source_key is not None or "listed" in self.edited_fields

@@ -18,7 +18,7 @@ class ProductNotFoundError(NotFoundError):
 
 async def get_products(work: UnitOfWork, product_ids: Collection[UUID]) -> dict[UUID, Product]:
     rows = await work.session.scalars(select(Product).where(Product.id.in_(product_ids)))
-    products = {product.id: product for product in rows}
+    products = {product.id: product for product in rows if product.is_published}
     for product_id in product_ids:
         if product_id not in products:
             raise ProductNotFoundError(f"Product {product_id} does not exist")

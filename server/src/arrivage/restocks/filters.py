@@ -2,7 +2,7 @@
 
 from typing import NamedTuple, Self
 
-from sqlalchemy import ColumnElement, bindparam, exists, select
+from sqlalchemy import ColumnElement, any_, bindparam, exists, func, select
 
 from arrivage.products.models import Product, ProductType
 from arrivage.restocks.items import VIEWER_ID
@@ -42,5 +42,6 @@ def build_store_conditions(filters: FilterKey) -> list[ColumnElement[bool]]:
     if filters.store_kinds:
         conditions.append(Store.kind.in_(filters.store_kinds))
     if filters.followed_only:
-        conditions.append(Store.id.in_(FOLLOWED_STORE_IDS))
+        # An array makes the planner start from these few stores.
+        conditions.append(Store.id == any_(func.array(FOLLOWED_STORE_IDS.scalar_subquery())))
     return conditions

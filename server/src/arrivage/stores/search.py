@@ -1,35 +1,29 @@
-import math
-from collections.abc import Collection
-from operator import itemgetter
+from collections.abc import Collection, Iterable
+from typing import NamedTuple
 
-from rapidfuzz.distance import OSA
-from sqlalchemy import ColumnElement, Double, func, literal, select
+from rapidfuzz import process
+from rapidfuzz.distance import OSA, LCSseq
+from sqlalchemy import ColumnElement, case, false, func, literal, select
 
 from arrivage.core.geo import Position
 from arrivage.core.text import normalize_text
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.stores.models import Store, StoreStatus
 from arrivage.stores.schemas import NearbyStore
-from arrivage.stores.service import (
-    NEARBY_RADIUS_KM,
-    build_search_text,
-    build_store_distance,
-    fetch_stores,
-    select_stores_from,
-)
+from arrivage.stores.service import NEARBY_RADIUS_KM, build_store_distance, fetch_stores, select_stores_from
 
 MAX_WORD_COUNT = 8
 # A shorter word would match inside most names, so it must start a word and tolerates no typo.
 MIN_FUZZY_WORD_LENGTH = 4
 # From this length, a word may have two typos.
 MIN_LONG_WORD_LENGTH = 7
-MAX_SIMILAR_STORE_COUNT = 200
-# Two swapped letters in a word of four ("fnca") score 0.4.
-MIN_WORD_SIMILARITY = "0.39"
 # A chain's online shop comes after its local branches and before the distant ones.
 ONLINE_RANK_DISTANCE_KM = 20
-# Per unit of log distance, so that a good spelling nearby outranks a slightly better one in another region.
-DISTANCE_PENALTY = 0.04
+
+
+class FuzzyMatch(NamedTuple):
+    condition: ColumnElement[bool]
+    typo_count: ColumnElement[int]
 
 
 def build_exact_condition(word: str) -> ColumnElement[bool]:
@@ -39,34 +33,50 @@ def build_exact_condition(word: str) -> ColumnElement[bool]:
     return Store.search_text.like(f"{word}%") | Store.search_text.like(f"% {word}%")
 
 
-def build_fuzzy_condition(word: str) -> ColumnElement[bool]:
+def build_any_word_condition(words: Iterable[str]) -> ColumnElement[bool]:
+    """`words` are normalized, so they hold no regular expression syntax."""
+    alternatives = "|".join(sorted(words))
+    return Store.search_text.regexp_match(f"(^| )({alternatives})( |$)") if alternatives else false()
+
+
+def get_max_typo_count(word: str) -> int:
     if len(word) < MIN_FUZZY_WORD_LENGTH or word.isdigit():
-        return build_exact_condition(word)
-    return Store.search_text.bool_op("%>")(word)
-
-
-def count_typos(word: str, text: str) -> float:
-    """The edits that turn `word` into a word of `text` or the start of one; infinite when too many."""
-    if word in text:
         return 0
-    max_typo_count = 1 if len(word) < MIN_LONG_WORD_LENGTH else 2
-    prefix_lengths = range(len(word) - 1, len(word) + max_typo_count + 1)
-    typo_count = min(
-        OSA.distance(word, other[:length]) for other in text.split() for length in prefix_lengths
+    return 1 if len(word) < MIN_LONG_WORD_LENGTH else 2
+
+
+def count_typos(word: str, other: str) -> int:
+    """The edit distance, or 1 when `word` is the start of `other` with one typo."""
+    is_close_prefix = any(OSA.distance(word, other[:length]) == 1 for length in (len(word), len(word) + 1))
+    return 1 if is_close_prefix else OSA.distance(word, other)
+
+
+def find_close_spellings(word: str, vocabulary: Collection[str]) -> dict[str, int]:
+    """Map each word of `vocabulary` that `word` may be a misspelling of to the number of typos."""
+    max_typo_count = get_max_typo_count(word)
+    if max_typo_count == 0:
+        return {}
+    # A fast necessary condition: each typo removes at most one letter from the common subsequence.
+    candidates = process.extract(
+        word, vocabulary, scorer=LCSseq.similarity, score_cutoff=len(word) - max_typo_count, limit=None
     )
-    return typo_count if typo_count <= max_typo_count else math.inf
+    typo_counts = {other: count_typos(word, other) for other, _, _ in candidates if word not in other}
+    return {other: typo_count for other, typo_count in typo_counts.items() if typo_count <= max_typo_count}
 
 
-def rank_close_spellings(stores: list[NearbyStore], words: list[str]) -> list[NearbyStore]:
-    """Fewest typos, then nearest. Trigrams alone find "carfour" closer to Carcassonne than to Carrefour."""
-    entries = []
-    for store in stores:
-        text = build_search_text(store.name, store.address)
-        typo_count = sum(count_typos(word, text) for word in words)
-        if typo_count < math.inf:
-            distance_km = ONLINE_RANK_DISTANCE_KM if store.distance_km is None else store.distance_km
-            entries.append(((typo_count, distance_km), store))
-    return [store for _, store in sorted(entries, key=itemgetter(0))]
+def build_fuzzy_match(word: str, vocabulary: Collection[str]) -> FuzzyMatch:
+    spellings = find_close_spellings(word, vocabulary)
+    is_exact = build_exact_condition(word)
+    has_one_typo = build_any_word_condition(other for other, count in spellings.items() if count == 1)
+    return FuzzyMatch(
+        is_exact | build_any_word_condition(spellings), case((is_exact, 0), (has_one_typo, 1), else_=2)
+    )
+
+
+async def fetch_vocabulary(work: UnitOfWork) -> list[str]:
+    """Branches share their words, so comparing a query with these is faster than with each store."""
+    text = await work.session.scalar(select(func.string_agg(Store.search_text, " ")))
+    return list(set((text or "").split()))
 
 
 async def search_stores(
@@ -85,17 +95,15 @@ async def search_stores(
     stores = await fetch_stores(
         work, candidates.where(*map(build_exact_condition, words)).order_by(rank_distance, Store.id)
     )
-    if stores and (len(stores) == limit or (stores[0].distance_km or 0) <= NEARBY_RADIUS_KM):
+    is_sufficient = stores and (len(stores) == limit or (stores[0].distance_km or 0) <= NEARBY_RADIUS_KM)
+    if is_sufficient or not any(map(get_max_typo_count, words)):
         return stores
-    await work.session.execute(
-        select(func.set_config("pg_trgm.word_similarity_threshold", MIN_WORD_SIMILARITY, True))
-    )
-    similarity = sum((func.word_similarity(word, Store.search_text) for word in words), literal(0, Double))
-    score = similarity / len(words) - func.ln(1 + rank_distance) * DISTANCE_PENALTY
-    similar_stores = await fetch_stores(
+    vocabulary = await fetch_vocabulary(work)
+    matches = [build_fuzzy_match(word, vocabulary) for word in words]
+    typo_count = sum((match.typo_count for match in matches), literal(0))
+    return await fetch_stores(
         work,
-        candidates.where(*map(build_fuzzy_condition, words), Store.id.not_in([store.id for store in stores]))
-        .order_by(score.desc(), Store.id)
-        .limit(MAX_SIMILAR_STORE_COUNT),
+        candidates.where(*(match.condition for match in matches)).order_by(
+            typo_count, rank_distance, Store.id
+        ),
     )
-    return [*stores, *rank_close_spellings(similar_stores, words)][:limit]
