@@ -4,7 +4,21 @@ from arrivage.core.word_filter import ObjectionableTextError, ensure_acceptable_
 
 
 @pytest.mark.parametrize(
-    "text", ["Espèce d’enculé", "CONNARDS", "c0nnard", "s.a.l.o.p.e", "Salope42", "gros_connard", "fuck you"]
+    "text",
+    [
+        "Espèce d’enculé",
+        "CONNARDS",
+        "c0nnard",
+        "s.a.l.o.p.e",
+        "puuuute",
+        "Salope42",
+        "gros_connard",
+        "GrosConnard",
+        "t’es con",
+        "va te faire enculer",
+        "fuck you",
+        "assholes",
+    ],
 )
 def test_objectionable_text_is_refused(text):
     with pytest.raises(ObjectionableTextError):
@@ -15,6 +29,14 @@ def test_objectionable_text_is_refused(text):
     "text",
     [
         "Je suis en retard",
+        "Je peux baisser le prix",
+        "Vendue avec succès",
+        "C’est con, je l’ai échangée hier",
+        "Elle a de la gueule",
+        "Soleil et Lune (S&M)",
+        "Panier de Pique-Nique",
+        "Au fond du cul-de-sac",
+        "Danke, bitte",
         "455 € fdp inclus",
         "Dracaufeu V de Peter",
         "Gengar H03, BS 4/102",

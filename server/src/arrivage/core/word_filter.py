@@ -1,6 +1,8 @@
 """Refuses insults, slurs and sexual terms in French and English, using the glin-profanity word lists."""
 
 import re
+import tomllib
+from pathlib import Path
 
 from anyascii import anyascii
 from glin_profanity import Filter
@@ -8,45 +10,12 @@ from glin_profanity.data.dictionary import dictionary
 
 from arrivage.core.errors import InvalidRequestError
 
-# Listed words that are ordinary in French ("en retard", "râpé"), are first names, or are collectors' terms
-# ("BS" is the Base Set, "Domination" is in card names).
-ORDINARY_WORDS = (
-    *("bosser", "bourre", "bourree", "cailler", "deconne", "deconner", "drague", "folle", "gerbe", "gerber"),
-    *("meuf", "pedale", "peter", "ramoner", "retard", "rape", "tanche", "teuf", "veuve", "dommes", "semen"),
-    *(
-        "bs",
-        "mf",
-        "xx",
-        "xxx",
-        "wtf",
-        "omfg",
-        "lmfao",
-        "domination",
-        "escort",
-        "hardcore",
-        "hard core",
-        "lolita",
-    ),
-    *("tit", "tits", "suck", "sucks", "snatch", "tied up", "big black", "girl on", "bordel", "pipi", "caca"),
-)
-PLACE_NAMES = (
-    *("Cul-des-Sarts", "Suce-sur-Erdre", "Conne-de-Labarde", "a Chatte", "de Chatte", "sur-Chiers"),
-    *(
-        "Asse-le-Berenger",
-        "Asse-le-Boisne",
-        "Asse-le-Riboul",
-        "Cons-la-Grandville",
-        "Cons-Sainte-Colombe",
-        "Putte",
-    ),
-)
-MISSING_FRENCH_WORDS = (
-    *("ntm", "batard", "salopard", "bougnoule", "youpin", "tarlouze", "tafiole", "petasse", "nazi"),
-)
+WORD_LISTS_PATH = Path(__file__).with_name("word_lists.toml")
 
-
-# Digits that do not stand for a letter inside a word: prices, card numbers and suffixes such as "Name42".
-NUMBER_PATTERN = re.compile(r"(?<![A-Za-z])\d+|\d+(?![A-Za-z])|_")
+LOOKALIKE_PATTERN = re.compile(r"(?<=[A-Za-z])[0134@$]+(?=[A-Za-z])")
+LETTERS_BY_LOOKALIKE = str.maketrans("0134@$", "oieaas")
+# Display names join words with digits, underscores and capitals: "Name42", "two_words", "TwoWords".
+WORD_BOUNDARY_PATTERN = re.compile(r"[\d_]+|(?<=[a-z])(?=[A-Z][a-z])")
 
 
 class ObjectionableTextError(InvalidRequestError):
@@ -54,16 +23,17 @@ class ObjectionableTextError(InvalidRequestError):
 
 
 def create_word_filter() -> Filter:
-    listed_words = [anyascii(word) for word in (*dictionary.get_words("french"), *MISSING_FRENCH_WORDS)]
-    french_words = [word for word in listed_words if word not in ORDINARY_WORDS]
+    word_lists = tomllib.loads(WORD_LISTS_PATH.read_text(encoding="utf-8"))
+    listed_words = {anyascii(word) for word in dictionary.get_words("french")}
+    listed_words.update(word for word in dictionary.get_words("english") if word.isascii())
+    words = listed_words.difference(word_lists["ordinary_words"]).union(word_lists["missing_words"])
     return Filter(
         {
-            "languages": ["english"],
-            "custom_words": [*french_words, *(f"{word}s" for word in french_words)],
-            "ignore_words": list(ORDINARY_WORDS),
-            "whitelist": list(PLACE_NAMES),
-            "detect_leetspeak": True,
-            "leetspeak_level": "basic",
+            "custom_words": sorted(words | {f"{word}s" for word in words}),
+            "ignore_words": word_lists["ordinary_words"],
+            "whitelist": word_lists["ordinary_phrases"],
+            # The library's leetspeak mode also merges double letters, and so refuses "baisser" and "succès".
+            "detect_leetspeak": False,
         }
     )
 
@@ -71,7 +41,14 @@ def create_word_filter() -> Filter:
 WORD_FILTER = create_word_filter()
 
 
+def normalize_spelling(text: str) -> str:
+    """The library takes an accented letter for a word boundary, and would find a word inside "Mâcon"."""
+    # A longer transliteration is the name of an emoji or a symbol, not a letter.
+    text = "".join(letters if len(letters) <= 2 else " " for letters in map(anyascii, text))
+    text = LOOKALIKE_PATTERN.sub(lambda match: match[0].translate(LETTERS_BY_LOOKALIKE), text)
+    return WORD_BOUNDARY_PATTERN.sub(" ", text)
+
+
 def ensure_acceptable_text(text: str) -> None:
-    # The library takes an accented letter for a word boundary, and would find a word inside "Mâcon".
-    if WORD_FILTER.is_profane(NUMBER_PATTERN.sub(" ", anyascii(text))):
+    if WORD_FILTER.is_profane(normalize_spelling(text)):
         raise ObjectionableTextError("The text contains an objectionable word")
