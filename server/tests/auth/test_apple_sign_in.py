@@ -108,3 +108,7 @@ async def test_unconfigured_server_reports_apple_unavailable(resources, sign_in)
     resources.settings.apple_client_id = None
 
     assert (await sign_in())["code"] == "apple_unavailable"
+
+
+async def test_malformed_response_of_apple_is_an_outage(sign_in):
+    assert (await sign_in(code="code-without-token"))["code"] == "apple_unavailable"

@@ -1,9 +1,11 @@
 import asyncio
 
+import httpx2
 import pytest
 from sqlalchemy import select
 
 from arrivage.auth.models import SignInCode
+from arrivage.core.mail import MailUnavailableError
 
 EMAIL = "alex@example.com"
 
@@ -124,3 +126,48 @@ async def test_expired_codes_are_deleted(request_code, clock, job_queue, fetch_a
     await job_queue.run_job("auth.delete_expired_credentials")
 
     assert await fetch_all(select(SignInCode)) == []
+
+
+@pytest.mark.parametrize(
+    ("first_host", "second_host", "expected_status"),
+    [
+        ("2001:db8::1", "2001:db8::2", 429),
+        ("2001:db8::1", "2001:db8:0:1::1", 204),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 204),
+    ],
+)
+async def test_ipv6_prefix_counts_as_one_address(app, resources, first_host, second_host, expected_status):
+    resources.settings.sign_in_codes_per_address_per_hour = 1
+
+    for host in (first_host, second_host):
+        client = httpx2.AsyncClient(
+            transport=httpx2.ASGITransport(app, client=(host, 1)), base_url="http://api"
+        )
+        response = await client.post("/auth/email/code", json={"email": EMAIL})
+
+    assert response.status_code == expected_status
+
+
+@pytest.fixture
+def request_code_during_outage(resources, client, monkeypatch):
+    async def refuse_message(message):
+        raise MailUnavailableError("Refused", retry_after_seconds=30)
+
+    async def request():
+        with monkeypatch.context() as patch:
+            patch.setattr(resources, "send_mail", refuse_message)
+            return await client.post("/auth/email/code", json={"email": EMAIL})
+
+    return request
+
+
+async def test_unsent_codes_do_not_count_against_email(request_code_during_outage):
+    assert [(await request_code_during_outage()).status_code for _ in range(6)] == [503] * 6
+
+
+async def test_unsent_code_keeps_previous_code_valid(request_code, request_code_during_outage, submit_code):
+    code = await request_code()
+
+    await request_code_during_outage()
+
+    assert await submit_code(code) == "registration_required"

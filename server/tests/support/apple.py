@@ -24,7 +24,10 @@ def create_apple_app():
 
     @app.post("/auth/token")
     async def exchange_code(request: Request):
-        if (await request.form())["code"] != "valid-code":
+        code = (await request.form())["code"]
+        if code == "code-without-token":
+            return {}
+        if code != "valid-code":
             return JSONResponse({"error": "invalid_grant"}, 400)
         return {"refresh_token": REFRESH_TOKEN}
 

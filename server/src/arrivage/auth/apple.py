@@ -1,13 +1,13 @@
 """Client of the Sign in with Apple REST API."""
 
 from datetime import timedelta
-from typing import Any
+from typing import Any, TypeVar
 
 import httpx2
 import jwt
 import structlog
 from cryptography.fernet import InvalidToken
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel, Field, ValidationError
 
 from arrivage.core.crypto import create_cipher
 from arrivage.core.errors import InvalidRequestError, UnavailableError
@@ -17,6 +17,8 @@ ISSUER = "https://appleid.apple.com"
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
 REQUEST_TIMEOUT_SECONDS = 10
 REFRESH_TOKEN_KEY_PURPOSE = "apple-refresh-token"
+
+ResponseT = TypeVar("ResponseT", bound=BaseModel)
 
 logger = structlog.get_logger()
 
@@ -38,9 +40,18 @@ class AppleClaims(BaseModel):
     email_verified: bool = False
 
 
+class KeysResponse(BaseModel):
+    keys: list[dict[str, Any]] = Field(min_length=1)
+
+
+class TokenResponse(BaseModel):
+    refresh_token: str
+
+
 async def verify_identity_token(resources: Resources, identity_token: str) -> AppleClaims:
     client_id = _build_client_credentials(resources)["client_id"]
-    key_set = jwt.PyJWKSet.from_dict((await _send_request(resources, "GET", "/auth/keys")).json())
+    response = await _send_request(resources, "GET", "/auth/keys")
+    key_set = jwt.PyJWKSet(_parse_response(response, KeysResponse).keys)
     try:
         key = key_set[jwt.get_unverified_header(identity_token)["kid"]]
         # The expiry is checked below, against the injected clock.
@@ -67,7 +78,7 @@ async def exchange_authorization_code(resources: Resources, authorization_code: 
         "grant_type": "authorization_code",
     }
     response = await _send_request(resources, "POST", "/auth/token", data=form)
-    refresh_token: str = response.json()["refresh_token"]
+    refresh_token = _parse_response(response, TokenResponse).refresh_token
     return (
         create_cipher(resources.settings, REFRESH_TOKEN_KEY_PURPOSE).encrypt(refresh_token.encode()).decode()
     )
@@ -110,9 +121,20 @@ async def _send_request(resources: Resources, method: str, path: str, **options:
             method, url, timeout=REQUEST_TIMEOUT_SECONDS, **options
         )
         if response.status_code == httpx2.codes.BAD_REQUEST:
+            # The body tells a used code (invalid_grant) from wrong APPLE_* settings (invalid_client).
+            logger.warning("apple_request_refused", path=path, body=response.text[:100])
             raise InvalidAppleTokenError(f"Apple refused the request to {path}")
         return response.raise_for_status()
     except httpx2.HTTPError as error:
         raise AppleUnavailableError(
             f"The request to Apple's {path} failed", retry_after_seconds=10
+        ) from error
+
+
+def _parse_response(response: httpx2.Response, response_class: type[ResponseT]) -> ResponseT:
+    try:
+        return response_class.model_validate_json(response.content)
+    except ValidationError as error:
+        raise AppleUnavailableError(
+            f"Apple's response to {response.url.path} is malformed", retry_after_seconds=10
         ) from error

@@ -8,8 +8,8 @@ from sqlalchemy.dialects.postgresql import insert
 from arrivage.auth.models import SignInCode
 from arrivage.core.crypto import compute_keyed_hash
 from arrivage.core.errors import InvalidRequestError
-from arrivage.core.mail import build_email
-from arrivage.core.rate_limits import RateLimit, consume_rate_limit
+from arrivage.core.mail import MailUnavailableError, build_email
+from arrivage.core.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
 from arrivage.core.resources import Resources
 from arrivage.core.schemas import Language
 from arrivage.core.settings import Settings
@@ -63,6 +63,16 @@ async def send_code(resources: Resources, email: str, language: Language, client
     async with open_unit_of_work(resources) as work:
         await consume_rate_limit(work, address_limit, client_address)
         await consume_rate_limit(work, EMAIL_LIMIT, email)
+    # Sent between two transactions, so that a slow SMTP server holds no database connection.
+    subject, body = SUBJECTS[language].format(code=code), BODIES[language].format(code=code)
+    try:
+        await resources.send_mail(build_email(settings, recipient=email, subject=subject, body=body))
+    except MailUnavailableError:
+        # Retries during an outage must not lock the user out. No code is stored, so none can be guessed.
+        async with open_unit_of_work(resources) as work:
+            await refund_rate_limit(work, EMAIL_LIMIT, email)
+        raise
+    async with open_unit_of_work(resources) as work:
         values = {
             "code_hash": hash_code(settings, email, code),
             "attempt_count": 0,
@@ -73,9 +83,6 @@ async def send_code(resources: Resources, email: str, language: Language, client
             .values(email_hash=hash_email(settings, email), **values)
             .on_conflict_do_update(index_elements=[SignInCode.email_hash], set_=values)
         )
-    # Sent after the commit, so that a slow SMTP server holds no database connection.
-    subject, body = SUBJECTS[language].format(code=code), BODIES[language].format(code=code)
-    await resources.send_mail(build_email(settings, recipient=email, subject=subject, body=body))
 
 
 async def consume_code(resources: Resources, email: str, code: str) -> None:

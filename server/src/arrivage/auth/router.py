@@ -1,8 +1,7 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Depends, Request, WebSocket
+from fastapi import APIRouter, WebSocket
 
 from arrivage.auth import email_codes, service
+from arrivage.auth.client_address import ClientAddress
 from arrivage.auth.schemas import (
     AppleNonceResponse,
     AppleSignInRequest,
@@ -18,14 +17,6 @@ from arrivage.users.dependencies import CurrentSession
 from arrivage.users.sessions import revoke_session
 
 router = APIRouter(tags=["auth"])
-
-
-async def get_client_address(request: Request) -> str:
-    """uvicorn takes it from X-Forwarded-For only when the peer is in TRUSTED_PROXIES."""
-    return request.client.host if request.client else ""
-
-
-ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
 @router.post("/auth/email/code", status_code=204)

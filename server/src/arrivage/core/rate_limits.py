@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity, Index, func, insert, select
+from sqlalchemy import BigInteger, Identity, Index, delete, func, insert, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from arrivage.core.crypto import compute_keyed_hash
@@ -33,7 +33,7 @@ class RateLimit:
 
 async def consume_rate_limit(work: UnitOfWork, limit: RateLimit, subject: UUID | str) -> None:
     """Count one use by `subject`, or raise. A rolled-back transaction counts nothing."""
-    subject_hash = compute_keyed_hash(work.settings, "rate-limit", f"{limit.name}:{subject}")
+    subject_hash = _hash_subject(work, limit, subject)
     lock_id = int.from_bytes(subject_hash[:8], signed=True)
     await work.session.execute(select(func.pg_advisory_xact_lock(lock_id)))
     blocked_until = await work.session.scalar(
@@ -51,3 +51,15 @@ async def consume_rate_limit(work: UnitOfWork, limit: RateLimit, subject: UUID |
     await work.session.execute(
         insert(RateLimitUsage).values(subject_hash=subject_hash, expires_at=work.now + limit.window)
     )
+
+
+async def refund_rate_limit(work: UnitOfWork, limit: RateLimit, subject: UUID | str) -> None:
+    """Cancel the latest committed use by `subject`."""
+    latest_id = select(func.max(RateLimitUsage.id)).filter_by(
+        subject_hash=_hash_subject(work, limit, subject)
+    )
+    await work.session.execute(delete(RateLimitUsage).where(RateLimitUsage.id == latest_id.scalar_subquery()))
+
+
+def _hash_subject(work: UnitOfWork, limit: RateLimit, subject: UUID | str) -> bytes:
+    return compute_keyed_hash(work.settings, "rate-limit", f"{limit.name}:{subject}")
