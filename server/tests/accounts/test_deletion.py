@@ -1,9 +1,12 @@
+import asyncio
+
 from sqlalchemy import Uuid, select, text
 
 from arrivage.auth.apple import REFRESH_TOKEN_KEY_PURPOSE
 from arrivage.core.crypto import create_cipher
 from arrivage.models import metadata
 from arrivage.prices.models import PriceSighting
+from tests.factories.alerts import put_settings
 from tests.support.apple import REFRESH_TOKEN, configure_apple, create_apple_app
 from tests.support.servers import serve_app
 
@@ -101,3 +104,13 @@ async def test_failed_revocation_does_not_block_deletion(resources, create_clien
         await apple_client.delete("/me")
 
     assert (await apple_client.get("/me")).status_code == 401
+
+
+async def test_writes_that_race_with_deletion_succeed_or_get_401(collector):
+    requests = [put_settings(collector, radiusKm=radius_km) for radius_km in range(1, 9)]
+    requests.insert(1, collector.delete("/me"))
+    requests.insert(1, collector.delete("/me"))
+
+    responses = await asyncio.gather(*requests)
+
+    assert {response.status_code for response in responses} <= {200, 204, 401}

@@ -24,7 +24,7 @@ async def test_display_name_whitespace_is_collapsed(collector):
     assert response.json()["displayName"] == "Marie Lou"
 
 
-@pytest.mark.parametrize("name", ["", "   ", "x" * 31, "--", "a\x00b", "a\u202eb"])
+@pytest.mark.parametrize("name", ["", "   ", "x" * 31, "--", "a\x00b", "a\u202eb", "\u3164\u3164"])
 async def test_invalid_display_name_is_refused(collector, name):
     assert (await collector.patch("/me", json={"displayName": name})).status_code == 422
 

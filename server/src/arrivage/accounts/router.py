@@ -9,7 +9,9 @@ from arrivage.auth.apple import revoke_refresh_token
 from arrivage.core.dependencies import AppResources, Work
 from arrivage.core.rate_limits import RateLimit, consume_rate_limit
 from arrivage.core.schemas import ApiModel
-from arrivage.users.dependencies import AccountHolder, CurrentUser
+from arrivage.users.account_lock import lock_account
+from arrivage.users.dependencies import AccountHolder, CurrentSession, CurrentUser
+from arrivage.users.sessions import get_session_user
 
 EXPORT_LIMIT = RateLimit("data exports", 10, timedelta(hours=1))
 
@@ -38,7 +40,10 @@ async def export_account(user: AccountHolder, work: Work) -> AccountExport:
 
 
 @router.delete("/me", status_code=204)
-async def delete_account(user: AccountHolder, work: Work, background_tasks: BackgroundTasks) -> None:
+async def delete_account(claims: CurrentSession, work: Work, background_tasks: BackgroundTasks) -> None:
+    # With the shared lock of `AccountHolder`, two concurrent deletions would deadlock.
+    await lock_account(work, claims.user_id, is_exclusive=True)
+    user = await get_session_user(work, claims)
     await deletion.delete_account(work, user)
     if user.encrypted_apple_refresh_token is not None:
         background_tasks.add_task(revoke_refresh_token, work.resources, user.encrypted_apple_refresh_token)

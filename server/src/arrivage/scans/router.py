@@ -33,7 +33,7 @@ async def create_scan(
     """Recognize the cards of a JPEG, PNG, WebP or HEIC photo, which is not kept."""
     # `CurrentUser` would hold a database connection for the whole wait on the worker.
     async with open_unit_of_work(resources) as work:
-        user = await get_current_user(claims, work)
+        user = await get_current_user(request, claims, work)
         await consume_rate_limit(work, SCAN_RATE_LIMIT, user.id)
     content = await photo.read()
     await asyncio.to_thread(validate_photo, content)

@@ -6,6 +6,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from arrivage.core.dependencies import Work
 from arrivage.core.errors import ForbiddenError, UnauthorizedError
 from arrivage.core.idempotency import IdempotentRequest
+from arrivage.users.account_lock import lock_account
 from arrivage.users.age import is_minor
 from arrivage.users.models import Role, User
 from arrivage.users.sessions import SessionClaims, decode_token, get_session_user
@@ -30,7 +31,9 @@ async def get_session_claims(request: Request, credentials: BearerCredentials) -
 CurrentSession = Annotated[SessionClaims, Depends(get_session_claims)]
 
 
-async def get_account_holder(claims: CurrentSession, work: Work) -> User:
+async def get_account_holder(request: Request, claims: CurrentSession, work: Work) -> User:
+    if request.method != "GET":
+        await lock_account(work, claims.user_id, is_exclusive=False)
     return await get_session_user(work, claims)
 
 
@@ -43,8 +46,8 @@ def ensure_not_suspended(user: User) -> None:
         raise AccountSuspendedError("The account is suspended")
 
 
-async def get_current_user(claims: CurrentSession, work: Work) -> User:
-    user = await get_session_user(work, claims)
+async def get_current_user(request: Request, claims: CurrentSession, work: Work) -> User:
+    user = await get_account_holder(request, claims, work)
     ensure_not_suspended(user)
     return user
 

@@ -11,6 +11,8 @@ from arrivage.postcodes.schemas import PlaceReference
 from arrivage.users.models import Role
 
 ZERO_WIDTH_JOINER = "\u200d"
+# Unicode classes them as letters, but they are blank.
+HANGUL_FILLERS = "\u115f\u1160\u3164\uffa0"
 
 
 def clean_display_name(name: str) -> str:
@@ -20,7 +22,7 @@ def clean_display_name(name: str) -> str:
         unicodedata.category(character) in ("Cc", "Cf") for character in name.replace(ZERO_WIDTH_JOINER, "")
     ):
         raise ValueError("must not contain control characters")
-    if not any(character.isalnum() for character in name):
+    if not any(character.isalnum() and character not in HANGUL_FILLERS for character in name):
         raise ValueError("must contain a letter or a digit")
     return name
 
