@@ -50,8 +50,6 @@ export async function startBackend(group: ProcessGroup, options: BackendOptions)
     SMTP_HOST: '127.0.0.1',
     SMTP_PORT: String(mailSink.port),
     SMTP_SECURITY: 'none',
-    SMTP_USERNAME: '',
-    SMTP_PASSWORD: '',
     PYTHONUNBUFFERED: '1',
     ...options.settings,
   };

@@ -19,7 +19,11 @@ async def migrate_database(settings: Settings) -> None:
     try:
         connection = await engine.connect()
     except Exception as error:
-        raise ConfigurationError(f"Cannot connect to PostgreSQL at DATABASE_URL: {error}") from error
+        # SQLAlchemy wraps the driver's error in `orig`.
+        cause = getattr(error, "orig", error)
+        raise ConfigurationError(
+            f"Cannot connect to PostgreSQL at DATABASE_URL ({cause}); start it and create the database"
+        ) from error
     try:
         await connection.run_sync(run_migrations)
     finally:

@@ -57,6 +57,7 @@ def app(shared_resources):
 async def resources(shared_resources, database_url, tmp_path):
     """Real PostgreSQL and Redis, an empty database, and a fake clock, mailbox and job queue."""
     shared_resources.settings = Settings(
+        _env_file=None,
         environment="development",
         database_url=database_url,
         redis_prefix=f"arrivage-test-{os.getpid()}",

@@ -6,6 +6,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from starlette.exceptions import HTTPException
 
 from arrivage.accounts.router import router as accounts_router
@@ -13,6 +14,7 @@ from arrivage.alerts.router import router as alerts_router
 from arrivage.auth.router import router as auth_router
 from arrivage.binder.router import router as binder_router
 from arrivage.cards.router import router as cards_router
+from arrivage.core.body_limit import BodyLimitMiddleware
 from arrivage.core.error_responses import ErrorResponse, handle_error
 from arrivage.core.errors import ApiError
 from arrivage.core.logs import RequestLogMiddleware
@@ -33,6 +35,8 @@ from arrivage.trades.router import router as trades_router
 from arrivage.users.router import router as users_router
 
 MAX_BODY_BYTES = 256 * 1024
+# A binder, an import preview or an export. Smaller responses are not worth the CPU time.
+MIN_COMPRESSED_BYTES = 64 * 1024
 ROUTERS = (
     users_router,
     restocks_router,
@@ -69,7 +73,6 @@ def create_app(resources: Resources) -> FastAPI:
         title="Arrivage",
         version=version("arrivage"),
         lifespan=run_lifespan,
-        max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Refusal or failure"}},
         exception_handlers=dict.fromkeys((ApiError, RequestValidationError, HTTPException), handle_error),
@@ -79,6 +82,8 @@ def create_app(resources: Resources) -> FastAPI:
     app.state.resources = resources
     for router in ROUTERS:
         app.include_router(router)
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
     app.add_middleware(RequestLogMiddleware)
     if resources.settings.cors_origins:
         app.add_middleware(

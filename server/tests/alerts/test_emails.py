@@ -73,3 +73,16 @@ async def test_opening_unsubscribe_link_changes_nothing(subscriber, client, unsu
 
 async def test_altered_unsubscribe_link_is_refused(client, unsubscribe_url):
     assert (await client.post(unsubscribe_url.replace("?", "0?"))).status_code == 404
+
+
+async def test_email_is_dropped_once_report_has_expired(
+    subscriber, report_restock, job_queue, clock, mailbox
+):
+    report = await report_restock(dispatch=False)
+    job_queue.pending_jobs.clear()
+    await job_queue.run_job("alerts.dispatch_report", report_id=report["id"])
+    clock.advance(hours=6)
+
+    await job_queue.run_pending_jobs()
+
+    assert mailbox.messages == []

@@ -1,12 +1,13 @@
 import asyncio
-import os
 from contextlib import contextmanager
 from urllib.parse import urlsplit
 from uuid import uuid4
 
 import asyncpg
 
-SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/arrivage")
+from arrivage.core.settings import Settings
+
+SERVER_URL = Settings().database_url
 
 
 def build_database_url(name):

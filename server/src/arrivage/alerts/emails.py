@@ -47,7 +47,7 @@ async def send_alert_emails(resources: Resources, report_id: UUID, user_ids: lis
         users = (
             await work.session.scalars(_select_subscribers(report_id).where(User.id.in_(user_ids)))
         ).all()
-    if restock is None or restock.sold_out:
+    if restock is None or restock.sold_out or restock.expires_at <= work.now:
         return
     for user in users:
         if user.email is not None:

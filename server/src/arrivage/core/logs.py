@@ -1,11 +1,12 @@
 import logging
 import re
+import sys
 import time
 from uuid import uuid4
 
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.typing import EventDict, WrappedLogger
+from structlog.typing import EventDict, Processor, WrappedLogger
 
 from arrivage.core.error_responses import build_error_response
 from arrivage.core.errors import ApiError
@@ -17,25 +18,31 @@ PERSONAL_DATA_PATTERN = re.compile(r"[\w.+-]+@[\w-]+\.[\w.-]+|-?\d{1,3}\.\d{3,}"
 logger = structlog.get_logger()
 
 
-def redact_exception(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
-    if "exception" in event:
-        event["exception"] = PERSONAL_DATA_PATTERN.sub("[redacted]", event["exception"])
+def redact_personal_data(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
+    for key in event.keys() & {"event", "exception"}:
+        event[key] = PERSONAL_DATA_PATTERN.sub("[redacted]", event[key])
     return event
 
 
 def configure_logging() -> None:
+    """Write JSON lines to stderr, including the warnings and errors that Celery and uvicorn log."""
+    processors: list[Processor] = [
+        structlog.contextvars.merge_contextvars,
+        structlog.processors.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+        structlog.processors.format_exc_info,
+        redact_personal_data,
+    ]
+    renderer = structlog.processors.JSONRenderer()
     structlog.configure(
-        processors=[
-            structlog.contextvars.merge_contextvars,
-            structlog.processors.add_log_level,
-            structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.format_exc_info,
-            redact_exception,
-            structlog.processors.JSONRenderer(),
-        ],
+        processors=[*processors, renderer],
         wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
+        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         cache_logger_on_first_use=True,
     )
+    handler = logging.StreamHandler()
+    handler.setFormatter(structlog.stdlib.ProcessorFormatter(renderer, foreign_pre_chain=processors))
+    logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
 
 
 class RequestLogMiddleware:

@@ -30,12 +30,13 @@ def build_email(settings: Settings, *, recipient: str, subject: str, body: str) 
 
 
 async def send_smtp_message(settings: Settings, message: EmailMessage) -> None:
+    """The credentials are sent over TLS only."""
     try:
         await aiosmtplib.send(
             message,
             hostname=settings.smtp_host,
             port=settings.smtp_port,
-            username=settings.smtp_username,
+            username=None if settings.smtp_security == "none" else settings.smtp_username,
             password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
             use_tls=settings.smtp_security == "tls",
             start_tls=settings.smtp_security == "starttls",

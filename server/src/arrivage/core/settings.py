@@ -1,10 +1,12 @@
 from pathlib import Path
 from typing import Literal, Self
 
-from pydantic import Field, SecretStr, field_validator, model_validator
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
+from pydantic import Field, SecretStr, ValidationInfo, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).parents[3]
+ROOT_DIRECTORY = SERVER_DIRECTORY.parent
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
@@ -18,6 +20,12 @@ REQUIRED_IN_PRODUCTION = (
     "mail_from",
     "contact_email",
 )
+APPLE_SETTING_NAMES = ("apple_client_id", "apple_team_id", "apple_key_id", "apple_private_key")
+SCHEMES_BY_SETTING = {
+    "database_url": ("postgresql://", "postgres://"),
+    "redis_url": ("redis://", "rediss://"),
+    "public_url": ("https://", "http://"),
+}
 
 
 class ConfigurationError(Exception):
@@ -25,9 +33,15 @@ class ConfigurationError(Exception):
 
 
 class Settings(BaseSettings):
-    """Each field is read from the environment variable of the same name, in upper case."""
+    """Each field is read from the environment variable of the same name in upper case, or from `.env`."""
 
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        # The file is shared with the app's tools, whose variables are ignored here.
+        env_file=ROOT_DIRECTORY / ".env",
+        extra="ignore",
+        env_ignore_empty=True,
+        hide_input_in_errors=True,
+    )
 
     environment: Literal["development", "production"] = "development"
     secret_key: SecretStr | None = None
@@ -64,6 +78,30 @@ class Settings(BaseSettings):
     tcgdex_url: str = "https://api.tcgdex.net/v2"
     cardmarket_url: str = "https://downloads.s3.cardmarket.com/productCatalog"
 
+    @field_validator(*SCHEMES_BY_SETTING)
+    @classmethod
+    def normalize_url(cls, url: str, info: ValidationInfo) -> str:
+        schemes = SCHEMES_BY_SETTING[str(info.field_name)]
+        if not url.startswith(schemes):
+            raise ValueError(f"must start with {' or '.join(schemes)}")
+        return url.rstrip("/") if info.field_name == "public_url" else url
+
+    @field_validator("media_directory")
+    @classmethod
+    def resolve_directory(cls, directory: Path) -> Path:
+        """Every process must find the same files, whatever its working directory."""
+        return ROOT_DIRECTORY / directory
+
+    @field_validator("apple_private_key")
+    @classmethod
+    def reject_unreadable_key(cls, private_key: SecretStr | None) -> SecretStr | None:
+        if private_key is not None:
+            try:
+                load_pem_private_key(private_key.get_secret_value().encode(), password=None)
+            except (ValueError, TypeError) as error:
+                raise ValueError("must be the PEM text of the .p8 file") from error
+        return private_key
+
     @field_validator("secret_key")
     @classmethod
     def reject_weak_secret(cls, secret_key: SecretStr | None) -> SecretStr | None:
@@ -75,13 +113,16 @@ class Settings(BaseSettings):
             or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS
             or any(marker in value.lower() for marker in PLACEHOLDER_MARKERS)
         ):
-            raise ValueError("SECRET_KEY is short or a placeholder; generate one with `openssl rand -hex 32`")
+            raise ValueError("is short or a placeholder; generate one with `openssl rand -hex 32`")
         return secret_key
 
     @model_validator(mode="after")
     def reject_unsafe_combinations(self) -> Self:
         if self.smtp_security == "none" and self.smtp_host not in LOOPBACK_HOSTS:
             raise ValueError(f"SMTP_SECURITY=none requires a loopback SMTP_HOST, got {self.smtp_host!r}")
+        missing_names = [name.upper() for name in APPLE_SETTING_NAMES if getattr(self, name) is None]
+        if 0 < len(missing_names) < len(APPLE_SETTING_NAMES):
+            raise ValueError(f"Sign in with Apple also requires {', '.join(missing_names)}")
         missing_names = [name.upper() for name in REQUIRED_IN_PRODUCTION if name not in self.model_fields_set]
         if self.environment == "production" and missing_names:
             raise ValueError(f"ENVIRONMENT=production requires {', '.join(missing_names)}")
