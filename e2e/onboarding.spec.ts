@@ -1,3 +1,4 @@
+import { answerConfirmation } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
   clickButton,
@@ -13,7 +14,7 @@ import {
 test('a child under 13 is refused, and still is after a restart', async ({ openApp }) => {
   const page = await openApp(null);
 
-  await submitAge(page, 12);
+  await Promise.all([answerConfirmation(page, true), submitAge(page, 12)]);
   await expect(page.getByText('Encore un peu de patience')).toBeVisible();
   await page.goto('/sign-in');
 
@@ -26,9 +27,19 @@ test('in the year of the 13th birthday, "not yet" is a refusal', async ({ openAp
 
   await enterAge(page, 13);
   await page.getByRole('radio', { name: 'Pas encore' }).click();
-  await clickButton(page, 'Continuer');
+  await Promise.all([answerConfirmation(page, true), clickButton(page, 'Continuer')]);
 
   await expect(page.getByText('Encore un peu de patience')).toBeVisible();
+});
+
+test('a mistyped year can be corrected before it is refused', async ({ openApp }) => {
+  const page = await openApp(null);
+  await Promise.all([answerConfirmation(page, false), submitAge(page, 10)]);
+
+  await page.getByLabel('Année de naissance').fill('1990');
+  await clickButton(page, 'Continuer');
+
+  await expect(page.getByLabel('Code postal', { exact: true })).toBeVisible();
 });
 
 test('an unanswered birthday question does not block a corrected year', async ({ openApp }) => {

@@ -47,6 +47,23 @@ test('a new user who skipped onboarding completes it without a second code', asy
   expect(profile).toMatchObject({ displayName: 'Zoé', isMinor: true });
 });
 
+test('an area that the server no longer knows can be chosen again', async ({ openApp, stack }) => {
+  const page = await openApp(null);
+  await submitAge(page, 30);
+  await enterPostcode(page, '69003');
+  await finishOnboarding(page);
+  await verifyEmail(page, stack);
+  await page.route(`${stack.apiUrl}/auth/registration`, (route) =>
+    route.continue({ postData: route.request().postData()?.replace('"69003"', '"00000"') }),
+  );
+
+  await page.getByLabel('Pseudo', { exact: true }).fill('Camille');
+  await clickButton(page, 'Créer mon compte');
+
+  await expect(page.getByText('Ce code postal est inconnu')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'M’inscrire' })).toBeVisible();
+});
+
 test('a revoked session returns to Sign-in', async ({ openApp, createUser }) => {
   const user = await createUser();
   await user.api.signOut();

@@ -1,4 +1,4 @@
-import { captureScreen, setOffline } from '../support/device';
+import { answerConfirmation, captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import {
   clickButton,
@@ -59,7 +59,7 @@ test('onboarding and sign-in', async ({ openApp, stack }) => {
 
 test('refusal under 13', async ({ openApp }) => {
   const page = await openApp(null);
-  await submitAge(page, 10);
+  await Promise.all([answerConfirmation(page, true), submitAge(page, 10)]);
   await captureScreen(page, 'onboarding-refused');
 });
 

@@ -24,6 +24,9 @@ export const onboarding: typeof french = {
     birthdayPassed: 'Yes',
     birthdayAhead: 'Not yet',
     birthdayRequired: 'Choose an answer to continue.',
+    confirmTitle: 'Were you born in {{birthYear}}?',
+    confirmMessage: 'It can’t be changed later.',
+    correct: 'Edit',
   },
   refused: {
     title: 'Not quite yet',

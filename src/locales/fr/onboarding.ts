@@ -22,6 +22,9 @@ export const onboarding = {
     birthdayPassed: 'Oui',
     birthdayAhead: 'Pas encore',
     birthdayRequired: 'Choisissez une réponse pour continuer.',
+    confirmTitle: 'Votre année de naissance est bien {{birthYear}} ?',
+    confirmMessage: 'Elle ne pourra plus être modifiée.',
+    correct: 'Corriger',
   },
   refused: {
     title: 'Encore un peu de patience',

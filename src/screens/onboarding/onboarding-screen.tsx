@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAdapters } from '@/adapters/adapters-context';
 import { EmptyState } from '@/components/empty-state';
 import type { HomeChoice } from '@/components/home/home-picker';
 import { Screen } from '@/components/screen';
@@ -25,7 +26,8 @@ function openSignIn(answers: OnboardingAnswers | null) {
 }
 
 export function OnboardingScreen() {
-  const { t } = useTranslation('onboarding');
+  const { t } = useTranslation(['onboarding', 'common']);
+  const { dialogs } = useAdapters();
   const isRefused = useIsRefusedForAge();
   const [stepIndex, setStepIndex] = useState(0);
   const [birth, setBirth] = useState<Birth | null>(null);
@@ -34,9 +36,20 @@ export function OnboardingScreen() {
   const showNextStep = () => setStepIndex(stepIndex + 1);
   const showPreviousStep = () => setStepIndex(stepIndex - 1);
 
+  /** A refusal lasts for years, so a typo must not cause one. The question names no age limit. */
+  async function confirmRefusedYear(birthYear: number) {
+    const isConfirmed = await dialogs.confirm({
+      title: t('age.confirmTitle', { birthYear: String(birthYear) }),
+      message: t('age.confirmMessage'),
+      confirmLabel: t('common:actions.confirm'),
+      cancelLabel: t('age.correct'),
+    });
+    if (isConfirmed) recordAgeRefusal(birthYear);
+  }
+
   function submitBirth(nextBirth: Birth) {
     if (getAgeGroup(nextBirth, currentYear) === 'child') {
-      recordAgeRefusal(nextBirth.birthYear);
+      void confirmRefusedYear(nextBirth.birthYear);
       return;
     }
     if (home?.input.position && !canUseGeolocation(nextBirth.birthYear, currentYear)) setHome(null);

@@ -9,7 +9,7 @@ import { TextField } from '@/components/text-field';
 import { useCodeRequest, type PendingRegistration } from '@/services/auth/auth-mutations';
 
 import { AppleSignIn } from './apple-sign-in';
-import { RequestError } from './request-error';
+import { isRefusal, RequestError } from './request-error';
 import { SignInLayout } from './sign-in-layout';
 
 interface EmailStepProps {
@@ -35,6 +35,10 @@ export function EmailStep({ initialEmail, notice, onCodeSent, onResolved }: Emai
     },
   });
 
+  // The server also refuses reserved domains, such as `.test`.
+  const isAddressRefused =
+    isRefusal(codeRequest.error) && codeRequest.error.code === 'invalid_request';
+
   function submitForm() {
     if (!codeRequest.isPending) void form.handleSubmit();
   }
@@ -42,7 +46,7 @@ export function EmailStep({ initialEmail, notice, onCodeSent, onResolved }: Emai
   return (
     <SignInLayout illustration="restocks" title={t('email.title')} message={t('email.message')}>
       {notice !== null && !codeRequest.error && <Banner title={notice} />}
-      <RequestError error={codeRequest.error} onRetry={submitForm} />
+      {!isAddressRefused && <RequestError error={codeRequest.error} onRetry={submitForm} />}
       <Panel tone="accent">
         <form.Field
           name="email"
@@ -62,7 +66,7 @@ export function EmailStep({ initialEmail, notice, onCodeSent, onResolved }: Emai
               value={field.state.value}
               onChangeText={field.handleChange}
               onSubmitEditing={submitForm}
-              error={field.state.meta.errors[0]}
+              error={isAddressRefused ? t('email.invalid') : field.state.meta.errors[0]}
             />
           )}
         </form.Field>

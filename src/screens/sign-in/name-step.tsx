@@ -16,11 +16,19 @@ interface NameStepProps {
   answers: OnboardingAnswers;
   /** Returns to the email step, with the error that invalidated the registration, if any. */
   onRestart: (error: Error | null) => void;
+  /** The server refused the birth year or the home, which only onboarding can change. */
+  onAnswersRefused: (error: Error) => void;
 }
 
 const RESTART_ERROR_CODES = ['registration_expired', 'account_exists'];
+const ANSWER_ERROR_CODES = [
+  'postcode_not_found',
+  'position_not_covered',
+  'geolocation_not_allowed',
+  'under_minimum_age',
+];
 
-export function NameStep({ registration, answers, onRestart }: NameStepProps) {
+export function NameStep({ registration, answers, onRestart, onAnswersRefused }: NameStepProps) {
   const { t } = useTranslation('signIn');
   const mutation = useRegistration();
   const { registrationToken, suggestedName } = registration;
@@ -31,7 +39,9 @@ export function NameStep({ registration, answers, onRestart }: NameStepProps) {
         { ...answers, registrationToken, displayName: value.displayName.trim() },
         {
           onError: (error) => {
-            if (isRefusal(error) && RESTART_ERROR_CODES.includes(error.code)) onRestart(error);
+            if (!isRefusal(error)) return;
+            if (RESTART_ERROR_CODES.includes(error.code)) onRestart(error);
+            if (ANSWER_ERROR_CODES.includes(error.code)) onAnswersRefused(error);
           },
         },
       ),

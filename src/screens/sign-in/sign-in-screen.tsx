@@ -2,10 +2,15 @@ import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import type { PendingRegistration } from '@/services/auth/auth-mutations';
-import { useIsRefusedForAge, useOnboardingStore } from '@/stores/onboarding-store';
+import {
+  dismissOnboarding,
+  useIsRefusedForAge,
+  useOnboardingStore,
+} from '@/stores/onboarding-store';
 import { useSessionStore } from '@/stores/session-store';
 
 import { CodeStep } from './code-step';
@@ -33,11 +38,24 @@ export function SignInScreen() {
   function showCodeStep(recipient: string) {
     setEmail(recipient);
     setIsCodeSent(true);
+    setRestartError(null);
+  }
+
+  function discardAnswers(error: Error) {
+    dismissOnboarding(null);
+    setRestartError(error);
   }
 
   if (isRefused || (!isDismissed && !endReason)) return <Redirect href="/onboarding" />;
   if (registration && answers) {
-    return <NameStep registration={registration} answers={answers} onRestart={restartSignIn} />;
+    return (
+      <NameStep
+        registration={registration}
+        answers={answers}
+        onRestart={restartSignIn}
+        onAnswersRefused={discardAnswers}
+      />
+    );
   }
   if (registration) {
     return (
@@ -46,6 +64,7 @@ export function SignInScreen() {
         title={t('noAccount.title')}
         message={t('noAccount.message')}
       >
+        {restartError && <Banner title={getErrorMessage(restartError)} />}
         <Button label={t('noAccount.create')} onPress={() => router.push('/onboarding')} />
         <Button variant="secondary" label={t('noAccount.changeEmail')} onPress={restartSignIn} />
       </SignInLayout>
