@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/constants/theme';
+
 import { Chip, CHIP_GAP } from './chip';
 import type { IconName } from './icon';
+import { Text } from './text';
 
 export interface Option<Value> {
   value: Value;
@@ -11,6 +14,8 @@ export interface Option<Value> {
 
 type ChipGroupProps<Value> = {
   accessibilityLabel: string;
+  /** Displays `accessibilityLabel` above the chips, like the label of a `TextField`. */
+  showLabel?: boolean;
   options: readonly Option<Value>[];
 } & (
   | { multiple?: false; value: Value | null | undefined; onChange: (value: Value) => void }
@@ -33,6 +38,11 @@ export function ChipGroup<Value extends string | number | null>(props: ChipGroup
       aria-label={props.accessibilityLabel}
       style={styles.group}
     >
+      {props.showLabel && (
+        <Text variant="captionStrong" color="textSecondary" aria-hidden style={styles.label}>
+          {props.accessibilityLabel}
+        </Text>
+      )}
       {props.options.map(({ value, label, icon }) => (
         <Chip
           key={String(value)}
@@ -49,4 +59,5 @@ export function ChipGroup<Value extends string | number | null>(props: ChipGroup
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CHIP_GAP },
+  label: { width: '100%', marginBottom: spacing.xxs },
 });

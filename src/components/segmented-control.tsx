@@ -1,15 +1,17 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 import type { Option } from './chip-group';
+import { CountBadge } from './count-badge';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
-  options: readonly Option<Value>[];
+  options: readonly (Option<Value> & { unreadCount?: number })[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -22,17 +24,19 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const { t } = useTranslation();
   const textVariant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'captionStrong' : 'chip';
   return (
     <View role="tablist" aria-label={accessibilityLabel} style={styles.control}>
       {options.map((option) => {
+        const { label, unreadCount: count = 0 } = option;
         const isSelected = option.value === value;
         const color = isSelected ? 'accent' : 'textMuted';
         return (
           <Touchable
             key={option.value}
             role="tab"
-            accessibilityLabel={option.label}
+            accessibilityLabel={count > 0 ? t('unreadLabel', { label, count }) : label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}
@@ -40,8 +44,9 @@ export function SegmentedControl<Value extends string>({
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               {option.icon && <Icon name={option.icon} size="sm" color={color} />}
               <Text variant={textVariant} color={color} align="center" style={styles.label}>
-                {option.label}
+                {label}
               </Text>
+              <CountBadge count={count} />
             </View>
           </Touchable>
         );

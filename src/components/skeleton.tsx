@@ -19,7 +19,7 @@ const CARD_ASPECT_RATIO = 63 / 88;
 const createIndexes = (count: number) => Array.from({ length: count }, (_, index) => index);
 
 /** Announces loading and pulses its `SkeletonBlock`s. Reanimated honours reduced motion. */
-export function Skeleton({ children }: { children: ReactNode }) {
+function Skeleton({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -40,7 +40,7 @@ export function Skeleton({ children }: { children: ReactNode }) {
   );
 }
 
-export function SkeletonBlock(
+function SkeletonBlock(
   shape: Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'borderRadius'>,
 ) {
   return <View style={[styles.block, shape]} />;

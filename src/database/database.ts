@@ -12,11 +12,21 @@ export interface Database extends SqlExecutor {
   close(): Promise<void>;
 }
 
+/** Rejects an operation that starts after `close`, such as the end of a request that outlived its session. */
+export class DatabaseClosedError extends Error {
+  constructor() {
+    super('The database is closed.');
+    this.name = 'DatabaseClosedError';
+  }
+}
+
 /** Runs operations one at a time, so that none joins another caller's open transaction. */
 function createDatabase(connection: SqliteConnection): Database {
   let lastOperation: Promise<unknown> = Promise.resolve();
+  let isClosed = false;
 
   function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+    if (isClosed) return Promise.reject(new DatabaseClosedError());
     const result = lastOperation.then(operation);
     lastOperation = result.catch(() => {});
     return result;
@@ -26,7 +36,11 @@ function createDatabase(connection: SqliteConnection): Database {
     execute: (sql) => enqueue(() => connection.execute(sql)),
     run: (sql, parameters) => enqueue(() => connection.run(sql, parameters)),
     getAll: (sql, parameters) => enqueue(() => connection.getAll(sql, parameters)),
-    close: () => enqueue(() => connection.close()),
+    close() {
+      const closing = enqueue(() => connection.close());
+      isClosed = true;
+      return closing;
+    },
     runInTransaction: (task) =>
       enqueue(async () => {
         await connection.execute('BEGIN');

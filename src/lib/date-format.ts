@@ -5,7 +5,7 @@ export type DateInput = string | number | Date;
 
 export const MINUTE_MS = 60_000;
 
-const LOCALES = { fr: 'fr-FR', en: 'en-GB' } as const;
+export const LOCALES = { fr: 'fr-FR', en: 'en-GB' } as const;
 
 interface Duration {
   unit: 'minutes' | 'hours' | 'days';
@@ -29,7 +29,9 @@ export function isSameDay(first: DateInput, second: DateInput): boolean {
 export function formatDate(input: DateInput, language: Language): string {
   const date = new Date(input);
   const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(LOCALES[language], { day: 'numeric', month: 'short', year });
+  return date
+    .toLocaleDateString(LOCALES[language], { day: 'numeric', month: 'short', year })
+    .replace(/ /g, '\u00A0');
 }
 
 /** `Samedi 16 janv.` */

@@ -47,7 +47,7 @@ export const common = {
     offlineMessage: 'Cette page s’affichera dès le retour du réseau.',
     staleOffline: 'Hors ligne',
     staleError: 'Actualisation impossible',
-    staleMessage: 'Dernière mise à jour {{age}}',
+    staleMessage: 'Actualisé {{age}}',
   },
   crash: {
     title: 'Un problème est survenu',
