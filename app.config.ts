@@ -72,7 +72,10 @@ const config: ExpoConfig = {
     ],
     // A backup would copy the binder and the pending writes to a third party.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+    ],
   },
   plugins: [
     'expo-router',

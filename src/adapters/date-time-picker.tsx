@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, Text } from 'react-native';
 
 import { colors } from '@/constants/theme';
+import { LOCALES } from '@/lib/date-format';
+import { resolveLanguage } from '@/lib/language';
 
 import { controlStyles, formatControlText, type DateTimePickerProps } from './date-time-control';
 
@@ -22,7 +24,7 @@ export function NativeDateTimePicker({
         display="compact"
         themeVariant="dark"
         accentColor={colors.accent}
-        locale={i18n.language}
+        locale={LOCALES[resolveLanguage(i18n.language)]}
         accessibilityLabel={accessibilityLabel}
         onValueChange={onValueChange}
       />
@@ -36,7 +38,7 @@ export function NativeDateTimePicker({
       role="button"
       aria-label={`${accessibilityLabel}, ${text}`}
       style={({ pressed }) => [controlStyles.control, pressed && controlStyles.pressed]}
-      onPress={() => DateTimePickerAndroid.open({ ...pickerProps, onValueChange })}
+      onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true, onValueChange })}
     >
       <Text style={controlStyles.text}>{text}</Text>
     </Pressable>

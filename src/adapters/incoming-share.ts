@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
 import type { LocalFile } from './files';
@@ -7,16 +8,20 @@ export interface IncomingShareAdapter {
   takeFile(): Promise<LocalFile | null>;
 }
 
+async function copySharedFile(): Promise<LocalFile | null> {
+  const [payload] = await Sharing.getResolvedSharedPayloadsAsync();
+  if (!payload?.contentUri) return null;
+  const copy = new File(Paths.cache, 'incoming-share');
+  await new File(payload.contentUri).copy(copy, { overwrite: true });
+  return {
+    uri: copy.uri,
+    name: payload.originalName ?? 'collection.csv',
+    mimeType: payload.contentMimeType ?? 'text/csv',
+    size: payload.contentSize ?? undefined,
+  };
+}
+
 export const nativeIncomingShare: IncomingShareAdapter = {
-  async takeFile() {
-    const [payload] = await Sharing.getResolvedSharedPayloadsAsync();
-    Sharing.clearSharedPayloads();
-    if (!payload?.contentUri) return null;
-    return {
-      uri: payload.contentUri,
-      name: payload.originalName ?? 'collection.csv',
-      mimeType: payload.contentMimeType ?? 'text/csv',
-      size: payload.contentSize ?? undefined,
-    };
-  },
+  // clearSharedPayloads deletes the file at `contentUri` on both platforms.
+  takeFile: () => copySharedFile().finally(() => Sharing.clearSharedPayloads()),
 };

@@ -18,21 +18,28 @@ const MAX_POSITION_AGE_MS = 120_000;
 const POSITION_TIMEOUT_MS = 10_000;
 
 /** Resolves to null on a timeout: indoors, the platform can wait for a fix indefinitely. */
-async function getCurrentLocation(): Promise<Location.LocationObject | null> {
+async function getCurrentLocation(canPrompt: boolean): Promise<Location.LocationObject | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<null>((resolve) => {
     timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
   });
-  const location = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+  const location = Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.Balanced,
+    // Android otherwise asks to switch location services on, at every read.
+    mayShowUserSettingsDialog: canPrompt,
+  });
   return Promise.race([location, timeout]).finally(() => clearTimeout(timer));
 }
 
-async function readPosition(permission: { granted: boolean }): Promise<PositionResult> {
+async function readPosition({ canPrompt }: { canPrompt: boolean }): Promise<PositionResult> {
+  const permission = canPrompt
+    ? await Location.requestForegroundPermissionsAsync()
+    : await Location.getForegroundPermissionsAsync();
   if (!permission.granted) return { status: 'denied' };
 
   // Both calls reject when location services are switched off.
   const location = await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })
-    .then((recentLocation) => recentLocation ?? getCurrentLocation())
+    .then((recentLocation) => recentLocation ?? getCurrentLocation(canPrompt))
     .catch(() => null);
   if (!location) return { status: 'unavailable' };
 
@@ -43,6 +50,6 @@ async function readPosition(permission: { granted: boolean }): Promise<PositionR
 }
 
 export const nativeLocation: LocationAdapter = {
-  requestPosition: async () => readPosition(await Location.requestForegroundPermissionsAsync()),
-  getPosition: async () => readPosition(await Location.getForegroundPermissionsAsync()),
+  requestPosition: () => readPosition({ canPrompt: true }),
+  getPosition: () => readPosition({ canPrompt: false }),
 };

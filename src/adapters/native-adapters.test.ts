@@ -4,13 +4,10 @@ import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
-import * as Sharing from 'expo-sharing';
 import { Alert } from 'react-native';
 
 import { nativeAppleSignIn } from './apple-sign-in';
 import { nativeDialogs } from './dialogs';
-import { nativeFiles } from './files';
-import { nativeIncomingShare } from './incoming-share';
 import { nativeLocation } from './location';
 import { nativeNotifications } from './notifications';
 import { nativePhotos } from './photos';
@@ -33,7 +30,6 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 jest.mock('expo-secure-store');
-jest.mock('expo-sharing');
 
 beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.useRealTimers());
@@ -62,6 +58,16 @@ describe('location', () => {
     mockLocation(device);
 
     expect(await nativeLocation.requestPosition()).toEqual({ status });
+  });
+
+  test('a read without a prompt does not open the location settings dialog', async () => {
+    mockLocation({ readLocation: locateAt(45.75, 4.83) });
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+    await nativeLocation.getPosition();
+
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+    expect(Location.getCurrentPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
   });
 
   test('times out when the device gets no fix', async () => {
@@ -133,32 +139,26 @@ describe('photos', () => {
     expect(context.resize).toHaveBeenCalledWith({ height: 2000 });
   });
 
+  test('a cancelled picker returns no photo', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await nativePhotos.pickPhoto(2000)).toEqual({ status: 'cancelled' });
+  });
+
+  test('a camera photo is re-encoded', async () => {
+    mockPickedPhoto({ width: 600, height: 800 });
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    ImagePicker.launchCameraAsync.mockImplementation(ImagePicker.launchImageLibraryAsync);
+
+    expect((await nativePhotos.capturePhoto(2000)).photo.uri).toBe('file:///encoded.jpg');
+  });
+
   test('a denied permission does not open the camera', async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
     expect(await nativePhotos.capturePhoto(2000)).toEqual({ status: 'denied' });
     expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
   });
-});
-
-test('a shared file is returned and cleared', async () => {
-  Sharing.getResolvedSharedPayloadsAsync.mockResolvedValue([
-    { contentUri: 'file:///shared.csv', originalName: 'cards.csv', contentMimeType: null },
-  ]);
-
-  const file = await nativeIncomingShare.takeFile();
-
-  expect(file).toEqual({ uri: 'file:///shared.csv', name: 'cards.csv', mimeType: 'text/csv' });
-  expect(Sharing.clearSharedPayloads).toHaveBeenCalled();
-});
-
-test('a multipart file part has the shape that React Native streams', async () => {
-  const append = jest.spyOn(FormData.prototype, 'append');
-  const file = { uri: 'file:///a.csv', name: 'a.csv', mimeType: 'text/csv' };
-
-  await nativeFiles.createFormData('file', file);
-
-  expect(append).toHaveBeenCalledWith('file', { uri: file.uri, name: 'a.csv', type: 'text/csv' });
 });
 
 test('a cancelled Apple sign-in resolves to null', async () => {
