@@ -1,4 +1,3 @@
-import os
 import secrets
 from contextlib import AsyncExitStack
 
@@ -60,7 +59,7 @@ async def resources(shared_resources, database_url, tmp_path):
         _env_file=None,
         environment="development",
         database_url=database_url,
-        redis_prefix=f"arrivage-test-{os.getpid()}",
+        redis_prefix=f"arrivage-test-{secrets.token_hex(8)}",
         secret_key=secrets.token_hex(32),
         media_directory=tmp_path / "media",
     )

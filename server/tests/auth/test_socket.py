@@ -2,7 +2,7 @@ import pytest
 
 from arrivage.auth.schemas import PongEvent
 from arrivage.core.events import CloseCode
-from arrivage.core.presence import list_absent_users
+from arrivage.core.presence import list_present_user_ids
 from arrivage.core.socket_hub import MAX_QUEUED_MESSAGES, SocketConnection
 from arrivage.core.unit_of_work import open_unit_of_work
 
@@ -69,11 +69,11 @@ async def test_sign_out_keeps_socket_of_other_device(collector, create_client, o
     assert await other_socket.receive_event("pong") == {"type": "pong"}
 
 
-async def test_only_users_without_socket_are_absent(resources, collector, create_client, open_socket):
-    offline_user = (await create_client()).user
+async def test_only_users_with_socket_are_present(resources, collector, create_client, open_socket):
+    await create_client()
     await open_socket(collector)
 
-    assert await list_absent_users(resources, [collector.user.id, offline_user.id]) == [offline_user.id]
+    assert await list_present_user_ids(resources) == {str(collector.user.id)}
 
 
 async def test_full_send_queue_closes_connection():

@@ -1,13 +1,27 @@
 import asyncio
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, cast, func, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import (
+    ARRAY,
+    CTE,
+    ColumnElement,
+    Insert,
+    Select,
+    Text,
+    Uuid,
+    any_,
+    cast,
+    func,
+    insert,
+    literal,
+    select,
+)
 
 from arrivage.alerts.eligibility import select_recipient_ids
 from arrivage.alerts.emails import enqueue_alert_emails
 from arrivage.alerts.models import Alert
 from arrivage.alerts.schemas import InboxAlert, RestockNewEvent
+from arrivage.core.presence import list_present_user_ids
 from arrivage.core.resources import Resources
 from arrivage.core.unit_of_work import UnitOfWork, open_unit_of_work
 from arrivage.restocks.items import get_restocks
@@ -17,7 +31,7 @@ from arrivage.stores.models import StoreKind
 from arrivage.users.models import User
 
 # An online report can alert every user. Each range of ids is inserted by its own PostgreSQL process.
-ONLINE_USER_RANGE_COUNT = 4
+ONLINE_USER_RANGE_COUNT = 2
 UUID_COUNT = 2**128
 
 
@@ -36,13 +50,15 @@ async def dispatch_report(resources: Resources, report_id: UUID) -> None:
             return
         restock = (await get_restocks(work, [report_id])).get(report_id)
         if restock is not None and not restock.sold_out and restock.expires_at > work.now:
+            present_user_ids = await list_present_user_ids(resources)
+            recipients = select_recipient_ids(restock, report.reporter_id, work.now)
+            await _alert_present_users(resources, restock, recipients, present_user_ids)
             range_count = ONLINE_USER_RANGE_COUNT if restock.store.kind is StoreKind.ONLINE else 1
             async with asyncio.TaskGroup() as task_group:
                 for user_id_range in _split_user_ids(range_count):
-                    task_group.create_task(
-                        _alert_users(resources, restock, report.reporter_id, user_id_range)
-                    )
-            await enqueue_alert_emails(work, report_id)
+                    recipients_in_range = recipients.where(User.id.between(*user_id_range))
+                    task_group.create_task(_alert_remaining_users(resources, restock, recipients_in_range))
+            await enqueue_alert_emails(work, report_id, present_user_ids)
         report.alerts_dispatched_at = work.now
 
 
@@ -66,26 +82,33 @@ def _split_user_ids(range_count: int) -> list[tuple[UUID, UUID]]:
     return [(UUID(int=index * size), UUID(int=(index + 1) * size - 1)) for index in range(range_count)]
 
 
-async def _alert_users(
-    resources: Resources, restock: Restock, reporter_id: UUID | None, user_id_range: tuple[UUID, UUID]
+async def _alert_present_users(
+    resources: Resources, restock: Restock, recipients: Select[UUID], user_ids: set[str]
 ) -> None:
+    """They come first, so that their delay does not grow with the number of other recipients."""
+    present_id = any_(literal(list(user_ids), ARRAY(Uuid(as_uuid=False))))
     async with open_unit_of_work(resources) as work:
-        recipients = (
-            select_recipient_ids(restock, reporter_id, work.now)
-            .add_columns(literal(restock.id), literal(work.now))
-            .where(User.id.between(*user_id_range))
-        )
-        await work.session.execute(
-            insert(Alert)
-            .from_select(["user_id", "report_id", "created_at"], recipients)
-            .on_conflict_do_nothing()
-        )
+        await work.session.execute(_insert_alerts(work, restock, recipients.where(User.id == present_id)))
         # Includes the alerts that an interrupted dispatch stored and did not publish.
-        user_ids = await work.session.scalar(
-            select(func.array_agg(cast(Alert.user_id, Text))).where(
-                Alert.report_id == restock.id, Alert.user_id.between(*user_id_range)
-            )
+        alerts = select(Alert.user_id).where(Alert.report_id == restock.id, Alert.user_id == present_id)
+        await _publish_alerts(work, restock, alerts.cte())
+
+
+async def _alert_remaining_users(resources: Resources, restock: Restock, recipients: Select[UUID]) -> None:
+    async with open_unit_of_work(resources) as work:
+        # Published too, because one of these users may have connected since the presence was read.
+        await _publish_alerts(
+            work, restock, _insert_alerts(work, restock, recipients).returning(Alert.user_id).cte()
         )
-        if user_ids:
-            alert = InboxAlert(restock=restock, created_at=work.now, is_read=False)
-            work.publish_event(RestockNewEvent(alert=alert), user_ids)
+
+
+def _insert_alerts(work: UnitOfWork, restock: Restock, recipients: Select[UUID]) -> Insert:
+    # In the order of the primary key, so that each of its pages is written once.
+    rows = recipients.add_columns(literal(restock.id, Uuid), literal(work.now)).order_by(User.id)
+    return insert(Alert).from_select(["user_id", "report_id", "created_at"], rows)
+
+
+async def _publish_alerts(work: UnitOfWork, restock: Restock, alerts: CTE) -> None:
+    if user_ids := await work.session.scalar(select(func.array_agg(cast(alerts.c.user_id, Text)))):
+        alert = InboxAlert(restock=restock, created_at=work.now, is_read=False)
+        work.publish_event(RestockNewEvent(alert=alert), user_ids)

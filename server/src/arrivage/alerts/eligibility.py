@@ -31,7 +31,7 @@ def select_recipient_ids(restock: Restock, reporter_id: UUID | None, now: dateti
             User.suspended_at.is_(None),
             _build_location_condition(restock.store),
             or_(AlertPreference.user_id.is_(None), wants_restock),
-            ~_build_recent_alert_condition(restock.store, now),
+            ~_build_recent_alert_condition(restock, now),
         )
     )
 
@@ -67,13 +67,13 @@ def _build_location_condition(store: NearbyStore) -> ColumnElement[bool]:
     return User.id.in_(union(nearby_users.correlate(None), followers))
 
 
-def _build_recent_alert_condition(store: NearbyStore, now: datetime) -> ColumnElement[bool]:
+def _build_recent_alert_condition(restock: Restock, now: datetime) -> ColumnElement[bool]:
     since = now - STORE_ALERT_INTERVAL
     return exists().where(
         Alert.user_id == User.id,
-        Alert.created_at > since,
+        or_(Alert.created_at > since, Alert.report_id == restock.id),
         Alert.report_id == RestockReport.id,
-        RestockReport.store_id == store.id,
+        RestockReport.store_id == restock.store.id,
         # Only an active report alerts, so this bound changes nothing but the number of reports to read.
         RestockReport.created_at > since - MAX_REPORT_LIFETIME,
     )

@@ -10,7 +10,6 @@ from arrivage.alerts.email_texts import EMAIL_TEXTS, format_product_line
 from arrivage.alerts.models import Alert, AlertPreference
 from arrivage.alerts.unsubscribe import build_unsubscribe_url
 from arrivage.core.mail import MailUnavailableError, build_email
-from arrivage.core.presence import list_absent_users
 from arrivage.core.resources import Resources
 from arrivage.core.settings import Settings
 from arrivage.core.unit_of_work import UnitOfWork, open_unit_of_work
@@ -33,9 +32,9 @@ def _select_subscribers(report_id: UUID) -> Select[User]:
     )
 
 
-async def enqueue_alert_emails(work: UnitOfWork, report_id: UUID) -> None:
+async def enqueue_alert_emails(work: UnitOfWork, report_id: UUID, present_user_ids: set[str]) -> None:
     subscriber_ids = await work.session.scalars(_select_subscribers(report_id).with_only_columns(User.id))
-    user_ids = [str(user_id) for user_id in await list_absent_users(work.resources, subscriber_ids.all())]
+    user_ids = sorted(set(map(str, subscriber_ids)) - present_user_ids)
     for start in range(0, len(user_ids), EMAILS_PER_JOB):
         batch = user_ids[start : start + EMAILS_PER_JOB]
         work.enqueue_job("alerts.send_emails", report_id=str(report_id), user_ids=batch)

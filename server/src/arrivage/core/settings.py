@@ -47,8 +47,8 @@ class Settings(BaseSettings):
     secret_key: SecretStr | None = None
 
     database_url: str = "postgresql://localhost/arrivage"
-    # The dispatch of an online report uses five connections at once.
-    database_pool_size: int = Field(10, ge=5)
+    # The dispatch of an online report uses three connections at once.
+    database_pool_size: int = Field(10, ge=3)
     redis_url: str = "redis://localhost:6379/0"
     redis_prefix: str = "arrivage"
     media_directory: Path = SERVER_DIRECTORY / "var" / "media"
