@@ -69,7 +69,7 @@ test('marking the inbox as read is saved', async ({ createUser, openApp }) => {
   await page.getByRole('button', { name: 'Tout marquer comme lu' }).click();
 
   await expect(page.getByRole('button', { name: /^Non lue/ })).toHaveCount(0);
-  expect((await subscriber.api.listAlerts()).unreadCount).toBe(0);
+  await expect.poll(async () => (await subscriber.api.listAlerts()).unreadCount).toBe(0);
 });
 
 test('a pushed online alert states the way to buy', async ({ createUser, openApp }) => {

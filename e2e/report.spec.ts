@@ -1,5 +1,5 @@
 import { findStore, findUnreportedProduct, submitReport } from './support/alerts';
-import { answerConfirmation } from './support/device';
+import { answerConfirmation, setOffline, waitForCacheSave } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
   getRestockCards,
@@ -22,7 +22,7 @@ test('acceptance check 3: a second report of a store and product becomes one con
 
   await expect(page.getByText(/compte comme une confirmation/)).toBeVisible();
   await expect(getRestockCards(page, 'Super Belleville', product.setName ?? '')).toHaveText([
-    /· 1 confirmation/,
+    /· 1\sconfirmation/,
   ]);
 });
 
@@ -68,4 +68,18 @@ test('leaving the form asks before it discards the input', async ({ createUser, 
 
   await Promise.all([answerConfirmation(page, true), backButton.click()]);
   await expect(page.getByRole('heading', { name: 'Arrivages' })).toBeVisible();
+});
+
+test('a cold start in airplane mode can file a report', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(PARIS_HOME), '/report');
+  await expect(page.getByRole('button', { name: /^Cartes Voltaire,/ })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'ETB Règne Delta' })).toBeVisible();
+  await waitForCacheSave(page);
+  await setOffline(page, true);
+
+  await page.reload();
+  await selectStore(page, 'Jouets de la Bastille');
+  await submitReport(page, 'ETB Nuit Noire');
+
+  await expect(getRestockCards(page, 'Jouets de la Bastille', 'En attente')).toBeVisible();
 });

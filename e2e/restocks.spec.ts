@@ -49,7 +49,7 @@ test('a new report and its votes reach an open feed', async ({ createUser, openA
   await page.getByRole('button', { name: 'Retour' }).click();
   await reporter.api.createVote({ path: { report_id: restock.id }, body: { kind: 'sold_out' } });
 
-  await expect(card).toHaveText(/1 confirmation.*Plus en rayon/);
+  await expect(card).toHaveText(/1\sconfirmation.*Plus en rayon/);
 });
 
 test('the map selects a pin, clusters when zoomed out, and loads stores as it pans', async ({

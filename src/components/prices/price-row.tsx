@@ -69,8 +69,11 @@ export function PriceRow(props: PriceRowProps) {
       ? t('prices.sightings', { count: statistics.sightingCount })
       : t('prices.noRecentSighting'));
   const subtitle = [detail, countLabel].filter(Boolean).join(' · ');
+  // The caption wraps before the count, never inside it.
+  const caption = [detail, countLabel?.replaceAll(' ', '\u00A0')].filter(Boolean).join('\u00A0· ');
   const latestLabel =
     statistics && t('prices.latest', { age: formatTimeAgo(statistics.latestSeenAt, now) });
+  const isLatestRepeated = statistics && statistics.latestPriceEur === statistics.medianPriceEur;
   const describeGap = (gapPercent: number | null) =>
     gapPercent !== null && t('common:gapLabel', { gap: formatGap(gapPercent) });
   const spokenParts = [
@@ -100,7 +103,8 @@ export function PriceRow(props: PriceRowProps) {
           <Text variant="button" numberOfLines={3}>
             {title}
           </Text>
-          <Text variant="caption">{subtitle}</Text>
+          <Text variant="caption">{caption}</Text>
+          {isLatestRepeated && <Text variant="caption">{latestLabel}</Text>}
         </View>
         {statistics && (
           <View style={styles.median}>
@@ -109,7 +113,7 @@ export function PriceRow(props: PriceRowProps) {
           </View>
         )}
       </Row>
-      {statistics && (
+      {statistics && !isLatestRepeated && (
         <PriceLine
           price={statistics.latestPriceEur}
           gapPercent={statistics.latestGapPercent}

@@ -25,6 +25,8 @@ interface RestockCardProps {
   productId?: string;
   /** For a report that is still in the outbox, which the card then opens. */
   syncStatus?: 'pending' | 'failed';
+  /** On the store's own screen, the product is the title. */
+  hideStore?: boolean;
   /** Replaces the navigation to the restock. */
   onPress?: () => void;
 }
@@ -40,6 +42,7 @@ export const RestockCard = memo(function RestockCard({
   restock,
   productId,
   syncStatus,
+  hideStore = false,
   onPress = () => router.push(syncStatus ? '/outbox' : `/restocks/${restock.id}`),
 }: RestockCardProps) {
   const { t } = useTranslation(['restocks', 'common']);
@@ -51,13 +54,19 @@ export const RestockCard = memo(function RestockCard({
   if (!product) return null;
 
   const details = [
-    t(`common:storeKinds.${store.kind}`),
-    store.distanceKm !== null && formatDistance(store.distanceKm),
+    !hideStore && t(`common:storeKinds.${store.kind}`),
+    !hideStore && store.distanceKm !== null && formatDistance(store.distanceKm),
     confirmationCount > 0
       ? t('confirmationCount', { count: confirmationCount })
       : store.kind === 'online' && store.urlVerified && t('card.verifiedLink'),
   ].filter(Boolean);
   const otherProducts = products.length > 1 && t('card.others', { count: products.length - 1 });
+  const productLabel = (
+    <>
+      {getShortName(product)}
+      {otherProducts && <Text color="textSecondary"> {otherProducts}</Text>}
+    </>
+  );
   const spokenParts = [
     store.name,
     product.name,
@@ -83,18 +92,21 @@ export const RestockCard = memo(function RestockCard({
         </View>
         <View style={styles.summary}>
           <Row align="baseline">
-            <Text variant="rowTitle" numberOfLines={1} style={styles.summary}>
-              {store.name}
+            <Text variant="rowTitle" numberOfLines={hideStore ? 2 : 1} style={styles.summary}>
+              {hideStore ? productLabel : store.name}
             </Text>
             <RestockAge createdAt={restock.createdAt} isActive={status === 'active'} />
           </Row>
-          <Text variant="caption" numberOfLines={1}>
-            {details.join(' · ')}
-          </Text>
-          <Text numberOfLines={2} style={styles.productLine}>
-            {getShortName(product)}
-            {otherProducts && <Text color="textSecondary"> {otherProducts}</Text>}
-          </Text>
+          {details.length > 0 && (
+            <Text variant="caption" numberOfLines={2}>
+              {details.join(' · ')}
+            </Text>
+          )}
+          {!hideStore && (
+            <Text numberOfLines={2} style={styles.productLine}>
+              {productLabel}
+            </Text>
+          )}
         </View>
       </Row>
       <Row wrap gap="xxs">

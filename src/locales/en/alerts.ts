@@ -14,6 +14,7 @@ export const alerts: typeof french = {
     unread: 'Unread',
     unreadCount_one: '{{count}} unread',
     unreadCount_other: '{{count, integer}} unread',
+    markRead: 'Mark an alert as read',
     markAllRead: 'Mark all as read',
     soldOut: 'Sold out',
     expired: 'Expired',

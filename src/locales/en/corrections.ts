@@ -57,10 +57,12 @@ export const corrections: typeof french = {
     track: 'Track',
     required: 'This field is required.',
     choiceRequired: 'Choose an option.',
-    discardTitle: 'Discard this suggestion?',
-    discardMessage: 'What you entered will be lost.',
-    discard: 'Discard',
-    keep: 'Keep editing',
+    discard: {
+      title: 'Discard this suggestion?',
+      message: 'What you entered will be lost.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    },
   },
   newStore: {
     title: 'Suggest a store',

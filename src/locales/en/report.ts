@@ -52,8 +52,8 @@ export const report: typeof french = {
   discard: {
     title: 'Discard this report?',
     message: 'What you entered will be lost.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
   },
   errors: {},
 };

@@ -7,8 +7,8 @@ export const restocks: typeof french = {
   inbox: 'Alerts',
   reportAction: 'Report a restock',
   views: { label: 'View', list: 'List', map: 'Map' },
-  confirmationCount_one: '{{count}} confirmation',
-  confirmationCount_other: '{{count}} confirmations',
+  confirmationCount_one: '{{count}} confirmation',
+  confirmationCount_other: '{{count}} confirmations',
   card: {
     verifiedLink: 'verified link',
     others_one: 'and {{count}} more',
@@ -50,7 +50,8 @@ export const restocks: typeof french = {
   map: {
     label: 'Map of stores',
     locate: 'Centre on my location',
-    locationFallback: 'Location unavailable: the map is centred on {{areaName}}.',
+    locationTitle: 'Location unavailable',
+    locationFallback: 'The map is centred on {{areaName}}.',
     credit: 'Stores © OpenStreetMap contributors',
     storeCount_one: '{{count, integer}} store',
     storeCount_other: '{{count, integer}} stores',

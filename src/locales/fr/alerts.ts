@@ -12,6 +12,7 @@ export const alerts = {
     unread: 'Non lue',
     unreadCount_one: '{{count}} non lue',
     unreadCount_other: '{{count, integer}} non lues',
+    markRead: 'Marquer une alerte comme lue',
     markAllRead: 'Tout marquer comme lu',
     soldOut: 'Épuisé',
     expired: 'Expiré',

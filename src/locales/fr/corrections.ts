@@ -7,7 +7,7 @@ export const corrections = {
     empty: 'Aucune correction',
     emptyMessage:
       'Une adresse erronée, un magasin ou un produit absent ? Vos suggestions et leur suivi apparaîtront ici.',
-    add: 'Faire une proposition',
+    add: 'Faire une suggestion',
     reason: 'Motif : {{reason}}',
   },
   statuses: {
@@ -55,10 +55,12 @@ export const corrections = {
     track: 'Suivre',
     required: 'Ce champ est obligatoire.',
     choiceRequired: 'Choisissez une option.',
-    discardTitle: 'Abandonner cette suggestion ?',
-    discardMessage: 'Votre saisie sera perdue.',
-    discard: 'Abandonner',
-    keep: 'Continuer la saisie',
+    discard: {
+      title: 'Abandonner cette suggestion ?',
+      message: 'Votre saisie sera perdue.',
+      confirmLabel: 'Abandonner',
+      cancelLabel: 'Continuer la saisie',
+    },
   },
   newStore: {
     title: 'Proposer un magasin',
@@ -74,7 +76,7 @@ export const corrections = {
     title: 'Proposer un produit',
     identity: 'Le produit',
     details: 'Si vous les connaissez',
-    set: 'Extension',
+    set: 'Série',
     eanHint: 'Les 12 ou 13 chiffres au dos de la boîte.',
   },
   errors: {

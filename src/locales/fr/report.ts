@@ -51,8 +51,8 @@ export const report = {
   discard: {
     title: 'Abandonner ce signalement ?',
     message: 'Ce que vous avez saisi sera perdu.',
-    confirm: 'Abandonner',
-    cancel: 'Continuer la saisie',
+    confirmLabel: 'Abandonner',
+    cancelLabel: 'Continuer la saisie',
   },
   errors: {},
 };

@@ -5,8 +5,8 @@ export const restocks = {
   inbox: 'Alertes',
   reportAction: 'Signaler un arrivage',
   views: { label: 'Affichage', list: 'Liste', map: 'Carte' },
-  confirmationCount_one: '{{count}} confirmation',
-  confirmationCount_other: '{{count}} confirmations',
+  confirmationCount_one: '{{count}} confirmation',
+  confirmationCount_other: '{{count}} confirmations',
   card: {
     verifiedLink: 'lien vérifié',
     others_one: 'et {{count}} autre',
@@ -48,7 +48,8 @@ export const restocks = {
   map: {
     label: 'Carte des magasins',
     locate: 'Centrer sur ma position',
-    locationFallback: 'Position indisponible : la carte est centrée sur {{areaName}}.',
+    locationTitle: 'Position indisponible',
+    locationFallback: 'La carte est centrée sur {{areaName}}.',
     credit: 'Magasins © contributeurs OpenStreetMap',
     storeCount_one: '{{count, integer}} magasin',
     storeCount_other: '{{count, integer}} magasins',

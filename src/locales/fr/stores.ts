@@ -40,7 +40,7 @@ export const stores = {
     latest: 'Dernier relevé {{age}}',
     medianLabel: 'médiane {{price}}',
     enterHint: 'Ouvre le pavé numérique pour relever un prix',
-    empty: 'Aucun prix relevé ici pour l’instant. Touchez un produit pour être le premier.',
+    empty: 'Aucun prix relevé ici pour l’instant. Touchez un produit pour en ajouter un.',
     unavailable:
       'Les prix de ce magasin ne sont pas disponibles pour le moment. Vous pouvez quand même en relever un.',
     otherProduct: 'Relever un autre produit',
@@ -103,7 +103,7 @@ export const stores = {
     noStore: 'Aucun magasin trouvé',
     noStoreMessage: 'Essayez l’enseigne ou la ville, ou proposez-nous ce magasin.',
     noProduct: 'Aucun produit trouvé',
-    noProductMessage: 'Essayez le nom de l’extension, ou proposez-nous ce produit.',
+    noProductMessage: 'Essayez le nom de la série, ou proposez-nous ce produit.',
     suggestStore: 'Proposer un magasin',
     suggestProduct: 'Proposer un produit',
   },

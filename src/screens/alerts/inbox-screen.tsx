@@ -16,11 +16,9 @@ import { IsInTabsContext, Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import {
-  inboxQuery,
-  useMarkAlertsRead,
-  useUnreadAlertCount,
-} from '@/services/alerts/alert-queries';
+import { useAccount } from '@/services/account/account-context';
+import { inboxQuery, useUnreadAlertCount } from '@/services/alerts/alert-queries';
+import { enqueueAlertRead } from '@/services/alerts/read-write';
 import { showToast } from '@/stores/toast-store';
 
 import { InboxRow } from './inbox-row';
@@ -33,26 +31,20 @@ function UnreadSummary({ newestAlertTime }: { newestAlertTime: string }) {
   const { t } = useTranslation('alerts');
   const getErrorMessage = useErrorMessage();
   const unreadCount = useUnreadAlertCount();
-  const mutation = useMarkAlertsRead();
+  const account = useAccount();
   if (unreadCount === 0) return null;
 
   // An alert that arrives during the request has not been seen, so it stays unread.
   function markAllRead() {
-    mutation.mutate(
-      { until: newestAlertTime },
-      { onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }) },
+    enqueueAlertRead(account, { until: newestAlertTime }).catch((error: unknown) =>
+      showToast({ tone: 'danger', message: getErrorMessage(error) }),
     );
   }
 
   return (
     <Row wrap justify="space-between">
       <Text color="textSecondary">{t('inbox.unreadCount', { count: unreadCount })}</Text>
-      <Button
-        variant="text"
-        label={t('inbox.markAllRead')}
-        loading={mutation.isPending}
-        onPress={markAllRead}
-      />
+      <Button variant="text" label={t('inbox.markAllRead')} onPress={markAllRead} />
     </Row>
   );
 }

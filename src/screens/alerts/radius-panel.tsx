@@ -7,11 +7,9 @@ import { Panel } from '@/components/panel';
 import { Row } from '@/components/row';
 import { Slider } from '@/components/slider';
 import { Text } from '@/components/text';
+import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@/constants/alert-radius';
 import { storeCountsQuery } from '@/services/stores/store-queries';
 import { useCurrentUser } from '@/services/users/current-user';
-
-const MIN_RADIUS_KM = 1;
-const MAX_RADIUS_KM = 50;
 
 interface RadiusPanelProps {
   radiusKm: number;

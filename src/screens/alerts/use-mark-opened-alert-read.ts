@@ -2,12 +2,14 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-import { inboxQuery, useMarkAlertsRead } from '@/services/alerts/alert-queries';
+import { useAccount } from '@/services/account/account-context';
+import { inboxQuery } from '@/services/alerts/alert-queries';
+import { enqueueAlertRead } from '@/services/alerts/read-write';
 
 /** Marks an alert as read while its report is open, whether a banner, a list or a link opened it. */
 export function useMarkOpenedAlertRead(): void {
   const pathname = usePathname();
-  const { mutate: markAlertsRead } = useMarkAlertsRead();
+  const account = useAccount();
   const { data: reportId } = useInfiniteQuery({
     ...inboxQuery,
     select: ({ pages }) =>
@@ -18,6 +20,6 @@ export function useMarkOpenedAlertRead(): void {
   });
 
   useEffect(() => {
-    if (reportId) markAlertsRead({ reportId });
-  }, [reportId, markAlertsRead]);
+    if (reportId) void enqueueAlertRead(account, { reportId });
+  }, [reportId, account]);
 }

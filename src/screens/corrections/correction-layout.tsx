@@ -1,14 +1,13 @@
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '@/adapters/adapters-context';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { navigateBack, StackHeader } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
 import { showToast } from '@/stores/toast-store';
 
 import type { CorrectionSubmission } from './use-correction-submission';
@@ -26,21 +25,12 @@ interface CorrectionLayoutProps {
 export function CorrectionLayout(props: CorrectionLayoutProps) {
   const { title, overline, submission, hasInput, onSubmit, children } = props;
   const { t } = useTranslation('corrections');
-  const { dialogs } = useAdapters();
-  const navigation = useNavigation();
   const { data: outcome, isPending } = submission.mutation;
 
-  usePreventRemove(hasInput && !outcome && !isPending, ({ data }) => {
-    void dialogs
-      .confirm({
-        title: t('form.discardTitle'),
-        message: t('form.discardMessage'),
-        confirmLabel: t('form.discard'),
-        cancelLabel: t('form.keep'),
-        isDestructive: true,
-      })
-      .then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  useLeaveConfirmation(
+    hasInput && !outcome && !isPending,
+    t('form.discard', { returnObjects: true }),
+  );
 
   useEffect(() => {
     if (!outcome) return;

@@ -8,13 +8,8 @@ import type {
   RestockedProduct,
   StockLevel,
 } from '@/api';
-import { computeGapPercent } from '@/lib/gap';
-import {
-  convertCentsToDecimal,
-  convertDecimalToCents,
-  isPriceInRange,
-  parseCents,
-} from '@/lib/money';
+import { convertCentsToDecimal, isPriceInRange, parseCents } from '@/lib/money';
+import { computeProductGap } from '@/services/prices/shelf-items';
 import type { ReportPayload } from '@/services/restocks/restock-writes';
 
 export const MAX_PRODUCT_COUNT = 20;
@@ -66,11 +61,10 @@ export function getPriceError(priceText: string): 'invalid' | 'outOfRange' | nul
 
 export function convertEntry({ product, priceText }: ProductEntry): RestockedProduct {
   const cents = getPriceError(priceText) ? null : parseCents(priceText);
-  const rrpCents = convertDecimalToCents(product.rrpEur);
   return {
     ...product,
     priceEur: cents === null ? null : convertCentsToDecimal(cents),
-    gapPercent: cents === null || rrpCents === null ? null : computeGapPercent(cents, rrpCents),
+    gapPercent: cents === null ? null : computeProductGap(cents, product),
   };
 }
 

@@ -1,14 +1,13 @@
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useAdapters } from '@/adapters/adapters-context';
 import type { NearbyStore, ReportResult } from '@/api';
+import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
 import type { SubmitOutcome } from '@/services/outbox/outbox';
 import { useSubmitWrite } from '@/services/outbox/outbox-hooks';
 import { reportWrite } from '@/services/restocks/restock-writes';
@@ -34,8 +33,6 @@ export function useReportForm(
   onInvalid: (values: ReportValues) => void,
 ) {
   const { t } = useTranslation('report');
-  const { dialogs } = useAdapters();
-  const navigation = useNavigation();
   const submission = useSubmitWrite(reportWrite);
   const [defaultValues] = useState(() => createReportValues(store));
 
@@ -71,16 +68,10 @@ export function useReportForm(
     ({ values }) => values.entries.length > 0 || values.url !== '',
   );
   // From the submission on, the outbox holds the report.
-  usePreventRemove(hasInput && (submission.isIdle || submission.isError), async ({ data }) => {
-    const isDiscarded = await dialogs.confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    });
-    if (isDiscarded) navigation.dispatch(data.action);
-  });
+  useLeaveConfirmation(
+    hasInput && (submission.isIdle || submission.isError),
+    t('discard', { returnObjects: true }),
+  );
 
   useEffect(() => {
     if (!submission.isSuccess) return;

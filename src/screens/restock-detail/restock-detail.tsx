@@ -18,6 +18,7 @@ import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { isSameDay } from '@/lib/date-format';
+import { getDomainName } from '@/lib/domain-name';
 import { getRestockStatus } from '@/services/restocks/restock-rules';
 import { useStore } from '@/services/stores/store-queries';
 
@@ -90,7 +91,7 @@ function StorePanel({ restock }: { restock: Restock }) {
         <Button
           variant="secondary"
           icon="open-outline"
-          label={t('detail.openLink', { host: new URL(url).hostname.replace(/^www\./, '') })}
+          label={t('detail.openLink', { host: getDomainName(url) })}
           onPress={() => openLink(url)}
           style={styles.storeButton}
         />

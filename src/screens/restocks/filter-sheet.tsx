@@ -9,6 +9,7 @@ import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
+import { MAX_RADIUS_KM } from '@/constants/alert-radius';
 import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/services/users/current-user';
 import {
@@ -18,7 +19,6 @@ import {
 } from '@/stores/restock-filter-store';
 
 export const PRODUCT_TYPES = ['etb', 'display', 'booster', 'box', 'other'] as const;
-export const MAX_RADIUS_KM = 50;
 
 const CHANNELS = [null, 'in_store', 'online'] as const;
 const PHYSICAL_STORE_KINDS = ['specialist', 'supermarket', 'toy'] as const;

@@ -6,19 +6,34 @@ import type { MapViewport } from '@/api';
 import { Banner } from '@/components/banner';
 import { colors, radii } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useCurrentUser } from '@/services/users/current-user';
 import { setRestockView } from '@/stores/restock-filter-store';
 
 interface MapNoticeProps {
   query: UseQueryResult<MapViewport>;
   isOnlineOnly: boolean;
+  /** The last request for the device's position failed. */
+  isLocationMissing: boolean;
+  onDismissLocation: () => void;
 }
 
-/** Says why the map has no pins, or old ones. */
-export function MapNotice({ query, isOnlineOnly }: MapNoticeProps) {
+/** Says why the map has no pins, old ones, or no current position. */
+export function MapNotice({ query, isOnlineOnly, ...props }: MapNoticeProps) {
   const { t } = useTranslation(['restocks', 'common']);
   const isOnline = useIsOnline();
+  const { home } = useCurrentUser();
 
   function renderBanner() {
+    if (props.isLocationMissing) {
+      return (
+        <Banner
+          icon="locate-outline"
+          title={t('map.locationTitle')}
+          message={t('map.locationFallback', { areaName: home.name })}
+          action={{ label: t('common:actions.close'), onPress: props.onDismissLocation }}
+        />
+      );
+    }
     if (isOnlineOnly) {
       const action = { label: t('views.list'), onPress: () => setRestockView('list') };
       return (

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { applyOpacity, colors, opacities, radii, sizes, spacing } from '@/constants/theme';
 
-const PIN_SIZE = 36;
+export const PIN_SIZE = 36;
 const HALO_SIZE = 52;
 const HALO_OPACITY = 0.18;
 

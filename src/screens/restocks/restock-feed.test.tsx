@@ -82,7 +82,7 @@ test('a vote re-renders only its card', async () => {
 
   await receiveEvent({ type: 'feed:updated', id: page[1].id, confirmationCount: 2 });
 
-  expect(screen.getByText(/2 confirmations/)).toBeOnTheScreen();
+  expect(screen.getByText(/2\sconfirmations/)).toBeOnTheScreen();
   expect(ProductArtwork).toHaveBeenCalledTimes(1);
 });
 

@@ -7,6 +7,7 @@ import { QueryView } from '@/components/query-view';
 import { ListSkeleton } from '@/components/skeleton';
 import { StaleBanner } from '@/components/stale-banner';
 import { Text } from '@/components/text';
+import { MAX_RADIUS_KM } from '@/constants/alert-radius';
 import { colors, spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useRestockFeed } from '@/services/restocks/restock-queries';
@@ -18,7 +19,6 @@ import {
 } from '@/stores/restock-filter-store';
 
 import { FeedList } from './feed-list';
-import { MAX_RADIUS_KM } from './filter-sheet';
 import { useFeedRows } from './use-feed-rows';
 
 interface RestockFeedProps {

@@ -21,7 +21,6 @@ import type { Position } from '@/lib/geo';
 import { useRestockFeed } from '@/services/restocks/restock-queries';
 import { useCurrentUser } from '@/services/users/current-user';
 import type { RestockFilters } from '@/stores/restock-filter-store';
-import { showToast } from '@/stores/toast-store';
 
 import { getInitialBounds, getNewestStoreId, NEIGHBOURHOOD_RADIUS_KM } from './map-bounds';
 import { MapNotice } from './map-notice';
@@ -31,7 +30,6 @@ import { useViewport } from './use-viewport';
 
 // The blurred position is an area, never a dot.
 const POSITION_RADIUS_KM = 0.4;
-const MAX_ZOOMED_IN_WIDTH_KM = 16;
 const CLUSTER_ZOOM_FACTOR = 3;
 
 function createCircles(home: Position, radiusKm: number, position: Position): MapCircle[] {
@@ -66,6 +64,7 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
   );
   const [bounds, setBounds] = useState(initialBounds);
   const [position, setPosition] = useState<Position | null>(null);
+  const [isLocationMissing, setIsLocationMissing] = useState(false);
   const { query, viewport } = useViewport(bounds, filters, feed.data);
 
   // The map opens on its newest restock.
@@ -74,11 +73,7 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
   );
   const selectedStore = viewport.stores.find((store) => store.id === selectedId);
   const widthKm = getBoundsWidthKm(bounds);
-  const { markers, describeCluster } = useMapMarkers(
-    viewport,
-    selectedId,
-    widthKm <= MAX_ZOOMED_IN_WIDTH_KM,
-  );
+  const { markers, describeCluster } = useMapMarkers(viewport, selectedId, widthKm);
   const circles = useMemo(
     () => createCircles(home.position, radiusKm, position ?? home.position),
     [home.position, radiusKm, position],
@@ -96,8 +91,7 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
   async function centerMap() {
     const result = canUseGeolocation ? await location.requestPosition() : null;
     const center = result?.status === 'granted' ? result.position : null;
-    if (result && !center)
-      showToast({ tone: 'warning', message: t('map.locationFallback', { areaName: home.name }) });
+    setIsLocationMissing(result !== null && center === null);
     setPosition(center);
     mapRef.current?.fitBounds(
       center ? getBoundsAround(center, NEIGHBOURHOOD_RADIUS_KM) : initialBounds,
@@ -122,7 +116,12 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
           <Text variant="tabLabel" color="textMuted" style={styles.credit}>
             {t('map.credit')}
           </Text>
-          <MapNotice query={query} isOnlineOnly={filters.channel === 'online'} />
+          <MapNotice
+            query={query}
+            isOnlineOnly={filters.channel === 'online'}
+            isLocationMissing={isLocationMissing}
+            onDismissLocation={() => setIsLocationMissing(false)}
+          />
         </View>
         <IconButton
           icon="locate-outline"

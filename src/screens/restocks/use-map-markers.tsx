@@ -1,10 +1,15 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { MapMarker, MarkerAppearance } from '@/adapters/map';
 import type { MapCluster, MapStore, MapViewport } from '@/api';
 
-import { ClusterPin, StorePin } from './map-pins';
+import { ClusterPin, PIN_SIZE, StorePin } from './map-pins';
+import { omitCoveredMarkers } from './marker-overlap';
+
+// Up to this width of the map, restocked stores stay out of the clusters.
+const MAX_ZOOMED_IN_WIDTH_KM = 16;
 
 type StoreCounts = Pick<MapCluster, 'storeCount' | 'restockedStoreCount'>;
 
@@ -12,13 +17,14 @@ export function getClusterId({ lat, lng }: MapCluster): string {
   return `${lat},${lng}`;
 }
 
-/** `isZoomedIn` keeps the restocked stores out of the clusters. */
 export function useMapMarkers(
   viewport: MapViewport,
   selectedId: string | undefined,
-  isZoomedIn: boolean,
+  widthKm: number,
 ) {
   const { t } = useTranslation(['restocks', 'common']);
+  const isZoomedIn = widthKm <= MAX_ZOOMED_IN_WIDTH_KM;
+  const pinWidthKm = (widthKm * PIN_SIZE) / useWindowDimensions().width;
 
   return useMemo(() => {
     function describeCounts({ storeCount, restockedStoreCount }: StoreCounts): MarkerAppearance {
@@ -68,6 +74,6 @@ export function useMapMarkers(
       });
     }
 
-    return { markers, describeCluster };
-  }, [viewport, selectedId, isZoomedIn, t]);
+    return { markers: omitCoveredMarkers(markers, pinWidthKm, selectedId), describeCluster };
+  }, [viewport, selectedId, isZoomedIn, pinWidthKm, t]);
 }

@@ -90,7 +90,7 @@ export function StoreScreen() {
               />
             )}
             {pastRestocks.slice(0, MAX_PAST_RESTOCK_COUNT).map((restock) => (
-              <RestockCard key={restock.id} restock={restock} />
+              <RestockCard key={restock.id} hideStore restock={restock} />
             ))}
             {store.kind !== 'online' && <DataCredits />}
           </>

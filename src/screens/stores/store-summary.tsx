@@ -13,12 +13,9 @@ import { useOpenLink } from '@/components/stores/use-open-link';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { spacing } from '@/constants/theme';
+import { getDomainName } from '@/lib/domain-name';
 
 import { FollowButton } from './follow-button';
-
-function getDomain(url: string): string {
-  return url.replace(/^https:\/\/(www\.)?([^/?#]+).*$/, '$2');
-}
 
 export function StoreSummary({ store }: { store: StoreDetail }) {
   const { t } = useTranslation(['stores', 'common']);
@@ -28,7 +25,7 @@ export function StoreSummary({ store }: { store: StoreDetail }) {
   const isOnline = store.kind === 'online';
   const isOpen = store.status === 'active';
   const location = [
-    isOnline && url ? getDomain(url) : store.address,
+    isOnline && url ? getDomainName(url) : store.address,
     t(`common:countries.${store.country}`),
   ];
 
@@ -50,12 +47,12 @@ export function StoreSummary({ store }: { store: StoreDetail }) {
         {url && !isOnline && (
           <Touchable
             role="link"
-            accessibilityLabel={t('store.openSiteLabel', { domain: getDomain(url) })}
+            accessibilityLabel={t('store.openSiteLabel', { domain: getDomainName(url) })}
             onPress={() => openLink(url)}
             style={styles.link}
           >
             <Text variant="chip" color="accent" numberOfLines={1} style={styles.domain}>
-              {getDomain(url)}
+              {getDomainName(url)}
             </Text>
             <Icon name="open-outline" size="sm" color="accent" />
           </Touchable>

@@ -1,18 +1,6 @@
-import {
-  infiniteQueryOptions,
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery, type QueryClient } from '@tanstack/react-query';
 
-import {
-  listAlerts,
-  markAlertsRead,
-  type AlertInbox,
-  type AlertReadRequest,
-  type InboxAlert,
-} from '@/api';
+import { listAlerts, type AlertInbox, type InboxAlert } from '@/api';
 
 export const inboxQuery = infiniteQueryOptions({
   queryKey: ['alerts', 'inbox'],
@@ -34,7 +22,7 @@ export function getCachedAlerts(queryClient: QueryClient): InboxAlert[] {
   return queryClient.getQueryData(inboxQuery.queryKey)?.pages.flatMap((page) => page.items) ?? [];
 }
 
-function updateInboxPages(
+export function updateInboxPages(
   queryClient: QueryClient,
   updatePage: (page: AlertInbox, pageIndex: number) => AlertInbox,
 ): void {
@@ -56,24 +44,4 @@ export function addAlertToInbox(queryClient: QueryClient, alert: InboxAlert): vo
       ? { ...page, items: [alert, ...page.items], unreadCount: page.unreadCount + 1 }
       : page,
   );
-}
-
-function isSelected(alert: InboxAlert, { reportId, until }: AlertReadRequest): boolean {
-  if (reportId && alert.restock.id !== reportId) return false;
-  return !until || Date.parse(alert.createdAt) <= Date.parse(until);
-}
-
-export function useMarkAlertsRead() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: async (body: AlertReadRequest) => (await markAlertsRead({ body })).data,
-    onSuccess: ({ unreadCount }, request) =>
-      updateInboxPages(queryClient, (page) => ({
-        ...page,
-        unreadCount,
-        items: page.items.map((alert) =>
-          isSelected(alert, request) ? { ...alert, isRead: true } : alert,
-        ),
-      })),
-  });
 }

@@ -1,11 +1,12 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { listAlerts } from '@/api';
+import { listAlerts, markAlertsRead } from '@/api';
 import { hideAlertBanner, useAlertBannerStore } from '@/stores/alert-banner-store';
 import { createTestAdapters, openTestAccount } from '@/testing/test-account';
 
-import { getCachedAlerts } from './alert-queries';
+import { getCachedAlerts, inboxQuery } from './alert-queries';
 import { alertsFeature } from './alerts-feature';
+import { enqueueAlertRead } from './read-write';
 
 jest.mock('@/api');
 
@@ -45,6 +46,7 @@ const getBannerId = () => useAlertBannerStore.getState().restock?.id;
 
 beforeEach(() => {
   focusManager.setFocused(true);
+  onlineManager.setOnline(true);
   hideAlertBanner();
 });
 
@@ -99,4 +101,28 @@ test('the first connection after a sign-in announces nothing', async () => {
   await openConnectedAccount([createAlert('a')]);
 
   expect(getBannerId()).toBeUndefined();
+});
+
+test.each([
+  [{ reportId: 'a' }, [true, false], 1],
+  [{ until: '2999-01-01T00:00:00Z' }, [true, true], 0],
+])('marking %j as read offline updates the inbox', async (request, readFlags, unreadCount) => {
+  const account = await openConnectedAccount([createAlert('a'), createAlert('b')]);
+  onlineManager.setOnline(false);
+
+  await enqueueAlertRead(account, request);
+
+  const [page] = account.queryClient.getQueryData(inboxQuery.queryKey).pages;
+  expect(page).toMatchObject({ unreadCount, items: readFlags.map((isRead) => ({ isRead })) });
+});
+
+test('an alert that was read offline is sent on reconnection', async () => {
+  const account = await openConnectedAccount([createAlert('a')]);
+  markAlertsRead.mockResolvedValue({ data: { unreadCount: 0 } });
+  onlineManager.setOnline(false);
+  await enqueueAlertRead(account, { reportId: 'a' });
+
+  onlineManager.setOnline(true);
+
+  expect(markAlertsRead).toHaveBeenCalledWith(expect.objectContaining({ body: { reportId: 'a' } }));
 });

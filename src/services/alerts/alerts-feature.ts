@@ -3,9 +3,10 @@ import type { Feature } from '@/services/account/feature';
 import { addAlertToInbox, inboxQuery } from './alert-queries';
 import { alertSettingsQuery, alertSettingsWrite, getPushRegistrationQuery } from './alert-settings';
 import { announceAlert, announceMissedAlerts } from './announcements';
+import { alertReadWrite } from './read-write';
 
 export const alertsFeature: Feature = {
-  writes: [alertSettingsWrite],
+  writes: [alertSettingsWrite, alertReadWrite],
 
   async handleEvent(event, account) {
     if (event.type !== 'restock:new') return;

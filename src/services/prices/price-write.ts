@@ -5,6 +5,7 @@ import { resolveLanguage } from '@/lib/language';
 import { convertCentsToDecimal } from '@/lib/money';
 import { formatMoney } from '@/lib/number-format';
 import type { WriteDefinition } from '@/services/outbox/write-definition';
+import { restockKeys } from '@/services/restocks/restock-keys';
 
 import { createShelfPricesQuery, PRICES_KEY } from './price-queries';
 
@@ -33,5 +34,7 @@ export const priceWrite: WriteDefinition<PricePayload, ShelfPrice> = {
       ...prices.filter(({ product }) => product.id !== price.product.id),
     ]);
     void queryClient.invalidateQueries({ queryKey: PRICES_KEY });
+    // A restock shows the latest price of its store.
+    void queryClient.invalidateQueries({ queryKey: restockKeys.all });
   },
 };

@@ -1,8 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { priceWrite } from '@/services/prices/price-write';
+import { followWrite } from '@/services/stores/follow-write';
 import { followedStoresQuery } from '@/services/stores/store-queries';
 import { currentUserQuery } from '@/services/users/current-user';
-import { buildRestock, buildStore, createUuid, HOME } from '@/testing/restocks';
+import { buildProduct, buildRestock, buildStore, createUuid, HOME } from '@/testing/restocks';
 
 import { applyFeedEvent } from './live-restocks';
 import { flattenPages } from './restock-cache';
@@ -112,4 +114,20 @@ test('a live restock marks its store on the map', () => {
   addRestock(buildRestock(0));
 
   expect(queryClient.getQueryData(viewportKey).stores[0].restockId).toBe(createUuid(0));
+});
+
+test('following a store invalidates the feed', () => {
+  const { queryClient, queryKey } = createFeed();
+
+  followWrite.onSent(queryClient, undefined, { store: FAR_STORE, isFollowed: true });
+
+  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
+});
+
+test('an accepted price invalidates the feed', () => {
+  const { queryClient, queryKey } = createFeed();
+
+  priceWrite.onSent(queryClient, { product: buildProduct() }, { storeId: FAR_STORE.id });
+
+  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
 });

@@ -3,6 +3,7 @@ import i18next from 'i18next';
 import { followStore, unfollowStore, type NearbyStore } from '@/api';
 import { useQueuedWrites } from '@/services/outbox/outbox-hooks';
 import type { WriteDefinition } from '@/services/outbox/write-definition';
+import { restockKeys } from '@/services/restocks/restock-keys';
 
 import { followedStoresQuery, useFollowedStores } from './store-queries';
 
@@ -29,6 +30,8 @@ export const followWrite: WriteDefinition<FollowPayload, void> = {
     const { queryKey } = followedStoresQuery;
     queryClient.setQueryData(queryKey, (stores) => stores && applyFollow(stores, payload));
     void queryClient.invalidateQueries({ queryKey });
+    // The feed includes the followed stores beyond the radius.
+    void queryClient.invalidateQueries({ queryKey: restockKeys.all });
   },
 };
 

@@ -1,0 +1,2 @@
+export const MIN_RADIUS_KM = 1;
+export const MAX_RADIUS_KM = 50;
