@@ -72,8 +72,10 @@ test('leaving the form asks before it discards the input', async ({ createUser, 
 
 test('a cold start in airplane mode can file a report', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser(PARIS_HOME), '/report');
-  await expect(page.getByRole('button', { name: /^Cartes Voltaire,/ })).toBeVisible();
-  await expect(page.getByRole('checkbox', { name: 'ETB Règne Delta' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Cartes Voltaire,/ }).filter({ visible: true }),
+  ).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /Règne Delta/ }).first()).toBeVisible();
   await waitForCacheSave(page);
   await setOffline(page, true);
 

@@ -19,7 +19,7 @@ import { useOutboxState, useQueuedWrites } from '@/services/outbox/outbox-hooks'
 import { useCurrentUser } from '@/services/users/current-user';
 import { showToast } from '@/stores/toast-store';
 
-import { DeliveryBanners } from './delivery-banners';
+import { NotificationPermissionBanner, PushUnavailableBanner } from './delivery-banners';
 import { FollowedStores } from './followed-stores';
 import { MaxGapRow } from './max-gap-row';
 import { QuietHoursRow } from './quiet-hours-row';
@@ -118,7 +118,8 @@ export function AlertSettingsScreen() {
     <Screen
       header={<StackHeader overline={t('overline')} title={t('settings.title')} actions={badge} />}
     >
-      <DeliveryBanners />
+      <NotificationPermissionBanner />
+      <PushUnavailableBanner />
       <QueryView query={query}>
         {(settings) => <SettingsForm savedSettings={pendingWrite?.payload ?? settings} />}
       </QueryView>

@@ -8,13 +8,11 @@ import {
   getPushRegistrationQuery,
 } from '@/services/alerts/alert-settings';
 
-/** Says why an alert might not reach the user: a missing permission, or no push service. */
-export function DeliveryBanners() {
+export function NotificationPermissionBanner() {
   const { t } = useTranslation(['alerts', 'common']);
   const account = useAccount();
   const { notifications, systemSettings } = account.adapters;
   const { data: permission, refetch } = useQuery(getNotificationPermissionQuery(account));
-  const { data: pushAvailability } = useQuery(getPushRegistrationQuery(account));
 
   async function requestPermission() {
     await notifications.requestPermission();
@@ -26,24 +24,27 @@ export function DeliveryBanners() {
     permission === 'denied'
       ? { label: t('common:actions.openSettings'), onPress: systemSettings.open }
       : { label: t('delivery.enable'), onPress: requestPermission };
+  if (!permission || permission === 'granted') return null;
   return (
-    <>
-      {permission && permission !== 'granted' && (
-        <Banner
-          icon="notifications-off-outline"
-          title={t('delivery.deniedTitle')}
-          message={t('delivery.deniedMessage')}
-          action={permissionAction}
-        />
-      )}
-      {pushAvailability === 'unavailable' && (
-        <Banner
-          tone="blue"
-          icon="information-circle-outline"
-          title={t('delivery.unavailableTitle')}
-          message={t('delivery.unavailableMessage')}
-        />
-      )}
-    </>
+    <Banner
+      icon="notifications-off-outline"
+      title={t('delivery.deniedTitle')}
+      message={t('delivery.deniedMessage')}
+      action={permissionAction}
+    />
+  );
+}
+
+export function PushUnavailableBanner() {
+  const { t } = useTranslation('alerts');
+  const { data: pushAvailability } = useQuery(getPushRegistrationQuery(useAccount()));
+  if (pushAvailability !== 'unavailable') return null;
+  return (
+    <Banner
+      tone="blue"
+      icon="information-circle-outline"
+      title={t('delivery.unavailableTitle')}
+      message={t('delivery.unavailableMessage')}
+    />
   );
 }

@@ -21,6 +21,7 @@ import { inboxQuery, useUnreadAlertCount } from '@/services/alerts/alert-queries
 import { enqueueAlertRead } from '@/services/alerts/read-write';
 import { showToast } from '@/stores/toast-store';
 
+import { NotificationPermissionBanner } from './delivery-banners';
 import { InboxRow } from './inbox-row';
 
 function openAlertSettings() {
@@ -74,6 +75,7 @@ export function InboxScreen() {
       scroll={false}
       header={<Header overline={t('overline')} title={t('inbox.title')} actions={settingsButton} />}
     >
+      <NotificationPermissionBanner />
       <QueryView query={query}>
         {(alerts) =>
           alerts[0] ? (

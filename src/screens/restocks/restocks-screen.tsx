@@ -19,13 +19,12 @@ import { RestockMap } from './restock-map';
 
 function InboxButton() {
   const { t } = useTranslation('restocks');
-  const { isMinor } = useCurrentUser();
   return (
     <IconButton
       icon="notifications-outline"
       accessibilityLabel={t('inbox')}
       unreadCount={useUnreadAlertCount()}
-      onPress={() => router.navigate(isMinor ? '/inbox' : '/alerts')}
+      onPress={() => router.navigate('/alerts')}
     />
   );
 }
@@ -33,7 +32,7 @@ function InboxButton() {
 export function RestocksScreen() {
   const { t } = useTranslation('restocks');
   const { map } = useAdapters();
-  const { home, alertRadiusKm } = useCurrentUser();
+  const { home, alertRadiusKm, isMinor } = useCurrentUser();
   const { view, filters, listKey } = useRestockFilterStore();
   const radiusKm = filters.radiusKm ?? alertRadiusKm;
 
@@ -49,7 +48,8 @@ export function RestocksScreen() {
               accessibilityLabel={t('search')}
               onPress={() => router.navigate('/search')}
             />
-            <InboxButton />
+            {/* A minor has the inbox as a tab. */}
+            {!isMinor && <InboxButton />}
           </>
         }
       />
