@@ -75,7 +75,7 @@ export const common: typeof french = {
     display: 'Booster box',
     etb: 'ETB',
     box: 'Collection',
-    booster: 'Boosters',
+    booster: 'Packs',
     other: 'Other',
   },
   storeKinds: {
@@ -93,7 +93,7 @@ export const common: typeof french = {
   countries: { FR: 'France', BE: 'Belgium', CH: 'Switzerland', LU: 'Luxembourg' },
   purchaseModes: {
     in_stock: 'In stock',
-    preorder: 'Pre-order',
+    preorder: 'Preorder',
     raffle: 'Raffle',
     invitation: 'Invitation only',
   },

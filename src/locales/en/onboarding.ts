@@ -3,11 +3,11 @@ import type { onboarding as french } from '../fr/onboarding';
 export const onboarding: typeof french = {
   welcome: {
     overline: 'Arrivage',
-    title: 'Know where it lands, and at what price.',
+    title: 'Know what’s in stock, and at what price.',
     example: '1.2 km away · 12 min',
     alerts: 'An alert as soon as a shelf fills up near you.',
     privacy: 'Your exact location never leaves your phone.',
-    independence: 'An independent app, not affiliated with the game’s publishers.',
+    independence: 'Independent of the game’s publishers.',
     consent: 'By continuing, you accept these rules:',
     start: 'Get started',
     skip: 'I already have an account',
@@ -63,7 +63,7 @@ export const onboarding: typeof french = {
     overline: 'Your alerts',
     title: 'Get there before the shelf is empty.',
     nearby: 'In-store restocks within 10 km of your area.',
-    online: 'Online sales: in stock, pre-order, raffle or invitation only.',
+    online: 'Online sales: in stock, preorder, raffle or invitation only.',
     control: 'Distance, products, quiet hours: you set them all.',
     allow: 'Turn on notifications',
     later: 'Not now',

@@ -70,7 +70,7 @@ export const trades: typeof french = {
     ungradedValue: 'Value of the ungraded card',
   },
   propose: {
-    title: 'Offer to {{name}}',
+    title: 'Trade with {{name}}',
     loadingTitle: 'Propose a trade',
     counterTitle: 'Counter-offer',
     suggestion: 'Suggested balanced swap',
