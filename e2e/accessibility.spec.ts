@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+
+import { findAccessibilityViolations } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+/** `loadedText` appears only with the screen's data, so that a skeleton cannot pass. */
+async function expectAccessibleScreen(page: Page, loadedText: string | RegExp) {
+  await expect(page.getByText(loadedText).filter({ visible: true }).first()).toBeVisible();
+  await expect
+    .poll(() => findAccessibilityViolations(page), {
+      message: `screen with loadedText=${loadedText}`,
+    })
+    .toEqual([]);
+}
+
+async function clickControl(page: Page, name: string | RegExp) {
+  const buttons = page.getByRole('button', { name, exact: true });
+  const tabs = page.getByRole('tab', { name, exact: true });
+  await buttons.or(tabs).filter({ visible: true }).first().click();
+}
+
+async function visitScreen(page: Page, controlName: string | RegExp, loadedText: string | RegExp) {
+  await clickControl(page, controlName);
+  await expectAccessibleScreen(page, loadedText);
+}
+
+async function visitScreenAndReturn(...parameters: Parameters<typeof visitScreen>) {
+  await visitScreen(...parameters);
+  await clickControl(parameters[0], 'Retour');
+}
+
+test('restock screens are accessible at 320 points', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('adult'));
+  await expectAccessibleScreen(page, 'Jouets Bellecour');
+
+  await visitScreenAndReturn(page, /^Jouets Bellecour/, 'Itinéraire');
+  await visitScreenAndReturn(page, 'Signaler', /^Conseillé/);
+  await visitScreenAndReturn(page, /^Alertes/, /^En rayon/);
+  await visitScreen(page, 'Carte', 'OpenStreetMap');
+  await visitScreen(page, 'Filtres', 'Voir les arrivages');
+});
+
+test('store screens are accessible at 320 points', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('adult'), '/search');
+  await expectAccessibleScreen(page, 'Magasins suivis');
+
+  await visitScreen(page, /^Jouets Bellecour/, /^Dernier relevé/);
+  await visitScreen(page, /^ETB Évolutions Prismatiques, Conseillé/, 'Envoyer le prix');
+});
+
+test('binder screens are accessible at 320 points', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('adult'), '/binder');
+  await expectAccessibleScreen(page, 'Valeur indicative');
+
+  await visitScreenAndReturn(page, 'Scanner', 'Cadrez la page entière');
+  await visitScreenAndReturn(page, 'Ajouter', 'Quelle carte');
+  await visitScreenAndReturn(page, 'Importer', 'Choisir un fichier CSV');
+  await visitScreenAndReturn(page, /^Carpe d’émeraude/, 'Mes exemplaires');
+  await visitScreen(page, 'Séries', 'Mes séries');
+  await visitScreen(page, /^Marées d’Étoiles/, 'Pour compléter');
+});
+
+test('trade and profile screens are accessible at 320 points', async ({
+  getTestLogin,
+  openApp,
+}) => {
+  const page = await openApp(getTestLogin('adult'), '/trades');
+  await expectAccessibleScreen(page, 'Réciproque');
+
+  await visitScreenAndReturn(page, /^Proposer un échange à Camille/, 'Envoyer l’offre');
+  await visitScreen(page, /^Offres/, 'Rendez-vous fixé');
+  await visitScreenAndReturn(page, /^Offre avec Camille/, 'Échange terminé');
+  await visitScreen(page, 'Profil', 'Se déconnecter');
+  await visitScreen(page, /^(Mes alertes|Notifications)/, 'Heures calmes');
+});
+
+test('onboarding and sign-in are accessible at 320 points', async ({ openApp }) => {
+  const page = await openApp(null);
+  await expectAccessibleScreen(page, 'Commencer');
+
+  await visitScreenAndReturn(page, 'Commencer', 'Année de naissance');
+  await visitScreen(page, 'J’ai déjà un compte', 'Recevoir un code');
+});
+
+test('the audit reports each kind of violation', async ({ page }) => {
+  await page.setContent(`
+    <div tabindex="0" style="height: 44px">Roleless</div>
+    <button style="width: 44px; height: 44px"></button>
+    <button style="width: 44px; height: 30px">Small</button>
+    <div dir="auto" style="width: 400px">Wide</div>`);
+
+  expect(await findAccessibilityViolations(page)).toEqual([
+    'no role: Roleless',
+    'no name: ',
+    'target of 44×30: Small',
+    'horizontal overflow: Wide',
+  ]);
+});
