@@ -73,7 +73,8 @@ export const scan: typeof french = {
   leave: {
     title: 'Leave the scan?',
     message: 'The cards found haven’t been added yet.',
-    confirm: 'Leave',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Cancel',
   },
   errors: {
     unsupported_photo: 'This file is not a JPEG, PNG, WebP or HEIC photo.',

@@ -71,7 +71,8 @@ export const scan = {
   leave: {
     title: 'Quitter le scan ?',
     message: 'Les cartes trouvées n’ont pas encore été ajoutées.',
-    confirm: 'Quitter',
+    confirmLabel: 'Quitter',
+    cancelLabel: 'Annuler',
   },
   errors: {
     unsupported_photo: 'Ce fichier n’est pas une photo JPEG, PNG, WebP ou HEIC.',

@@ -1,4 +1,4 @@
-import type { ImportField } from '@/api';
+import type { ImportField, ImportPreview } from '@/api';
 
 export type ColumnFields = (ImportField | null)[];
 
@@ -40,4 +40,12 @@ export function canIdentifyCards(fields: ColumnFields): boolean {
 
 export function hasQuantityColumn(fields: ColumnFields): boolean {
   return fields.includes('quantity') || fields.includes('normal_count');
+}
+
+/** The titles of a spreadsheet's unassigned columns. Those of an app's export are left out on purpose. */
+export function listIgnoredColumns({ appName, columns, columnSamples }: ImportPreview): string[] {
+  if (appName !== null || !columns.hasHeader) return [];
+  return columnSamples
+    .filter(({ firstCell }, column) => firstCell !== '' && !columns.fields[column])
+    .map(({ firstCell }) => firstCell);
 }

@@ -17,6 +17,7 @@ interface MatchedRowProps {
 export function MatchedRow({ row, card, onPress }: MatchedRowProps) {
   const { t } = useTranslation(['imports', 'binder']);
   const { getVariantLabel } = useCardText();
+  const hasWarning = row.unreadableCells.length > 0;
   const attributes = [
     row.grade || row.condition,
     row.language && t(`binder:languageCodes.${row.language}`),
@@ -29,11 +30,11 @@ export function MatchedRow({ row, card, onPress }: MatchedRowProps) {
       onPress={onPress}
       detail={
         row.isWanted ? (
-          <Text variant="captionStrong" color="violet">
+          <Text variant="captionStrong" color={hasWarning ? 'warning' : 'violet'}>
             {t('row.wanted')}
           </Text>
         ) : (
-          <Text variant="caption" color={row.unknownCondition ? 'warning' : 'textMuted'}>
+          <Text variant="caption" color={hasWarning ? 'warning' : 'textMuted'}>
             {attributes.filter(Boolean).join(' · ')}
           </Text>
         )

@@ -1,5 +1,5 @@
-import { assignField, canIdentifyCards } from './column-rules';
-import { buildListItems, summarizePreview } from './preview-items';
+import { assignField, canIdentifyCards, listIgnoredColumns } from './column-rules';
+import { buildListItems, groupUnreadableCells, summarizePreview } from './preview-items';
 
 const buildRow = (status, fields = {}) => ({
   status,
@@ -46,6 +46,24 @@ test('a corrected row without a language makes the import ask for one', () => {
   const preview = buildPreview([buildRow('matched'), buildRow('unmatched', { language: null })]);
 
   expect(summarizePreview(preview, correctRow(1)).needsLanguage).toBe(true);
+});
+
+test('unreadable cells of matched rows are counted per field', () => {
+  const rows = ['unmatched', 'matched', 'matched'].map((status, lineNumber) =>
+    buildRow(status, { lineNumber, unreadableCells: [{ field: 'max_price', text: '$10' }] }),
+  );
+
+  expect(groupUnreadableCells(rows)).toEqual([{ field: 'max_price', text: '$10', line: 1, count: 2 }]);
+});
+
+test.each([
+  [null, ['Foil']],
+  ['Collectr', []],
+])('the ignored columns of the app %s are %j', (appName, expectedTitles) => {
+  const columnSamples = ['Nom', 'Foil', ''].map((firstCell) => ({ firstCell }));
+  const columns = { hasHeader: true, fields: ['name', null, null] };
+
+  expect(listIgnoredColumns({ appName, columns, columnSamples })).toEqual(expectedTitles);
 });
 
 test('assigning a field frees the column that had it', () => {

@@ -1,4 +1,4 @@
-import type { ImportCard, ImportPreview, ImportRow, RowCorrection, RowStatus } from '@/api';
+import type { ImportCard, ImportPreview, ImportRow, RowCorrection, RowStatus, UnreadableCell } from '@/api';
 
 const SECTION_ORDER: RowStatus[] = ['unmatched', 'matched', 'skipped'];
 
@@ -61,6 +61,18 @@ export function summarizePreview(preview: ImportPreview, corrections: Correction
     needsLanguage:
       preview.needsLanguage || recoveredRows.some((row) => row.language === null && !row.isWanted),
   };
+}
+
+/** For each field, its first unreadable cell among the matched rows and the number of them. */
+export function groupUnreadableCells(rows: readonly ImportRow[]) {
+  const groups = new Map<string, UnreadableCell & { line: number; count: number }>();
+  for (const row of rows.filter(({ status }) => status === 'matched')) {
+    for (const cell of row.unreadableCells) {
+      const group = groups.get(cell.field) ?? { ...cell, line: row.lineNumber, count: 0 };
+      groups.set(cell.field, { ...group, count: group.count + 1 });
+    }
+  }
+  return [...groups.values()];
 }
 
 export function listRowCorrections(corrections: Corrections): RowCorrection[] {

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportPreview } from '@/api';
@@ -8,9 +9,9 @@ import { MetricStrip } from '@/components/metric-strip';
 import { RowGroup } from '@/components/row-group';
 import { useFormat } from '@/hooks/use-format';
 
-import { hasQuantityColumn } from './column-rules';
+import { hasQuantityColumn, listIgnoredColumns } from './column-rules';
 import { ImportSteps } from './import-steps';
-import type { summarizePreview } from './preview-items';
+import { groupUnreadableCells, type summarizePreview } from './preview-items';
 
 interface PreviewOverviewProps {
   preview: ImportPreview;
@@ -22,7 +23,8 @@ export function PreviewOverview({ preview, summary, onEditColumns }: PreviewOver
   const { t } = useTranslation('imports');
   const { formatDate, formatInteger } = useFormat();
   const { appName, previouslyImportedAt, rows, columns } = preview;
-  const unknownCondition = rows.find((row) => row.cardId && row.unknownCondition)?.unknownCondition;
+  const ignoredColumns = listIgnoredColumns(preview);
+  const unreadableFields = useMemo(() => groupUnreadableCells(rows), [rows]);
 
   return (
     <>
@@ -58,7 +60,7 @@ export function PreviewOverview({ preview, summary, onEditColumns }: PreviewOver
         <Banner
           icon="repeat-outline"
           tone="warning"
-          title={t('repeat.banner', { date: formatDate(previouslyImportedAt) })}
+          title={t('preview.repeatTitle', { date: formatDate(previouslyImportedAt) })}
           message={t('repeat.message')}
         />
       )}
@@ -70,14 +72,28 @@ export function PreviewOverview({ preview, summary, onEditColumns }: PreviewOver
           message={t('preview.noQuantityMessage')}
         />
       )}
-      {unknownCondition && (
+      {ignoredColumns.length > 0 && (
         <Banner
           icon="information-circle-outline"
-          tone="warning"
-          title={t('preview.unknownConditionTitle', { condition: unknownCondition })}
-          message={t('preview.unknownConditionMessage')}
+          tone="blue"
+          title={t('preview.ignoredColumnsTitle', {
+            count: ignoredColumns.length,
+            columns: ignoredColumns.join(', '),
+          })}
+          message={t('preview.ignoredColumnsMessage')}
         />
       )}
+      {unreadableFields.map(({ field, text, line, count }) => (
+        <Banner
+          key={field}
+          icon="alert-circle-outline"
+          tone="warning"
+          title={t('unreadable.title', { field: t(`fields.${field}`), text })}
+          message={`${t('unreadable.location', { count, line })} ${t(
+            field === 'condition' || field === 'language' ? `unreadable.${field}` : 'unreadable.other',
+          )}`}
+        />
+      ))}
     </>
   );
 }

@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +9,7 @@ import { StackHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
 
 import { CorrectionSheets } from './correction-sheets';
 import { LanguageSheet } from './language-sheet';
@@ -40,9 +39,8 @@ interface PreviewViewProps {
 
 export function PreviewView(props: PreviewViewProps) {
   const { fileName, preview, isImporting, importError, onImport } = props;
-  const { t } = useTranslation(['imports', 'common']);
+  const { t } = useTranslation('imports');
   const { dialogs } = useAdapters();
-  const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const [corrections, setCorrections] = useState<Corrections>(new Map());
   const [editedItem, setEditedItem] = useState<RowItem | null>(null);
@@ -50,23 +48,14 @@ export function PreviewView(props: PreviewViewProps) {
   const items = useMemo(() => buildListItems(preview.rows, preview.cards), [preview]);
   const summary = summarizePreview(preview, corrections);
 
-  function confirmAction(subject: 'discard' | 'repeat') {
-    return dialogs.confirm({
-      title: t(`${subject}.title`),
-      message: t(`${subject}.message`),
-      confirmLabel: t(`${subject}.confirm`),
-      cancelLabel: t('common:actions.cancel'),
-      isDestructive: subject === 'discard',
-    });
-  }
+  const discardText = t('discard', { returnObjects: true });
+  useLeaveConfirmation(corrections.size > 0, discardText);
 
   async function leavePreview(leave: () => void) {
-    if (corrections.size === 0 || (await confirmAction('discard'))) leave();
+    if (corrections.size === 0 || (await dialogs.confirm({ ...discardText, isDestructive: true }))) {
+      leave();
+    }
   }
-
-  usePreventRemove(corrections.size > 0, ({ data }) => {
-    void leavePreview(() => navigation.dispatch(data.action));
-  });
 
   function setCorrection(rowIndex: number, correction: Correction | null) {
     const updated = new Map(corrections);
@@ -81,7 +70,8 @@ export function PreviewView(props: PreviewViewProps) {
   }
 
   async function startImport() {
-    if (preview.previouslyImportedAt && !(await confirmAction('repeat'))) return;
+    const repeatText = t('repeat', { returnObjects: true });
+    if (preview.previouslyImportedAt && !(await dialogs.confirm(repeatText))) return;
     if (summary.needsLanguage) setIsAskingLanguage(true);
     else submitImport();
   }

@@ -1,11 +1,10 @@
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '@/adapters/adapters-context';
 import type { ScanMode } from '@/api';
 import { Banner } from '@/components/banner';
+import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
 import { useScanUpload, type ScanRequest } from '@/services/scans/use-scan-upload';
 
 import { CaptureView } from './capture-view';
@@ -17,9 +16,7 @@ import { UploadView } from './upload-view';
 const ADDITION_ROUTES = { binder: '/binder', wants: '/binder?view=wants' } as const;
 
 export function ScanScreen() {
-  const { t } = useTranslation(['scan', 'common']);
-  const { dialogs } = useAdapters();
-  const navigation = useNavigation();
+  const { t } = useTranslation('scan');
   const [mode, setMode] = useState<ScanMode>('page');
   const [reviewedRequest, setReviewedRequest] = useState<ScanRequest | null>(null);
   const [results, setResults] = useState<ScanResult[]>([]);
@@ -33,18 +30,9 @@ export function ScanScreen() {
     setAddition(null);
   });
 
-  usePreventRemove(
+  useLeaveConfirmation(
     results.some((result) => result.isSelected),
-    async ({ data }) => {
-      const isConfirmed = await dialogs.confirm({
-        title: t('leave.title'),
-        message: t('leave.message'),
-        confirmLabel: t('leave.confirm'),
-        cancelLabel: t('common:actions.cancel'),
-        isDestructive: true,
-      });
-      if (isConfirmed) navigation.dispatch(data.action);
-    },
+    t('leave', { returnObjects: true }),
   );
 
   function handleAdded(latestAddition: Addition) {

@@ -2,13 +2,11 @@
 
 import re
 
-from arrivage.binder.models import Condition
 from arrivage.core.errors import InvalidRequestError
 from arrivage.imports.matching.cards import CardMatch, CardMatcher
-from arrivage.imports.matching.names import TAG_PATTERN
 from arrivage.imports.matching.variants import combine_labels, resolve_variant, resolve_verbatim_variant
 from arrivage.imports.reading.cells import parse_trade_quantity
-from arrivage.imports.reading.entries import Entry
+from arrivage.imports.reading.entries import JAPANESE_SET_CODE_PATTERN, Entry
 from arrivage.imports.reading.formats import ImportFormat
 from arrivage.imports.schemas import ImportField, ImportRow, RowCorrection, RowReason, RowStatus
 
@@ -17,7 +15,6 @@ SEALED_PATTERN = re.compile(
     r"\b(box|boosters?|displays?|etb|coffret|tins?|bundle|collection|packs?|tripack|blisters?|decks?|case|pok[eé]box)\b",
     re.IGNORECASE,
 )
-JAPANESE_SET_CODE_PATTERN = re.compile(r"S\d+|(S|SM|SV)\d+[A-Z]", re.IGNORECASE)
 
 
 def match_entry(matcher: CardMatcher, entry: Entry) -> CardMatch:
@@ -51,10 +48,9 @@ def select_variant(matcher: CardMatcher, import_format: ImportFormat, entry: Ent
         return resolve_verbatim_variant(entry.variant_label, variants)
     reference = entry.reference
     # "Base Set (Shadowless)" and "Prize Pack Series Cards" name a variant.
-    is_mixed = matcher.resolve_set(reference.set_name).is_mixed and not entry.variant_label.count("·")
-    label = combine_labels(
-        entry.variant_label, [reference.set_name] if is_mixed else TAG_PATTERN.findall(reference.set_name)
-    )
+    resolution = matcher.resolve_set(reference.set_name)
+    has_more_precise_tag = resolution.is_mixed and "·" in entry.variant_label
+    label = combine_labels(entry.variant_label, () if has_more_precise_tag else resolution.tags)
     # A special print has its own Cardmarket product, and the row needs no label to name it.
     product_variants = [variant for variant in variants if variant.cardmarket_id == reference.cardmarket_id]
     if (
@@ -91,10 +87,10 @@ def build_row(
         variant=select_variant(matcher, import_format, entry, match.card.id)
         if match.card
         else entry.variant_label,
-        condition=entry.condition or Condition.NM,
-        unknown_condition=None if entry.condition else values[ImportField.CONDITION],
+        condition=entry.condition,
         language=entry.language,
         grade=entry.grade,
         is_wanted=entry.is_wanted,
         max_price_eur=entry.max_price_eur,
+        unreadable_cells=entry.unreadable_cells,
     )

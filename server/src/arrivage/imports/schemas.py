@@ -38,6 +38,7 @@ class ImportField(StrEnum):
     IS_PLAYSET = "is_playset"
     NORMAL_COUNT = "normal_count"
     FIRST_EDITION_COUNT = "first_edition_count"
+    HOLO_COUNT = "holo_count"
     REVERSE_COUNT = "reverse_count"
     SPECIAL_COUNT = "special_count"
 
@@ -81,6 +82,11 @@ class ImportOptions(ApiModel):
     corrections: list[RowCorrection] = Field([], max_length=MAX_CORRECTION_COUNT)
 
 
+class UnreadableCell(ApiModel):
+    field: ImportField
+    text: str
+
+
 class ImportRow(ApiModel):
     line_number: int
     status: RowStatus
@@ -94,11 +100,11 @@ class ImportRow(ApiModel):
     trade_quantity: int
     variant: str = Field(description="A variant key of the card, or the file's text.")
     condition: Condition
-    unknown_condition: str | None = Field(description="The file's text, when it was replaced by NM.")
     language: CardLanguage | None
     grade: str
     is_wanted: bool
     max_price_eur: Decimal | None
+    unreadable_cells: list[UnreadableCell] = Field(description="Their fields take the default value.")
 
 
 class ImportVariant(ApiModel):

@@ -56,7 +56,8 @@ class CardMatcher:
 
     def _match_card(self, reference: CardReference) -> CardMatch:
         resolution = self.resolve_set(reference.set_name)
-        if reference.number.denominator and not reference.set_name:
+        # A printed total, or a prefix such as "SWSH", stands in for the set.
+        if not reference.set_name and (reference.number.denominator or reference.number.key[:1].isalpha()):
             resolution = SetResolution(tuple(self.index.sets), is_mixed=True)
         cards = self._find_by_card_id(reference) or self._find_by_number(reference, resolution)
         if len(cards) != 1 and reference.cardmarket_id is not None:
@@ -99,7 +100,7 @@ class CardMatcher:
             for card in self._list_numbered_cards(resolution.set_ids, number.key)
             if number.denominator in self._list_denominators(card)
             or is_promo_set(self.index.sets[card.set_id])
-            or not card.number.isdigit()
+            or not number.key.isdigit()
         ]
         return self._filter_by_name(cards, reference) or self._find_in_related_sets(reference, resolution)
 
@@ -143,10 +144,11 @@ class CardMatcher:
         for set_id in set_ids:
             card_set = self.index.sets[set_id]
             number_keys = [number_key]
-            # "68" is SWSH068 in the set that the row names, and "SVP056" is 056.
-            if set_id == set_ids[0]:
+            # "68" is SWSH068 in the set that the row names, and "SVP FR 056" is 056.
+            if set_id == set_ids[0] and not is_reprint_set(card_set):
                 number_keys.append(self.index.number_prefixes.get(set_id, "") + number_key)
-                number_keys.append(number_key.removeprefix(card_set.abbreviation or "").removeprefix("EN"))
+                unprefixed_key = number_key.removeprefix(card_set.abbreviation or "")
+                number_keys.append(unprefixed_key.removeprefix("EN").removeprefix("FR"))
             if is_reprint_set(card_set) and set_id != set_ids[0] and number_key.isdigit():
                 continue
             found_cards = (self.index.cards_by_number.get((set_id, key)) for key in number_keys)
@@ -181,10 +183,12 @@ class CardMatcher:
         if any(namesake.set_id == card.set_id for namesake in namesakes):
             return False
         words = set(name_key.split())
-        if any(words <= set(key.split()) or words >= set(key.split()) for key in card_keys):
+        if any(words <= set(key.split()) for key in card_keys):
             return True
-        # "Latias" is not a typo for "Latios", because it is the name of another card.
-        return not namesakes and any(fuzz.ratio(name_key, key) >= MIN_NAME_SIMILARITY for key in card_keys)
+        # "Pikachu VMAX" is not "Pikachu", nor "Latias" a typo for "Latios": each names another card.
+        return not namesakes and any(
+            words >= set(key.split()) or fuzz.ratio(name_key, key) >= MIN_NAME_SIMILARITY for key in card_keys
+        )
 
     def _explain_failure(self, reference: CardReference, resolution: SetResolution) -> CardMatch:
         number = reference.number

@@ -7,6 +7,12 @@ from arrivage.cards.numbers import strip_leading_zeros
 from arrivage.core.text import normalize_text
 
 TAG_PATTERN = re.compile(r"[(\[]([^)\]]*)[)\]]")
+# Spreadsheets also have tags without brackets: "Pikachu Reverse", "Base Set 1st Edition".
+TRAILING_TAG_PATTERN = re.compile(
+    r"\s(reverse|holo|shadowless|1st edition|1[eè]?re [eé]dition|[eé]d(?:ition)? ?1"
+    r"|jap|jp|japonaise?|japanese|(?:psa|pca|bgs|cgc|ccc) ?\d+(?:[.,]5)?)\s*$",
+    re.IGNORECASE,
+)
 HASH_NUMBER_PATTERN = re.compile(r"#([\w/]+)\s*$")
 NUMBER_SUFFIX_PATTERN = re.compile(r" - [A-Za-z]*\d+[a-z]?(/\w+)?\s*$")
 NAME_SYMBOLS = str.maketrans(
@@ -15,7 +21,7 @@ NAME_SYMBOLS = str.maketrans(
 NAME_NOISE_PATTERN = re.compile(r"\b(basic|de base|delta species|and|et|(lv|niv) \d+)\b")
 NAME_SYNONYMS = {"mega": "m", "niv": "lv", "female": "f", "male": "m", "imposter": "impostor"}
 
-NUMBER_NOISE_PATTERN = re.compile(r"^(#|N[°º]|NO\.)|[.,]0+$|\s")
+NUMBER_NOISE_PATTERN = re.compile(r"^(#|N[°º]|NO\.)|[.,]0+$|\s|(?<=[A-Z])-(?=\d)")
 MONTH_PATTERNS = (
     "jan",
     "f[eé][bv]",
@@ -48,6 +54,16 @@ class ProductName(NamedTuple):
     number: str
 
 
+def split_tags(text: str) -> tuple[str, tuple[str, ...]]:
+    """Return `text` without its tags, and the tags."""
+    untagged_text = TAG_PATTERN.sub(" ", text)
+    trailing_tags: list[str] = []
+    while match := TRAILING_TAG_PATTERN.search(untagged_text):
+        trailing_tags.insert(0, match[1])
+        untagged_text = untagged_text[: match.start()]
+    return untagged_text.strip(), (*TAG_PATTERN.findall(text), *trailing_tags)
+
+
 def build_name_key(name: str) -> str:
     words = NAME_NOISE_PATTERN.sub("", normalize_text(TAG_PATTERN.sub(" ", name).translate(NAME_SYMBOLS)))
     return " ".join(NAME_SYNONYMS.get(word, word) for word in words.split())
@@ -55,11 +71,12 @@ def build_name_key(name: str) -> str:
 
 def parse_product_name(text: str) -> ProductName:
     """Split "Jolteon - 169 (Cosmos Holo)" or "Rubber Gloves [Reverse Holo] #156"."""
-    name = NUMBER_SUFFIX_PATTERN.sub("", TAG_PATTERN.sub(" ", text))
+    untagged_text, tags = split_tags(text)
+    name = NUMBER_SUFFIX_PATTERN.sub("", untagged_text)
     hash_number = HASH_NUMBER_PATTERN.search(name)
     return ProductName(
         key=build_name_key(name[: hash_number.start()] if hash_number else name),
-        tags=tuple(TAG_PATTERN.findall(text)),
+        tags=tags,
         number=hash_number[1] if hash_number else "",
     )
 

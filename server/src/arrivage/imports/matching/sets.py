@@ -11,12 +11,19 @@ from arrivage.cards.catalogue import CatalogueSet
 from arrivage.cards.numbers import strip_leading_zeros
 from arrivage.cards.set_codes import list_series_codes, list_set_codes
 from arrivage.core.text import normalize_text
-from arrivage.imports.matching.names import TAG_PATTERN
+from arrivage.imports.matching.names import split_tags
 from arrivage.imports.matching.set_aliases import MIXED_SET_NAMES, SET_ALIASES
 
 NOISE_PATTERN = re.compile(
     r"\b(black star|and|et|the|of|a|de|des|du|l|la|le|s"
     r"|pokemon|tcg|jcc|set|collection|cards?|cartes?)\b"
+)
+SYNONYMS = (
+    (re.compile(r"\bx (and |et )?y\b"), "xy"),
+    (re.compile(r"\bmc ?do\b"), "mcdonald"),
+    (re.compile(r"\b(or )?heart ?gold\b"), "heartgold"),
+    (re.compile(r"\b(argent )?soul ?silver\b"), "soulsilver"),
+    (re.compile(r"\bhgss(?= trainer kit| kit)"), "hs"),
 )
 SUBSET_PATTERN = re.compile(
     r" (Trainer Gallery|Galarian Gallery|Shiny Vault|Classic Collection|Unown Collection)$"
@@ -32,11 +39,16 @@ class SetResolution(NamedTuple):
     is_approximate: bool = False
     # The cards come from many sets, which `set_ids` lists.
     is_mixed: bool = False
+    # The part of the name that states a variant, as in "Base Set (Shadowless)".
+    tags: tuple[str, ...] = ()
 
 
 def build_set_key(name: str) -> str:
     """Ignore word order, plurals and filler words: "Promos X&Y" equals "XY Black Star Promos"."""
-    text = NOISE_PATTERN.sub(" ", re.sub(r"\bx (and |et )?y\b", "xy", normalize_text(name)))
+    text = normalize_text(name)
+    for pattern, replacement in SYNONYMS:
+        text = pattern.sub(replacement, text)
+    text = NOISE_PATTERN.sub(" ", text)
     words = {word.removesuffix("s") if len(word) > 4 else word for word in text.split()}
     return " ".join(sorted(words - {"promo"} if "mcdonald" in words else words))
 
@@ -87,17 +99,20 @@ class SetIndex:
         if text in self.sets:
             return SetResolution(self._add_subsets([text]))
         if any(name in normalize_text(text) for name in MIXED_SET_NAMES):
-            return SetResolution(tuple(self.sets), is_mixed=True)
+            return SetResolution(tuple(self.sets), is_mixed=True, tags=(text,))
         if build_set_key(text) == "promo":
             return SetResolution(self.promo_set_ids, is_mixed=True)
-        untagged_text = TAG_PATTERN.sub(" ", text).strip()
+        untagged_text, tags = split_tags(text)
         last_segment = SEGMENT_SEPARATOR_PATTERN.split(untagged_text, maxsplit=1)[-1]
         spellings = (text, untagged_text, last_segment, self.series_code_pattern.sub("", text))
         name_keys = [key for key in dict.fromkeys(map(build_set_key, spellings)) if key]
         if set_ids := next(filter(None, map(self.ids_by_name.get, name_keys)), None):
-            return SetResolution(self._add_subsets(set_ids))
+            # "5" in a Radiant Collection is RC5, and the catalogue has it beside the set's own card 5.
+            return SetResolution(
+                self._add_subsets(set_ids), is_approximate="radiant" in name_keys[0], tags=tags
+            )
         if set_ids := self.ids_by_code.get(build_code_key(untagged_text)):
-            return SetResolution(self._add_subsets(set_ids))
+            return SetResolution(self._add_subsets(set_ids), tags=tags)
         if kit_ids := self._find_trainer_kits(text):
             return SetResolution(kit_ids)
         for key in name_keys:
@@ -106,8 +121,9 @@ class SetIndex:
             )
             # "Base Set 2" resembles "Base Set", and shares card names with it.
             if match and re.findall(r"\d+", match[0]) == re.findall(r"\d+", key):
-                return SetResolution(self._add_subsets(self.ids_by_name[match[0]]), is_approximate=True)
-        return SetResolution()
+                set_ids = self.ids_by_name[match[0]]
+                return SetResolution(self._add_subsets(set_ids), is_approximate=True, tags=tags)
+        return SetResolution(tags=tags)
 
     def _find_trainer_kits(self, text: str) -> tuple[str, ...]:
         """The catalogue has a set per deck, which other apps merge: "XY Trainer Kit: Sylveon & Noivern"."""

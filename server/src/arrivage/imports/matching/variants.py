@@ -11,15 +11,16 @@ from arrivage.core.text import normalize_text
 CAMEL_CASE_PATTERN = re.compile(r"(?<=[a-z])(?=[A-Z])")
 # Other tags, such as "(Full Art)" or "(Secret)", describe the card that the number already identifies.
 VARIANT_TAG_PATTERN = re.compile(
-    r"holo|reverse|ball|pattern|stamp|edition|shadowless|1999|staff|pre-?release|calendar|league|prize pack"
-    r"|trick or trade|jumbo|center|exclusive\b",
+    r"holo|reverse|ball|pattern|stamp|[eé]dition|\b[eé]d ?1\b|shadowless|1999|staff|pre-?release|calendar"
+    r"|league|prize pack|trick or trade|jumbo|center|exclusive\b",
     re.IGNORECASE,
 )
 SYNONYMS = (
-    (re.compile(r"\b(first edition|1e?re edition|edition 1|ed ?1|1st ed)\b"), "1st edition"),
+    (re.compile(r"\b(first edition|1e?re( edition)?|edition 1|ed ?1|1st ed)\b"), "1st edition"),
     (re.compile(r"\b(poke|master|dusk|love|quick|friend|great) ball\b"), r"\1ball"),
-    (re.compile(r"\bnon (holo|foil)\w*"), "normal"),
-    (re.compile(r"\b(holofoil|foil|holographique|holographic)\b"), "holo"),
+    (re.compile(r"\bnon (holo|foil|reverse)\w*"), "normal"),
+    (re.compile(r"\b(rev|rh|inversee?)\b"), "reverse"),
+    (re.compile(r"\b(holofoil|foil|holographique|holographic|brillante)\b"), "holo"),
     (re.compile(r"\bprerelease\b"), "pre release"),
     (re.compile(r"\bcheeks\b"), "cheek"),
     (re.compile(r"\bprize pack( series)?( cards)?\b"), "player rewards program"),
@@ -29,7 +30,8 @@ SYNONYMS = (
     (re.compile(r"\bnormale\b"), "normal"),
     (
         re.compile(
-            r"\b(standard|regular|unlimited|illimitee?|pattern|symbol|promo|common|rare|stamp|stamped)\b"
+            r"\b(standard|regular|unlimited|illimitee?|edition 2|2e(me)? edition|pattern|symbol|promo"
+            r"|common|(ultra |secret )?rare|full art|alt art|alternative|stamp|stamped)\b"
         ),
         "",
     ),
@@ -63,6 +65,9 @@ def resolve_variant(label: str, variants: Sequence[CatalogueVariant]) -> str:
         return key
     words = split_label(label)
     qualifiers = words - FINISHES
+    # The label has a stamp and does not say which.
+    if not qualifiers and "stamp" in label.lower():
+        return label[:MAX_VARIANT_LENGTH]
     if not words:
         return variants[0].key
     # Apps disagree on the finish: a holo is "Normal" in some, and a Poké Ball reverse is a "Holo" in others.

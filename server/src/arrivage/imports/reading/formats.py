@@ -101,9 +101,9 @@ GENERIC_FORMAT = ImportFormat(
         "|N° de carte|N° carte|No|Num|Nr",
         "name": "Name|Card Name|Nom|Nom de la carte|Nom carte|Product Name|Carte|Card|Pokémon",
         "quantity": "Quantity|Quantité|Qty|Qté|Qt|Count|Amount|Copies"
-        "|Nombre|Nb|Exemplaires|Nombre d'exemplaires",
+        "|Nombre|Nb|Exemplaires|Nombre d'exemplaires|Quantité possédée|Possédée|Possédées|Possédé|Owned",
         "trade_quantity": "Trade Quantity|For Trade|Trade|À échanger|Échange",
-        "variant": "Variant|Variante|Version|Printing|Finish|Finition",
+        "variant": "Variant|Variante|Version|Printing|Finish|Finition|Édition",
         "condition": "Condition|État",
         "language": "Language|Langue|Lang",
         "grade": "Grade|Gradation",
@@ -114,6 +114,15 @@ GENERIC_FORMAT = ImportFormat(
         "is_first_edition": "First Edition|1st Edition|1re édition|1ère édition",
     },
 )
+
+# A spreadsheet with one count, or one check mark, per variant.
+VARIANT_COUNT_COLUMNS = {
+    "normal_count": "Normale|Normales|Normal",
+    "holo_count": "Holo|Holos",
+    "reverse_count": "Reverse|Reverses|Reverse Holo",
+    "first_edition_count": GENERIC_FORMAT.columns["is_first_edition"],
+    **GENERIC_FORMAT.columns,
+}
 
 FORMATS = (
     ImportFormat("Arrivage", "Identifiant Arrivage", GENERIC_FORMAT.columns, is_verbatim=True),
@@ -245,6 +254,7 @@ FORMATS = (
         owned_list_type="collection",
     ),
     ImportFormat("Dex", "Set|Number|Variant|Quantity", GENERIC_FORMAT.columns),
+    *(ImportFormat(None, header, VARIANT_COUNT_COLUMNS) for header in ("Normale", "Normales", "Normal")),
 )
 
 
