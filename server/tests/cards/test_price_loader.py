@@ -81,6 +81,24 @@ async def test_product_shared_by_two_cards_values_neither(load_values, sources):
     assert await load_values([variant("normal", 1)], {1: {"trend": 900}}) == {"normal": None}
 
 
+@pytest.mark.parametrize(
+    ("product_name", "expansion_id", "rival_name", "expected_value"),
+    [
+        pytest.param("Charizard Lv.76 [Fire Spin]", 7, "Charizard EX", "900.00", id="own name"),
+        pytest.param("Charizard EX [Fire Spin]", 7, "Charizard EX", None, id="rival's name"),
+        pytest.param("Charizard [Fire Spin]", 7, "Charizard", None, id="same names"),
+        pytest.param("Charizard [Fire Spin]", 8, "Charizard EX", None, id="other expansion"),
+    ],
+)
+async def test_shared_product_values_only_the_card_that_it_describes(
+    load_values, sources, product_name, expansion_id, rival_name, expected_value
+):
+    sources.add_card("sv01", "2", [variant("normal", 1)], names={"en": rival_name})
+    sources.publish_products(dict.fromkeys(OTHER_PRICES, ("Other", 7)) | {1: (product_name, expansion_id)})
+
+    assert await load_values([variant("normal", 1)], {1: {"trend": 900}}) == {"normal": expected_value}
+
+
 async def test_value_is_dated_in_the_guide_time_zone(load_values, collector):
     await load_values([variant("normal", 1)], {1: {"trend": 1}})
 

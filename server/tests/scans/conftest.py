@@ -2,8 +2,15 @@ import pytest
 
 from arrivage.cards.images import save_card_image
 from arrivage.scans.loader import load_scan_index
+from arrivage.scans.recognition import recognizer
 from tests.factories.cards import build_card, build_card_set, build_variant
 from tests.factories.scans import draw_card, encode_photo
+
+
+@pytest.fixture(autouse=True)
+def single_thread(monkeypatch):
+    """An idle OpenMP thread spins, which makes these small searches several times slower on a busy host."""
+    monkeypatch.setattr(recognizer, "THREAD_COUNT", 1)
 
 
 @pytest.fixture

@@ -30,6 +30,7 @@ class CardSources:
         self.files = {}
         self.failure_counts = Counter()
         self.requested_paths = []
+        self.publish_products({})
 
     def add_set(self, set_id, series_id="sv", languages=("fr", "en")):
         for language in languages:
@@ -67,8 +68,19 @@ class CardSources:
         }
         self.files["priceGuide/price_guide_6.json"] = json.dumps(guide).encode()
 
+    def publish_products(self, descriptions):
+        """`descriptions` maps a product id to its name and expansion id."""
+        products = [
+            {"idProduct": product_id, "name": name, "idExpansion": expansion_id}
+            for product_id, (name, expansion_id) in descriptions.items()
+        ]
+        self.files["productList/products_singles_6.json"] = json.dumps({"products": products}).encode()
+
     def write_dumps(self, directory):
-        contents = {"cardmarket/price_guide_6.json": self.files.get("priceGuide/price_guide_6.json", b"")}
+        contents = {
+            "cardmarket/price_guide_6.json": self.files.get("priceGuide/price_guide_6.json", b""),
+            "cardmarket/products_singles_6.json": self.files["productList/products_singles_6.json"],
+        }
         for kind, documents in (("sets", self.sets), ("cards", self.cards)):
             for language in documents:
                 lines = "\n".join(map(json.dumps, documents[language].values()))

@@ -40,14 +40,14 @@ export function CaptureView({ mode, onModeChange, onPhoto, previousScan }: Captu
       footer={
         <>
           <Button
-            variant={isCameraDenied ? 'secondary' : 'primary'}
+            variant={isOnline && !isCameraDenied ? 'primary' : 'secondary'}
             icon="camera-outline"
             label={t(previousScan ? `capture.next.${mode}` : 'capture.camera')}
             loading={source.isPending && source.variables === 'camera'}
             onPress={() => source.mutate('camera')}
           />
           <Button
-            variant={isCameraDenied ? 'primary' : 'secondary'}
+            variant={isOnline && isCameraDenied ? 'primary' : 'secondary'}
             icon="images-outline"
             label={t('capture.library')}
             loading={source.isPending && source.variables === 'library'}
@@ -87,6 +87,7 @@ export function CaptureView({ mode, onModeChange, onPhoto, previousScan }: Captu
           message={t('capture.offline')}
         />
       )}
+      {!isOnline && <SearchByNameButton variant="primary" />}
       {previousScan}
       <Panel tone="accent" style={styles.guide}>
         <FramingGuide mode={mode} />
@@ -97,7 +98,7 @@ export function CaptureView({ mode, onModeChange, onPhoto, previousScan }: Captu
           {t('capture.tips')}
         </Text>
       </Panel>
-      <SearchByNameButton />
+      {isOnline && <SearchByNameButton />}
     </Screen>
   );
 }

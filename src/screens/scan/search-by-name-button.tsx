@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 
-export function SearchByNameButton() {
+export function SearchByNameButton({ variant = 'text' }: { variant?: 'text' | 'primary' }) {
   const { t } = useTranslation('scan');
   return (
     <Button
-      variant="text"
+      variant={variant}
       icon="search"
       label={t('searchByName')}
       onPress={() => router.push('/cards/add')}

@@ -1,6 +1,5 @@
 """Values each variant from Cardmarket's public price guide."""
 
-from collections import defaultdict
 from datetime import date
 from decimal import Decimal
 from pathlib import Path
@@ -9,15 +8,17 @@ from typing import Annotated
 from pydantic import AwareDatetime, Field
 from sqlalchemy import ARRAY, Numeric, Text, case, func, literal, literal_column, select, update
 
-from arrivage.cards.models import CardVariant, PriceSeries
-from arrivage.cards.tcgdex import parse_document, read_gzip_file
+from arrivage.cards.models import Card, CardVariant, PriceSeries
+from arrivage.cards.shared_products import ProductClaim, ProductList, find_product_owners
+from arrivage.cards.tcgdex import DocumentT, parse_document, read_gzip_file
 from arrivage.core.downloads import download_bytes
 from arrivage.core.errors import DataSourceError
 from arrivage.core.resources import Resources
 from arrivage.core.schemas import ApiModel
 from arrivage.core.unit_of_work import UnitOfWork, open_unit_of_work
 
-GUIDE_FILE_NAME = "price_guide_6.json"
+GUIDE_PATH = "priceGuide/price_guide_6.json"
+PRODUCT_LIST_PATH = "productList/products_singles_6.json"
 MIN_VALUE_EUR = Decimal("0.01")
 # A guide is refused when it values less than these shares of the variants.
 MIN_SHARE_OF_LINKED_VARIANTS = 0.5
@@ -48,34 +49,41 @@ class PriceGuide(ApiModel):
     price_guides: list[ProductPrices]
 
 
-async def read_price_guide(resources: Resources, source_directory: Path | None) -> PriceGuide:
+async def read_cardmarket_file(
+    resources: Resources, source_directory: Path | None, document_class: type[DocumentT], url_path: str
+) -> DocumentT:
     if source_directory is not None:
-        path = source_directory / "cardmarket" / f"{GUIDE_FILE_NAME}.gz"
-        return parse_document(PriceGuide, read_gzip_file(path), path)
-    url = f"{resources.settings.cardmarket_url}/priceGuide/{GUIDE_FILE_NAME}"
-    return parse_document(PriceGuide, await download_bytes(resources.http_client, url), url)
+        path = source_directory / "cardmarket" / f"{Path(url_path).name}.gz"
+        return parse_document(document_class, read_gzip_file(path), path)
+    url = f"{resources.settings.cardmarket_url}/{url_path}"
+    return parse_document(document_class, await download_bytes(resources.http_client, url), url)
 
 
-async def compute_values(work: UnitOfWork, guide: PriceGuide) -> dict[tuple[str, str], Decimal | None]:
+async def list_product_claims(work: UnitOfWork) -> list[ProductClaim]:
+    rows = await work.session.execute(
+        select(CardVariant.cardmarket_id, Card.id, Card.set_id, Card.name_en)
+        .join(Card)
+        .where(CardVariant.cardmarket_id.is_not(None))
+        .distinct()
+    )
+    return list(map(ProductClaim._make, rows))
+
+
+async def compute_values(
+    work: UnitOfWork, guide: PriceGuide, product_list: ProductList
+) -> dict[tuple[str, str], Decimal | None]:
     """Return the value of each variant that has a Cardmarket product, by card id and key."""
+    owners = find_product_owners(await list_product_claims(work), product_list)
     rows = await work.session.execute(
         select(
             CardVariant.card_id, CardVariant.key, CardVariant.cardmarket_id, CardVariant.price_series
         ).where(CardVariant.cardmarket_id.is_not(None))
     )
-    variants = rows.all()
-    card_ids_by_product = defaultdict(set)
-    for variant in variants:
-        card_ids_by_product[variant.cardmarket_id].add(variant.card_id)
-    # A product that several cards claim is wrong for all but one of them, and the data does not say which.
-    prices_by_product = {
-        prices.id_product: prices
-        for prices in guide.price_guides
-        if len(card_ids_by_product.get(prices.id_product, ())) == 1
-    }
+    prices_by_product = {prices.id_product: prices for prices in guide.price_guides}
     values = {}
-    for variant in variants:
-        prices = prices_by_product.get(variant.cardmarket_id)
+    for variant in rows:
+        is_owner = owners.get(variant.cardmarket_id) == variant.card_id
+        prices = prices_by_product.get(variant.cardmarket_id) if is_owner else None
         series = variant.price_series
         values[variant.card_id, variant.key] = prices.get_value(series) if prices and series else None
     return values
@@ -133,10 +141,11 @@ async def save_values(
 
 
 async def load_prices(resources: Resources, source_directory: Path | None) -> str:
-    guide = await read_price_guide(resources, source_directory)
+    guide = await read_cardmarket_file(resources, source_directory, PriceGuide, GUIDE_PATH)
+    product_list = await read_cardmarket_file(resources, source_directory, ProductList, PRODUCT_LIST_PATH)
     guide_date = guide.created_at.date()
     async with open_unit_of_work(resources) as work:
-        values = await compute_values(work, guide)
+        values = await compute_values(work, guide, product_list)
         valued_count = sum(value is not None for value in values.values())
         await reject_implausible_guide(work, guide_date, valued_count)
         changed_count = await save_values(work, values, guide_date)

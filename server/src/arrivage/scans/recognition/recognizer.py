@@ -28,7 +28,7 @@ _SEARCH_PASSES = {
     ScanMode.PAGE: (SearchPass(860, 1500, 4000, 60), SearchPass(1200, 2500, 6000, 60)),
 }
 # Both libraries default to every core of the host, which starves the other processes for little gain.
-_THREAD_COUNT = 2
+THREAD_COUNT = 2
 _MIN_PHOTO_SIDE = 48
 _MAX_PHOTO_ASPECT_RATIO = 12
 _MAX_ALTERNATIVE_COUNT = 8
@@ -56,8 +56,8 @@ def recognize_cards(index: CardIndex, image: Array, mode: ScanMode) -> list[Reco
     """Return the cards of the BGR `image` in reading order."""
     if min(image.shape[:2]) < max(_MIN_PHOTO_SIDE, max(image.shape) / _MAX_PHOTO_ASPECT_RATIO):
         return []
-    cv2.setNumThreads(_THREAD_COUNT)
-    faiss.omp_set_num_threads(_THREAD_COUNT)
+    cv2.setNumThreads(THREAD_COUNT)
+    faiss.omp_set_num_threads(THREAD_COUNT)
     photo = PhotoPyramid(image)
     max_count = MAX_CARD_COUNTS[mode]
     groups = CardDetector(index, image, photo).detect_cards(_SEARCH_PASSES[mode], max_count)
