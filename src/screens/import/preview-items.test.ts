@@ -53,7 +53,9 @@ test('unreadable cells of matched rows are counted per field', () => {
     buildRow(status, { lineNumber, unreadableCells: [{ field: 'max_price', text: '$10' }] }),
   );
 
-  expect(groupUnreadableCells(rows)).toEqual([{ field: 'max_price', text: '$10', line: 1, count: 2 }]);
+  expect(groupUnreadableCells(rows)).toEqual([
+    { field: 'max_price', text: '$10', line: 1, count: 2 },
+  ]);
 });
 
 test.each([

@@ -1,4 +1,11 @@
-import type { ImportCard, ImportPreview, ImportRow, RowCorrection, RowStatus, UnreadableCell } from '@/api';
+import type {
+  ImportCard,
+  ImportPreview,
+  ImportRow,
+  RowCorrection,
+  RowStatus,
+  UnreadableCell,
+} from '@/api';
 
 const SECTION_ORDER: RowStatus[] = ['unmatched', 'matched', 'skipped'];
 

@@ -90,7 +90,9 @@ export function PreviewOverview({ preview, summary, onEditColumns }: PreviewOver
           tone="warning"
           title={t('unreadable.title', { field: t(`fields.${field}`), text })}
           message={`${t('unreadable.location', { count, line })} ${t(
-            field === 'condition' || field === 'language' ? `unreadable.${field}` : 'unreadable.other',
+            field === 'condition' || field === 'language'
+              ? `unreadable.${field}`
+              : 'unreadable.other',
           )}`}
         />
       ))}

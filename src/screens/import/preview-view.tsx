@@ -52,7 +52,10 @@ export function PreviewView(props: PreviewViewProps) {
   useLeaveConfirmation(corrections.size > 0, discardText);
 
   async function leavePreview(leave: () => void) {
-    if (corrections.size === 0 || (await dialogs.confirm({ ...discardText, isDestructive: true }))) {
+    if (
+      corrections.size === 0 ||
+      (await dialogs.confirm({ ...discardText, isDestructive: true }))
+    ) {
       leave();
     }
   }

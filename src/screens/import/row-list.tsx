@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/divider';
+import { RecyclingList } from '@/components/recycling-list';
 import { SectionTitle } from '@/components/section-title';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
@@ -39,7 +39,7 @@ export function RowList({ items, header, renderRow }: RowListProps) {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (item.type === 'section' ? item.status : String(item.rowIndex))}

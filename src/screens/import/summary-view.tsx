@@ -78,10 +78,12 @@ export function SummaryView({ result, cards }: { result: ImportResult; cards: Im
               </Row>
             )}
             <MetricStrip
-              metrics={metrics.filter(({ count }) => count > 0).map(({ key, count }) => ({
-                label: t(`metrics.${key}`, { count }),
-                value: formatInteger(count),
-              }))}
+              metrics={metrics
+                .filter(({ count }) => count > 0)
+                .map(({ key, count }) => ({
+                  label: t(`metrics.${key}`, { count }),
+                  value: formatInteger(count),
+                }))}
             />
           </>
         }
