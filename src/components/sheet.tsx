@@ -16,6 +16,7 @@ import { hideToast } from '@/stores/toast-store';
 
 import { IconButton } from './icon-button';
 import { Row } from './row';
+import { useBackgroundHiding } from './sheet-provider';
 import { Text } from './text';
 
 export const IsInSheetContext = createContext(false);
@@ -65,6 +66,7 @@ export function Sheet({ visible, onClose, fullHeight = false, ...props }: SheetP
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   useAndroidBack(visible, onClose);
+  useBackgroundHiding(visible);
 
   // The last visible content stays on screen during the closing animation.
   const [content, setContent] = useState(props);

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { EmptyState } from '@/components/empty-state';
 import { StackHeader } from '@/components/header';
+import { RecyclingList } from '@/components/recycling-list';
 import { Screen } from '@/components/screen';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -51,7 +51,7 @@ export function OutboxScreen() {
           action={{ label: t('emptyAction'), onPress: () => router.dismissTo('/') }}
         />
       ) : (
-        <FlashList
+        <RecyclingList
           data={failedWritesFirst}
           keyExtractor={(write) => write.id}
           renderItem={({ item }) => (

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
@@ -8,6 +7,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { SheetProvider } from '@/components/sheet-provider';
 import { ToastHost } from '@/components/toast-host';
 import { fontAssets } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
@@ -40,7 +40,7 @@ export function RootLayout() {
       <StatusBar style="light" />
       <ThemeProvider value={navigationTheme}>
         <QueryClientProvider client={signedOutQueryClient}>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <Stack screenOptions={STACK_OPTIONS}>
               <Stack.Protected guard={isSignedIn}>
                 <Stack.Screen name="(signed-in)" />
@@ -50,7 +50,7 @@ export function RootLayout() {
                 <Stack.Screen name="onboarding" />
               </Stack.Protected>
             </Stack>
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </QueryClientProvider>
       </ThemeProvider>
       <ToastHost />

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { SheetProvider } from '@/components/sheet-provider';
 import { AccountContext } from '@/services/account/account-context';
 import { useOpenAccount } from '@/services/account/use-open-account';
 import { currentUserQuery } from '@/services/users/current-user';
@@ -31,9 +31,9 @@ function AccountProviders({ session }: { session: Session }) {
     <AccountContext value={account}>
       <QueryClientProvider client={account.queryClient}>
         {/* A sheet renders at its provider, so it sees only the contexts above this line. */}
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <CurrentUserGate />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </QueryClientProvider>
     </AccountContext>
   );

@@ -1,23 +1,22 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
 import { AlertBanner } from '@/screens/alerts/alert-banner';
 import { useMarkOpenedAlertRead } from '@/screens/alerts/use-mark-opened-alert-read';
 import { useAccount } from '@/services/account/account-context';
 import { features } from '@/services/account/features';
-import { useIncomingShare } from '@/services/imports/use-incoming-share';
 import { startLiveUpdates } from '@/services/socket/live-updates';
 import { useCurrentUser } from '@/services/users/current-user';
 
 import { STACK_OPTIONS } from './stack-options';
+import { useExternalNavigation } from './use-external-navigation';
 import { useRefusedWriteToast } from './use-refused-write-toast';
 
 /** A component of its own, so that a route change or a queued write does not render the stack again. */
 function AccountEffects() {
   const account = useAccount();
   useEffect(() => startLiveUpdates(account, features), [account]);
-  useEffect(() => account.adapters.notifications.onOpen((path) => router.push(path)), [account]);
-  useIncomingShare();
+  useExternalNavigation();
   useMarkOpenedAlertRead();
   useRefusedWriteToast();
   return null;

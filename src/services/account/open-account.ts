@@ -50,5 +50,4 @@ export async function openAccount(
 export async function deleteAccountData(account: Account): Promise<void> {
   await account.close();
   await account.adapters.sqlite.delete(getDatabaseFileName(account.userId));
-  await account.adapters.notifications.clearAll();
 }

@@ -69,9 +69,14 @@ export async function persistQueryCache(
 export function connectDeviceState(): void {
   onlineManager.setEventListener((setOnline) => {
     const handleState = (state: NetworkState) => setOnline(state.isConnected !== false);
-    void getNetworkStateAsync().then(handleState);
-    const subscription = addNetworkStateListener(handleState);
-    return () => subscription.remove();
+    const refreshState = () => void getNetworkStateAsync().then(handleState);
+    refreshState();
+    const subscriptions = [
+      addNetworkStateListener(handleState),
+      // Android reports a background app's blocked network as disconnected, with no event afterwards.
+      AppState.addEventListener('change', (state) => state === 'active' && refreshState()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   });
 
   focusManager.setEventListener((setFocused) => {

@@ -8,6 +8,9 @@ import type { Account } from './account-context';
 import { features } from './features';
 import { openAccount } from './open-account';
 
+// expo-sqlite shares one connection per file, so a late close would break the next opening.
+let previousClosing: Promise<void> = Promise.resolve();
+
 /** Keeps the account of `session` open while the component is mounted; null while it opens. */
 export function useOpenAccount(session: Session): Account | null {
   const adapters = useAdapters();
@@ -15,7 +18,7 @@ export function useOpenAccount(session: Session): Account | null {
   const [error, setError] = useState<unknown>(null);
 
   useEffect(() => {
-    const opening = openAccount(session, adapters, features);
+    const opening = previousClosing.then(() => openAccount(session, adapters, features));
     opening.then((openedAccount) => {
       const { signedInUser } = useSessionStore.getState();
       if (signedInUser?.id === session.userId) {
@@ -23,7 +26,16 @@ export function useOpenAccount(session: Session): Account | null {
       }
       setAccount(openedAccount);
     }, setError);
-    return () => void opening.then((openedAccount) => openedAccount.close(), setError);
+    return () => {
+      // Android also unmounts the app when it destroys the activity, and reminders must survive that.
+      const hasSessionEnded = useSessionStore.getState().session?.token !== session.token;
+      previousClosing = opening
+        .then(async (openedAccount) => {
+          await openedAccount.close();
+          if (hasSessionEnded) await adapters.notifications.clearAll();
+        })
+        .catch(setError);
+    };
   }, [session, adapters]);
 
   if (error) throw error;
