@@ -15,6 +15,7 @@ from arrivage.auth.router import router as auth_router
 from arrivage.binder.router import router as binder_router
 from arrivage.cards.router import router as cards_router
 from arrivage.core.body_limit import BodyLimitMiddleware
+from arrivage.core.cache_control import NoStoreMiddleware
 from arrivage.core.error_responses import ErrorResponse, handle_error
 from arrivage.core.errors import ApiError
 from arrivage.core.logs import RequestLogMiddleware
@@ -84,6 +85,7 @@ def create_app(resources: Resources) -> FastAPI:
         app.include_router(router)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     if resources.settings.cors_origins:
         app.add_middleware(

@@ -171,3 +171,9 @@ async def test_unsent_code_keeps_previous_code_valid(request_code, request_code_
     await request_code_during_outage()
 
     assert await submit_code(code) == "registration_required"
+
+
+async def test_email_with_encoded_word_is_refused(client):
+    response = await client.post("/auth/email/code", json={"email": "=?utf-8?q?alex?=@example.com"})
+
+    assert response.status_code == 422

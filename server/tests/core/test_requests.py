@@ -98,3 +98,7 @@ def test_exception_logged_by_library_has_no_email_or_coordinates(restore_logging
 
 async def test_readiness_reports_redis(client):
     assert (await client.get("/health/ready")).json() == {"isRedisReachable": True}
+
+
+async def test_response_is_not_cacheable(collector):
+    assert (await collector.get("/me")).headers["Cache-Control"] == "no-store"

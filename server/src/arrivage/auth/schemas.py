@@ -6,7 +6,15 @@ from arrivage.core.events import Event
 from arrivage.core.schemas import ApiModel, Language
 from arrivage.users.schemas import NewProfile, Profile
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    # A mail header would decode an RFC 2047 encoded word, and so name another recipient.
+    if "=?" in email:
+        raise ValueError("must not contain an encoded word")
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 OpaqueToken = Annotated[str, Field(pattern=r"^[A-Za-z0-9._=-]+$", max_length=4000)]
 
 
