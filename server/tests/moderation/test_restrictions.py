@@ -1,8 +1,19 @@
-import pytest
+import asyncio
 
+import pytest
+from sqlalchemy import select, text
+
+from arrivage.core.unit_of_work import open_unit_of_work
+from arrivage.moderation.restrictions import set_restriction
+from arrivage.moderation.schemas import RestrictionType
+from arrivage.trades.models import Offer
 from tests.factories.moderation import add_restriction, list_log, remove_restriction, report_abuse
 from tests.factories.prices import build_sighting
 from tests.factories.restocks import post_report
+
+SELECT_WAITING_PROCESSES = text(
+    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 @pytest.fixture
@@ -67,6 +78,19 @@ async def test_restored_report_returns_with_its_prices(moderator, collector, sto
     assert await list_medians(collector, store) == ["60.00"]
 
 
+async def test_restored_report_leaves_its_separately_hidden_price(
+    moderator, collector, store, report_id, clock
+):
+    (price,) = (await moderator.get(f"/moderation/stores/{store.id}")).json()["prices"]
+    await add_restriction(moderator, "price", price["id"])
+    clock.advance(minutes=1)
+    await add_restriction(moderator, "restock_report", report_id)
+
+    await remove_restriction(moderator, "restock_report", report_id)
+
+    assert await list_medians(collector, store) == []
+
+
 async def test_hidden_price_leaves_median(moderator, collector, store, target_ids):
     await add_restriction(moderator, "price", target_ids["price"])
 
@@ -115,6 +139,17 @@ async def test_suspension_cancels_open_offers(moderator, trade):
     await add_restriction(moderator, "account", trade.alex.user.id)
 
     assert (await trade.get_offer(trade.camille))["status"] == "cancelled"
+
+
+async def test_offer_that_races_with_suspension_is_not_left_open(moderator, trade, resources, fetch_all):
+    async with open_unit_of_work(resources) as work:
+        await set_restriction(work, moderator.user, RestrictionType.ACCOUNT, trade.alex.user.id, "Spam")
+        proposal = asyncio.create_task(trade.propose())
+        while not (proposal.done() or await fetch_all(SELECT_WAITING_PROCESSES)):
+            pass
+    await proposal
+
+    assert await fetch_all(select(Offer.status)) == ["cancelled"]
 
 
 async def test_reinstated_user_is_admitted(moderator, collector, create_client):

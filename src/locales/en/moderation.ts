@@ -241,7 +241,8 @@ export const moderation: typeof french = {
     add: 'Add a product',
     edit: 'Edit product',
     rrpHint: 'Without an RRP, prices can’t be compared.',
-    estimated: 'This price is an estimate. A new one counts as official.',
+    estimated: 'This price is an estimate until it is changed or confirmed.',
+    confirmRrp: 'Confirm this price',
   },
   store: {
     open: 'View store',

@@ -82,7 +82,7 @@ export const moderation = {
     lat: 'Latitude',
     lng: 'Longitude',
     type: 'Type de produit',
-    set_name: 'Extension',
+    set_name: 'Série',
     rrp_eur: 'Prix conseillé',
     ean: 'Code-barres',
     listed: 'Au catalogue',
@@ -230,7 +230,7 @@ export const moderation = {
     },
     products: {
       label: 'Produits',
-      search: 'Nom ou extension',
+      search: 'Nom ou série',
       emptyTitle: 'Aucun produit trouvé',
       emptyMessage: 'Vérifiez l’orthographe, ou ajoutez-le au catalogue.',
     },
@@ -239,7 +239,8 @@ export const moderation = {
     add: 'Ajouter un produit',
     edit: 'Modifier le produit',
     rrpHint: 'Sans prix conseillé, aucun écart ne s’affiche.',
-    estimated: 'Ce prix est une estimation. Un nouveau prix devient officiel.',
+    estimated: 'Ce prix est une estimation, tant qu’il n’est ni modifié ni confirmé.',
+    confirmRrp: 'Confirmer ce prix conseillé',
   },
   store: {
     open: 'Voir la fiche',

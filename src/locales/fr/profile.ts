@@ -12,7 +12,7 @@ export const profile = {
   },
   groups: { settings: 'Réglages', activity: 'Mon activité', account: 'Mon compte' },
   rows: {
-    alerts: 'Notifications',
+    alerts: 'Mes alertes',
     alertRadius: '{{radiusKm}} km',
     language: 'Langue',
     blockedUsers: 'Personnes bloquées',

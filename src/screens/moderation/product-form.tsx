@@ -1,4 +1,5 @@
 import { useForm } from '@tanstack/react-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CatalogueProduct } from '@/api';
@@ -7,6 +8,8 @@ import { Button } from '@/components/button';
 import { ChipGroup } from '@/components/chip-group';
 import { FieldError } from '@/components/field-error';
 import { PriceField } from '@/components/price-field';
+import { RowGroup } from '@/components/row-group';
+import { SwitchRow } from '@/components/switch-row';
 import { TextField } from '@/components/text-field';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFormat } from '@/hooks/use-format';
@@ -36,6 +39,7 @@ export function ProductForm({ product, onDone }: ProductFormProps) {
   const creation = useAddProduct(callbacks);
   const update = useEditProduct(callbacks);
   const { isPending, error } = product ? update : creation;
+  const [isRrpConfirmed, setIsRrpConfirmed] = useState(false);
 
   const defaultValues = {
     name: product?.name ?? '',
@@ -52,8 +56,12 @@ export function ProductForm({ product, onDone }: ProductFormProps) {
         setName: value.setName.trim() || null,
         rrpEur: rrpCents === null ? null : convertCentsToDecimal(rrpCents),
       };
-      if (!product) creation.mutate(body);
-      else update.mutate({ id: product.id, ...selectEditedFields(body, value, defaultValues) });
+      if (!product) return creation.mutate(body);
+      update.mutate({
+        id: product.id,
+        ...selectEditedFields(body, value, defaultValues),
+        ...(isRrpConfirmed && { rrpEur: body.rrpEur }),
+      });
     },
   });
 
@@ -70,6 +78,7 @@ export function ProductForm({ product, onDone }: ProductFormProps) {
       <form.Field name="type">
         {(field) => (
           <ChipGroup
+            showLabel
             accessibilityLabel={t('fields.type')}
             options={zProductType.options.map((type) => ({
               value: type,
@@ -99,6 +108,15 @@ export function ProductForm({ product, onDone }: ProductFormProps) {
           />
         )}
       </form.Field>
+      {product?.rrpEstimated && (
+        <RowGroup>
+          <SwitchRow
+            title={tModeration('product.confirmRrp')}
+            value={isRrpConfirmed}
+            onChange={setIsRrpConfirmed}
+          />
+        </RowGroup>
+      )}
       <FieldError message={error && getErrorMessage(error)} />
       <Button
         label={t('common:actions.save')}

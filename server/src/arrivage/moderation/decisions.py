@@ -65,10 +65,11 @@ async def _decide_correction(
             )
         )
     if decision.approved:
-        await apply_correction(work, correction_id)
-        if isinstance(target, RestockReport) and correction.field is CorrectionField.VALIDITY:
-            hidden_report = await set_report_and_prices_hidden(work, target, is_hidden=True)
+        if correction.field is CorrectionField.VALIDITY:
+            report = await lock_row(work, RestockReport, correction.target_id)
+            hidden_report = await set_report_and_prices_hidden(work, report, is_hidden=True)
             record_action(work, moderator, AuditAction.HIDDEN, hidden_report)
+        await apply_correction(work, correction_id)
     else:
         await reject_correction(work, correction_id, decision.reason or "")
     is_creation = correction.field is CorrectionField.CREATION

@@ -6,12 +6,12 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Subquery, and_, func, literal, or_, select, tuple_, union_all
-from sqlalchemy.exc import NoResultFound
 
 from arrivage.core.pagination import decode_cursor, split_page
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.corrections.models import Correction, CorrectionField, CorrectionStatus, CorrectionTarget
 from arrivage.moderation.audit import CURSOR_ADAPTER
+from arrivage.moderation.queue_context import fetch_context
 from arrivage.moderation.queue_items import build_item
 from arrivage.moderation.schemas import QueueCounts, QueueItemKind, QueuePage, QueueSection
 from arrivage.restocks.models import RestockReport, UrlStatus
@@ -119,9 +119,11 @@ async def list_items(
     rows, next_cursor = split_page(
         (await work.session.execute(statement)).all(), limit, lambda row: (row.queued_at, row.id)
     )
+    context = await fetch_context(work, [row.id for row in rows])
     items = []
     for row in rows:
         # A concurrent account deletion or decision can remove the row between the two reads.
-        with suppress(NoResultFound):
-            items.append(await build_item(work, QueueItemKind(row.kind), row.id, row.queued_at))
+        with suppress(KeyError):
+            if item := build_item(context, QueueItemKind(row.kind), row.id, row.queued_at):
+                items.append(item)
     return QueuePage(items=items, next_cursor=next_cursor)

@@ -20,6 +20,7 @@ from arrivage.safety.models import AbuseReport
 from arrivage.stores.models import Store
 from arrivage.trades.models import Message
 from arrivage.trades.withdrawal import cancel_open_offers, set_message_hidden
+from arrivage.users.account_lock import lock_account
 from arrivage.users.models import Role, User
 from arrivage.users.sessions import revoke_all_sessions
 
@@ -63,12 +64,14 @@ async def set_restriction(
 async def set_report_and_prices_hidden(
     work: UnitOfWork, report: RestockReport, *, is_hidden: bool
 ) -> AuditTarget:
-    """The prices that were entered with a report share its author, store and time."""
+    """The prices entered with a report share its author, store and time. One hidden on its own stays so."""
+    previous_hidden_at = report.hidden_at
     await set_report_hidden(work, report, hidden=is_hidden)
     await work.session.execute(
         update(PriceSighting)
         .filter_by(store_id=report.store_id, reporter_id=report.reporter_id, created_at=report.created_at)
         .where(PriceSighting.product_id.in_(select(RestockProduct.product_id).filter_by(report_id=report.id)))
+        .where(PriceSighting.hidden_at.is_not_distinct_from(previous_hidden_at))
         .values(hidden_at=report.hidden_at)
     )
     store = await work.session.get_one(Store, report.store_id)
@@ -130,6 +133,7 @@ async def _restrict_display_name(work: UnitOfWork, user_id: UUID, *, is_hidden: 
 
 
 async def _restrict_account(work: UnitOfWork, user_id: UUID, reason: str | None) -> AuditTarget | None:
+    await lock_account(work, user_id, is_exclusive=True)
     user = await lock_row(work, User, user_id)
     if (user.suspended_at is None) == (reason is None):
         return None

@@ -1,7 +1,7 @@
 """Orders a user's writes against the deletion or suspension of their account.
 
 The lock is advisory because its queue is fair: overlapping writes cannot starve a suspension, as they
-could with a shared row lock. Take it before any row lock, and read the user afterwards.
+could with a shared row lock. Take it before locking or reading the user.
 """
 
 from uuid import UUID
