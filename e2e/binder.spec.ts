@@ -86,7 +86,7 @@ test('a set offers its duplicates and wants its missing cards', async ({ createU
   const page = await openApp(user, '/sets/demo1');
 
   await pressButton(page, 'Proposer mes 2 doubles à l’échange');
-  await pressButton(page, 'Ajouter 39 manquantes aux recherches');
+  await pressButton(page, 'Ajouter 39 manquantes aux recherchées');
 
   await expect(async () => {
     const { entries } = await user.api.getBinderPage();

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime, time, timedelta
 from decimal import Decimal
+from itertools import combinations, product
 from uuid import UUID
 
 from arrivage.core.clock import PARIS
@@ -33,15 +34,26 @@ def build_lines(copies: Sequence[AvailableCopy]) -> list[OfferLineInput]:
     return [OfferLineInput(**dict(copy) | {"card_id": copy.card.id, "quantity": 1}) for copy in copies]
 
 
+def sum_values(copies: Sequence[AvailableCopy]) -> Decimal:
+    variants = (variant for copy in copies for variant in copy.card.variants if variant.key == copy.variant)
+    return sum((variant.value_eur or Decimal(0) for variant in variants), Decimal(0))
+
+
+def list_selections(copies: Sequence[AvailableCopy]) -> list[Sequence[AvailableCopy]]:
+    """Every choice of two or three `copies`, or all of them if there are fewer."""
+    return [*combinations(copies, 2), *combinations(copies, 3)] or [copies]
+
+
 async def build_terms(
     work: UnitOfWork, sender: User, recipient: User, cash_eur: int, message: str
 ) -> TermsInput:
     options = await get_trade_options(work, sender, recipient.id, None)
+    give, receive = min(
+        product(list_selections(options.give), list_selections(options.receive)),
+        key=lambda swap: abs(sum_values(swap[0]) + cash_eur - sum_values(swap[1])),
+    )
     return TermsInput(
-        give=build_lines(options.give[-4:][:2]),
-        receive=build_lines(options.receive[-4:][:3]),
-        cash_eur=Decimal(cash_eur),
-        message=message,
+        give=build_lines(give), receive=build_lines(receive), cash_eur=Decimal(cash_eur), message=message
     )
 
 
@@ -52,20 +64,26 @@ class Script:
     work: UnitOfWork
     end_time: datetime
     offer_id: UUID = field(init=False)
+    terms: TermsInput = field(init=False)
 
     async def propose(
         self, hours_ago: int, sender: User, recipient: User, cash_eur: int, message: str
     ) -> None:
         self.work.now = self.end_time - timedelta(hours=hours_ago)
-        terms = await build_terms(self.work, sender, recipient, cash_eur, message)
-        new_offer = NewOffer(**dict(terms), recipient_id=recipient.id)
+        self.terms = await build_terms(self.work, sender, recipient, cash_eur, message)
+        new_offer = NewOffer(**dict(self.terms), recipient_id=recipient.id)
         self.offer_id = (await offers.create_offer(self.work, sender, new_offer)).id
 
-    async def counter(self, sender: User, recipient: User, cash_eur: int, message: str) -> None:
-        terms = await build_terms(self.work, sender, recipient, cash_eur, message)
-        await offers.counter_offer(
-            *await self.start_step(sender), CounterOffer(**dict(terms), revision_number=1)
+    async def counter(self, sender: User, cash_eur: int, message: str) -> None:
+        """Keeps the cards and changes the cash."""
+        counter_offer = CounterOffer(
+            give=self.terms.receive,
+            receive=self.terms.give,
+            cash_eur=Decimal(cash_eur),
+            message=message,
+            revision_number=1,
         )
+        await offers.counter_offer(*await self.start_step(sender), counter_offer)
 
     async def send_message(self, sender: User, body: str) -> None:
         await messages.send_message(*await self.start_step(sender), NewMessage(body=body))
@@ -112,8 +130,8 @@ async def seed_trades(work: UnitOfWork) -> None:
     await script.propose(30, ines, alex, 0, "Je retente ma chance, avec plus de temps cette fois.")
     await offers.accept_offer(*await script.start_step(alex), revision_number=1)
 
-    await script.propose(26, alex, camille, 0, "Bonjour ! J’ai deux cartes de votre liste.")
-    await script.counter(camille, alex, -5, "Avec 5 € en plus, c’est parfait pour moi.")
+    await script.propose(26, alex, camille, 0, "Bonjour ! J’ai plusieurs cartes de votre liste.")
+    await script.counter(camille, -5, "Avec 5 € en plus, c’est parfait pour moi.")
     await offers.accept_offer(*await script.start_step(alex), revision_number=2)
     work.now = script.end_time - timedelta(hours=1)
     await script.send_message(camille, "Ça me va ! Elles sont sous sleeve depuis l’ouverture.")
@@ -122,7 +140,7 @@ async def seed_trades(work: UnitOfWork) -> None:
     await script.start_step(alex)
 
     await script.propose(5, alex, margaux, 0, "Bonjour Margaux, un échange à la Part-Dieu ?")
-    await script.counter(margaux, alex, -3, "D’accord si vous ajoutez 3 €.")
+    await script.counter(margaux, -3, "D’accord si vous ajoutez 3 €.")
 
     await script.propose(2, yanis, alex, 0, "Salut ! Je suis dans le quartier, dispo ce soir.")
     await script.propose(3, ines, camille, 4, "Bonjour Camille, vos cartes sont-elles toujours disponibles ?")

@@ -110,6 +110,13 @@ test('empty, loading and error states', async ({ createUser, openApp }) => {
   await captureWithText(page, 'Proposer un échange', 'propose-loading');
 });
 
+test('nearby collectors of a card', async ({ createUser, openApp }) => {
+  const { alex, camilleCard } = await createTraders(createUser);
+  const page = await openApp(alex, `/cards/${camilleCard.id}`);
+  await page.getByText(/propose(nt)? cette carte/).scrollIntoViewIfNeeded();
+  await captureWithText(page, 'Près de chez vous', 'nearby-collectors');
+});
+
 test('no meeting place nearby', async ({ createUser, openApp }) => {
   const { alex, createOffer } = await createTraders(createUser);
   const page = await openApp(alex, (await createOffer({ isAccepted: true })).route);
@@ -117,5 +124,5 @@ test('no meeting place nearby', async ({ createUser, openApp }) => {
   const headers = { 'Access-Control-Allow-Origin': '*' };
   await page.route('**/meeting-places', (route) => route.fulfill({ json: [], headers }));
   await getButton(page, 'Fixer le rendez-vous').click();
-  await captureWithText(page, 'Suggérer un magasin', 'meeting-empty');
+  await captureWithText(page, 'Proposer un magasin', 'meeting-empty');
 });

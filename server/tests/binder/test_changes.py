@@ -65,6 +65,13 @@ async def test_trade_quantity_stays_between_zero_and_the_quantity(collector, del
     assert list_quantities(response) == [(2, expected)]
 
 
+async def test_offering_duplicates_from_two_devices_keeps_one_copy(collector):
+    offer = build_item_change("a", 0, tradeQuantityDelta=2, minKeptQuantity=1)
+    await post_items(collector, build_item_change("a", 3), offer)
+
+    assert list_quantities(await post_items(collector, offer)) == [(3, 2)]
+
+
 def build_move(count, condition):
     """Moves `count` near-mint copies to `condition`."""
     source = {"variant": "normal", "condition": "NM", "language": "fr"}

@@ -86,6 +86,13 @@ describe('offering duplicates', () => {
     ).toEqual([]);
   });
 
+  test('keeps one copy when another device has already offered them', () => {
+    const edits = buildDuplicateEdits([{ card, items: [buildItem({ quantity: 3 })], want: null }]);
+    const offeredItem = buildItem({ quantity: 3, tradeQuantity: 2 });
+
+    expect(applyEdits([offeredItem], edits)).toEqual([offeredItem]);
+  });
+
   test('leaves graded copies out', () => {
     expect(offerDuplicates(buildItem({ grade: 'PSA 10', quantity: 2 }))).toEqual([]);
   });

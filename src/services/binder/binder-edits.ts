@@ -64,10 +64,11 @@ function buildCardDuplicateEdits({ card, items }: HeldCard): ItemEdit[] {
     const key = `${item.language} ${item.variant}`;
     const untradedCount = item.quantity - item.tradeQuantity;
     if (untradedCount === 0) return [];
-    const offeredCount = untradedCount - (keptKeys.has(key) ? 0 : 1);
+    const minKeptQuantity = keptKeys.has(key) ? 0 : 1;
+    const offeredCount = untradedCount - minKeptQuantity;
     keptKeys.add(key);
     return offeredCount > 0 && item.grade === ''
-      ? [buildItemEdit(card, item, 0, offeredCount)]
+      ? [{ ...buildItemEdit(card, item, 0, offeredCount), minKeptQuantity }]
       : [];
   });
 }

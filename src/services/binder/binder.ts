@@ -9,6 +9,8 @@ export interface ItemEdit {
   attributes: CopyAttributes;
   quantityDelta: number;
   tradeQuantityDelta: number;
+  /** The copies that `tradeQuantityDelta` must leave out of trade. */
+  minKeptQuantity?: number;
   /** Moves the copies from this item of the card, as far as it still has them. */
   source?: CopyAttributes;
 }
@@ -63,8 +65,10 @@ function applyIncrements(items: OwnedItem[], edit: ItemEdit, addedOn: string): O
   const quantity = (previous?.quantity ?? 0) + edit.quantityDelta;
   if (quantity <= 0) return otherItems;
 
-  const unboundedTradeQuantity = (previous?.tradeQuantity ?? 0) + edit.tradeQuantityDelta;
-  const tradeQuantity = Math.min(Math.max(unboundedTradeQuantity, 0), quantity);
+  const previousTradeQuantity = previous?.tradeQuantity ?? 0;
+  const spareCount = quantity - previousTradeQuantity - (edit.minKeptQuantity ?? 0);
+  const tradeDelta = Math.min(edit.tradeQuantityDelta, Math.max(spareCount, 0));
+  const tradeQuantity = Math.min(Math.max(previousTradeQuantity + tradeDelta, 0), quantity);
   return [...otherItems, { addedOn, ...edit.attributes, ...previous, quantity, tradeQuantity }];
 }
 

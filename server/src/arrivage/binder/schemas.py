@@ -31,6 +31,9 @@ class ItemChange(CopyAttributes):
     card_id: CardId
     quantity_delta: QuantityDelta = 0
     trade_quantity_delta: QuantityDelta = 0
+    min_kept_quantity: int = Field(
+        0, ge=0, le=MAX_QUANTITY, description="The copies that `tradeQuantityDelta` must leave out of trade."
+    )
     source: CopyAttributes | None = Field(
         None,
         description="Moves the copies from this item of the same card, as far as it still has them. "

@@ -1,5 +1,5 @@
 from collections import ChainMap
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Collection, Iterable, MutableMapping, Sequence
 from datetime import date
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -73,10 +73,6 @@ def collect_card_ids(items: Sequence[ItemChange], wants: Sequence[WantChange]) -
     return {change.card_id for change in items} | {change.card_id for change in wants}
 
 
-def build_item_key(card_id: str, attributes: CopyAttributes) -> ItemKey:
-    return card_id, attributes.variant, attributes.condition, attributes.language, attributes.grade
-
-
 def match_any(column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:
     """`column = ANY(values)`, which takes one parameter where IN takes one per value."""
     return column == any_(literal(list(values), ARRAY(Text)))
@@ -113,16 +109,7 @@ async def _apply_item_changes(work: UnitOfWork, context: WriteContext, changes: 
     updated: dict[ItemKey, tuple[int, int]] = {}
     current = ChainMap(updated, stored)
     for change in changes:
-        delta, trade_delta = change.quantity_delta, change.trade_quantity_delta
-        if change.source is not None:
-            source_key = build_item_key(change.card_id, change.source)
-            quantity, trade_quantity = current.get(source_key, (0, 0))
-            delta = min(max(delta, 0), quantity)
-            trade_delta = min(delta, trade_quantity)
-            updated[source_key] = (quantity - delta, trade_quantity - trade_delta)
-        key = build_item_key(change.card_id, change)
-        quantity, trade_quantity = current.get(key, (0, 0))
-        updated[key] = _clamp_quantities(change.card_id, quantity + delta, trade_quantity + trade_delta)
+        _apply_item_change(current, change)
 
     await _upsert_rows(
         work,
@@ -133,6 +120,26 @@ async def _apply_item_changes(work: UnitOfWork, context: WriteContext, changes: 
     )
     deleted_keys = [key for key, quantities in updated.items() if quantities[0] == 0 and key in stored]
     await _delete_rows(work, context, BinderItem, ITEM_KEY_COLUMNS, deleted_keys)
+
+
+def _apply_item_change(quantities: MutableMapping[ItemKey, tuple[int, int]], change: ItemChange) -> None:
+    """Update the quantity and the trade quantity of the items that `change` names."""
+    delta, trade_delta = change.quantity_delta, change.trade_quantity_delta
+    if change.source is not None:
+        source_key = _build_item_key(change.card_id, change.source)
+        quantity, trade_quantity = quantities.get(source_key, (0, 0))
+        delta = min(max(delta, 0), quantity)
+        trade_delta = min(delta, trade_quantity)
+        quantities[source_key] = (quantity - delta, trade_quantity - trade_delta)
+    key = _build_item_key(change.card_id, change)
+    quantity, trade_quantity = quantities.get(key, (0, 0))
+    spare_count = quantity + delta - trade_quantity - change.min_kept_quantity
+    trade_delta = min(trade_delta, max(spare_count, 0))
+    quantities[key] = _clamp_quantities(change.card_id, quantity + delta, trade_quantity + trade_delta)
+
+
+def _build_item_key(card_id: str, attributes: CopyAttributes) -> ItemKey:
+    return card_id, attributes.variant, attributes.condition, attributes.language, attributes.grade
 
 
 def _clamp_quantities(card_id: str, quantity: int, trade_quantity: int) -> tuple[int, int]:
