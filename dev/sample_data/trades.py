@@ -45,12 +45,13 @@ def list_selections(copies: Sequence[AvailableCopy]) -> list[Sequence[AvailableC
 
 
 async def build_terms(
-    work: UnitOfWork, sender: User, recipient: User, cash_eur: int, message: str
+    work: UnitOfWork, sender: User, recipient: User, cash_eur: int, message: str, gain_eur: int
 ) -> TermsInput:
+    """The matching cards that bring the sender's gain closest to `gain_eur`."""
     options = await get_trade_options(work, sender, recipient.id, None)
     give, receive = min(
         product(list_selections(options.give), list_selections(options.receive)),
-        key=lambda swap: abs(sum_values(swap[0]) + cash_eur - sum_values(swap[1])),
+        key=lambda swap: abs(sum_values(swap[0]) + cash_eur + gain_eur - sum_values(swap[1])),
     )
     return TermsInput(
         give=build_lines(give), receive=build_lines(receive), cash_eur=Decimal(cash_eur), message=message
@@ -67,10 +68,10 @@ class Script:
     terms: TermsInput = field(init=False)
 
     async def propose(
-        self, hours_ago: int, sender: User, recipient: User, cash_eur: int, message: str
+        self, hours_ago: int, sender: User, recipient: User, cash_eur: int, message: str, gain_eur: int = 0
     ) -> None:
         self.work.now = self.end_time - timedelta(hours=hours_ago)
-        self.terms = await build_terms(self.work, sender, recipient, cash_eur, message)
+        self.terms = await build_terms(self.work, sender, recipient, cash_eur, message, gain_eur)
         new_offer = NewOffer(**dict(self.terms), recipient_id=recipient.id)
         self.offer_id = (await offers.create_offer(self.work, sender, new_offer)).id
 
@@ -130,7 +131,7 @@ async def seed_trades(work: UnitOfWork) -> None:
     await script.propose(30, ines, alex, 0, "Je retente ma chance, avec plus de temps cette fois.")
     await offers.accept_offer(*await script.start_step(alex), revision_number=1)
 
-    await script.propose(26, alex, camille, 0, "Bonjour ! J’ai plusieurs cartes de votre liste.")
+    await script.propose(26, alex, camille, 0, "Bonjour ! J’ai plusieurs cartes de votre liste.", gain_eur=5)
     await script.counter(camille, -5, "Avec 5 € en plus, c’est parfait pour moi.")
     await offers.accept_offer(*await script.start_step(alex), revision_number=2)
     work.now = script.end_time - timedelta(hours=1)

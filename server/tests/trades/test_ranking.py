@@ -4,7 +4,7 @@ import numpy as np
 from hypothesis import given
 from hypothesis import strategies as st
 
-from arrivage.trades.ranking import ENTRY_TYPE, Candidates, PackedCards, rank_candidates
+from arrivage.trades.ranking import ENTRY_TYPE, INTEGER_TYPE, Candidates, PackedCards, rank_candidates
 
 LANGUAGES_BY_CARD = st.dictionaries(st.integers(1, 8), st.sampled_from([2, 4, 6, 0xFFFF]), max_size=6)
 # Ids that end in zero bytes, which NumPy treats as padding.
@@ -18,9 +18,13 @@ def pack_cards(languages_by_card):
     return np.array(list(languages_by_card.items()), ENTRY_TYPE).tobytes()
 
 
+def pack_integers(values):
+    return np.array(values, INTEGER_TYPE).tobytes()
+
+
 def pack_column(column):
     parts = [pack_cards(cards) for cards in column]
-    return PackedCards(b"".join(parts), [len(part) for part in parts])
+    return PackedCards(b"".join(parts), pack_integers([len(part) for part in parts]))
 
 
 def count_common(first, second):
@@ -31,7 +35,7 @@ def count_common(first, second):
 def test_pages_equal_a_naive_sort(users, own_offered, own_wanted, limit):
     distances, offered, wanted = zip(*users.values(), strict=True)
     packed_ids = b"".join(user_id.bytes for user_id in users)
-    candidates = Candidates(packed_ids, list(distances), pack_column(offered), pack_column(wanted))
+    candidates = Candidates(packed_ids, pack_integers(distances), pack_column(offered), pack_column(wanted))
     expected = []
     for user_id, (distance, user_offered, user_wanted) in users.items():
         give, receive = count_common(own_offered, user_wanted), count_common(own_wanted, user_offered)

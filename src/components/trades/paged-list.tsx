@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
+import { RecyclingList } from '../recycling-list';
 import { RefreshControl } from '../refresh-control';
 import { ListSkeleton } from '../skeleton';
 
@@ -32,7 +32,7 @@ export function PagedList<Item>({ query, items, ...props }: PagedListProps<Item>
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       keyExtractor={props.getKey}
       renderItem={({ item }) => <View style={styles.item}>{props.renderItem(item)}</View>}

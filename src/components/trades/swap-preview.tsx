@@ -59,10 +59,10 @@ function Side({ side, kind, alignsRight }: SideProps) {
   }
 
   return (
-    <View style={styles.side}>
+    <View style={[styles.side, kind === 'offer' && styles.offerSide]}>
       <Text variant="caption" color="textSecondary" align={alignsRight ? 'right' : undefined}>
         {side.label}
-        {side.figure ? ' · ' : ''}
+        {side.figure && (side.figure.startsWith('+') ? ' ' : ' · ')}
         <Text variant="captionStrong">{side.figure}</Text>
       </Text>
       <Row gap="xxs" align="flex-start" justify={alignsRight ? 'flex-end' : undefined}>
@@ -70,7 +70,13 @@ function Side({ side, kind, alignsRight }: SideProps) {
           <View key={getCopyKey(copy)} style={[styles.thumbnail, { width }]}>
             <CardImage card={copy.card} width={width} />
             {kind === 'match' && (
-              <Text variant="tabLabel" color="textMuted" align="center">
+              <Text
+                variant="tabLabel"
+                color="textMuted"
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {formatAttributes(copy)}
               </Text>
             )}
@@ -108,6 +114,8 @@ export function SwapPreview({ sides: [first, second], kind }: SwapPreviewProps) 
 
 const styles = StyleSheet.create({
   side: { flex: 1, gap: spacing.xxs },
+  // The thumbnails stay aligned when one label wraps.
+  offerSide: { justifyContent: 'space-between' },
   thumbnail: { gap: spacing.xxs },
   arrow: { justifyContent: 'center', paddingTop: spacing.lg },
   placeholder: { flexShrink: 1, paddingVertical: spacing.md },

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { RecyclingList } from '@/components/recycling-list';
 import { RefreshControl } from '@/components/refresh-control';
 import { spacing } from '@/constants/theme';
 
@@ -31,7 +31,7 @@ export function CardGrid<Item>({
   const contentWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const itemWidth = (contentWidth + COLUMN_GAP) / columnCount - COLUMN_GAP;
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       numColumns={columnCount}
       keyExtractor={getKey}

@@ -11,6 +11,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { applyOpacity, opacities, radii, sizes, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useCurrentUser } from '@/services/users/current-user';
 
 const PILL_HEIGHT = 22;
 const PILL_OPACITY = 0.88;
@@ -58,12 +59,14 @@ export function CardTile({
   const { t } = useTranslation(['binder', 'common']);
   const { formatMoney, formatInteger } = useFormat();
   const { getName } = useCardText();
+  const { isMinor } = useCurrentUser();
+  const isForTrade = flags.isForTrade && !isMinor;
   const labelParts = [
     getName(card),
     caption,
     tag,
     quantity > 0 && t('tile.copyCount', { count: quantity }),
-    flags.isForTrade && t('filters.forTrade'),
+    isForTrade && t('filters.forTrade'),
     flags.isMissing && t('tile.missing'),
     flags.isWanted && t('tile.wanted'),
     valueCents !== null && formatMoney(valueCents),
@@ -81,7 +84,7 @@ export function CardTile({
           {tag ? <TilePill label={tag} /> : null}
           <Row gap="xxs" justify="space-between" style={styles.pillRow}>
             <Row gap="xxs">
-              {flags.isForTrade && <TilePill icon="swap-horizontal" />}
+              {isForTrade && <TilePill icon="swap-horizontal" />}
               {flags.isWanted && <TilePill icon="heart" />}
             </Row>
             {quantity > 1 && <TilePill label={`×${formatInteger(quantity)}`} />}

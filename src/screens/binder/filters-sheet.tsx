@@ -11,6 +11,7 @@ import {
   type LineFilters,
   type SortOrder,
 } from '@/services/binder/binder-lines';
+import { useCurrentUser } from '@/services/users/current-user';
 
 interface FiltersSheetProps {
   visible: boolean;
@@ -30,6 +31,8 @@ export function FiltersSheet({
   ...sheetProps
 }: FiltersSheetProps) {
   const { t } = useTranslation('binder');
+  const { isMinor } = useCurrentUser();
+  const shownTraits = LINE_TRAITS.filter((trait) => trait !== 'forTrade' || !isMinor);
   const languageOptions = useLanguageOptions();
   return (
     <Sheet title={t('actions.sortAndFilter')} {...sheetProps}>
@@ -46,7 +49,7 @@ export function FiltersSheet({
           <ChipGroup
             multiple
             accessibilityLabel={t('filters.only')}
-            options={LINE_TRAITS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+            options={shownTraits.map((value) => ({ value, label: t(`filters.${value}`) }))}
             value={filters.traits}
             onChange={(traits) => onChangeFilters({ ...filters, traits })}
           />

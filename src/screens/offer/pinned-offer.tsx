@@ -29,6 +29,7 @@ export function PinnedOffer({ offer, onPress }: { offer: OfferView; onPress: () 
   const status = useOfferStatus(offer);
   const name = useCollectorText().getName(offer.counterpart);
   const summary = useTermsText(name).formatTerms(offer.terms);
+  const isTall = height / fontScale >= MIN_HEIGHT_FOR_THUMBNAILS;
   const stepIndex = STEP_INDEXES[offer.status];
 
   return (
@@ -44,14 +45,16 @@ export function PinnedOffer({ offer, onPress }: { offer: OfferView; onPress: () 
       ) : (
         <StepIndicator steps={STEPS.map((step) => t(`steps.${step}`))} currentIndex={stepIndex} />
       )}
-      {height / fontScale >= MIN_HEIGHT_FOR_THUMBNAILS ? (
+      {isTall ? (
         <TermsPreview terms={offer.terms} />
       ) : (
         <Text variant="caption" color="textSecondary" align="center">
           {summary}
         </Text>
       )}
-      {offer.status === 'accepted' && offer.meeting && <MeetingLine meeting={offer.meeting} />}
+      {isTall && offer.status === 'accepted' && offer.meeting && (
+        <MeetingLine meeting={offer.meeting} />
+      )}
     </Panel>
   );
 }

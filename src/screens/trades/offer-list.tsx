@@ -17,9 +17,6 @@ export function OfferList({ onShowMatches }: { onShowMatches: () => void }) {
 
   const list = (
     <PagedList
-      // A sent offer can be listed just before its queued row leaves, and FlashList 2.0 throws when
-      // it measures a cell of a list that has since shrunk.
-      key={queuedOffers.length}
       query={query}
       items={[...queuedOffers, ...listPageItems(query.data)]}
       getKey={(item) => item.id}

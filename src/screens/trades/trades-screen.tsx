@@ -36,7 +36,10 @@ export function TradesScreen() {
         accessibilityLabel={t('views.label')}
         options={[
           buildOption('matches', matches.data?.pages[0]?.totalCount),
-          buildOption('offers', offerCounts?.openCount),
+          {
+            ...buildOption('offers', offerCounts?.openCount),
+            unreadCount: offerCounts?.attentionCount,
+          },
         ]}
         value={view}
         onChange={showView}

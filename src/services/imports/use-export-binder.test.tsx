@@ -17,7 +17,7 @@ beforeEach(() => jest.useFakeTimers());
 
 test('the export is refused while an edit is pending', async () => {
   stubTransport(() => ({ status: 503 }));
-  const adapters = createTestAdapters();
+  const adapters = createTestAdapters({ files: { shareTextFile: jest.fn() } });
   const account = await openTestAccount([binderFeature], { adapters });
   await enqueueEdits(account.outbox, { wants: [buildWantEdit(buildCard())] });
   const wrapper = ({ children }) => (

@@ -6,7 +6,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Row, Select, and_, exists, func, or_, select, tuple_
+from sqlalchemy import BindParameter, Row, Select, and_, exists, func, or_, select, tuple_
 
 from arrivage.binder.models import BinderItem, WantItem
 from arrivage.binder.service import ITEM_KEY_COLUMNS
@@ -36,9 +36,10 @@ KEY_DIGEST = func.md5(func.concat_ws("|", *ITEM_KEY_COLUMNS))
 CURSOR_ADAPTER = TypeAdapter(tuple[bool, Annotated[Decimal, Field(max_digits=10, decimal_places=2)], str])
 
 CopyRow = Row[*tuple[Any, ...]] | OfferLine
+UserIds = list[UUID] | BindParameter[list[UUID]]
 
 
-def select_copies_for_trade(owner_ids: list[UUID], receiver_ids: list[UUID]) -> Select[*tuple[Any, ...]]:
+def select_copies_for_trade(owner_ids: UserIds, receiver_ids: UserIds) -> Select[*tuple[Any, ...]]:
     """The owners' copies for trade, each joined to the receivers' wants that it satisfies."""
     satisfies_want = and_(
         WantItem.user_id.in_(receiver_ids),

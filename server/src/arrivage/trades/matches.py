@@ -1,10 +1,21 @@
 import asyncio
 from collections import defaultdict
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, LargeBinary, SQLColumnExpression, func, literal, select, text
+from sqlalchemy import (
+    ColumnElement,
+    LargeBinary,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    func,
+    literal,
+    select,
+    text,
+)
 
 from arrivage.binder.models import BinderItem, WantItem
 from arrivage.core.geo import build_bounding_box_condition
@@ -17,10 +28,17 @@ from arrivage.trades.collectors import (
     build_rounded_distance_km,
     get_collectors,
 )
-from arrivage.trades.copies import IS_WANTED, VALUE_EUR, build_trade_copy, get_cards, select_copies_for_trade
+from arrivage.trades.copies import (
+    IS_WANTED,
+    VALUE_EUR,
+    UserIds,
+    build_trade_copy,
+    get_cards,
+    select_copies_for_trade,
+)
 from arrivage.trades.models import MatchProfile
 from arrivage.trades.ranking import Candidates, PackedCards, SortKey, rank_candidates
-from arrivage.trades.schemas import Match, MatchPage, MatchSide, TradeCopy
+from arrivage.trades.schemas import Direction, Match, MatchPage, MatchSide, TradeCopy
 from arrivage.users.models import User
 
 PREVIEW_CARD_COUNT = 3
@@ -44,8 +62,8 @@ async def list_matches(work: UnitOfWork, user: User, cursor: str | None, limit: 
     ranked_matches, next_cursor = split_page(ranking.matches, limit, lambda match: match.sort_key)
     user_ids = [match.sort_key.user_id for match in ranked_matches]
     collectors = await get_collectors(work, user, user_ids)
-    give_previews = await _fetch_previews(work, [user.id], user_ids, WantItem.user_id)
-    receive_previews = await _fetch_previews(work, user_ids, [user.id], BinderItem.user_id)
+    give_previews = await _fetch_previews(work, user, user_ids, Direction.GIVE)
+    receive_previews = await _fetch_previews(work, user, user_ids, Direction.RECEIVE)
     matches = [
         Match(
             collector=collectors[user_id],
@@ -62,6 +80,10 @@ def _concatenate_bytes(column: SQLColumnExpression[Any]) -> ColumnElement[bytes]
     return func.string_agg(column, literal(b""), type_=LargeBinary)
 
 
+def _concatenate_integers(column: SQLColumnExpression[int]) -> ColumnElement[bytes]:
+    return _concatenate_bytes(func.int4send(column))
+
+
 async def _fetch_candidates(work: UnitOfWork, user: User) -> Candidates | None:
     """One row of aggregates, because decoding 20,000 rows would take longer than the query."""
     unavailable_user_ids = select(User.id).where(
@@ -71,11 +93,11 @@ async def _fetch_candidates(work: UnitOfWork, user: User) -> Candidates | None:
     result = await work.session.execute(
         select(
             _concatenate_bytes(func.uuid_send(MatchProfile.user_id)),
-            func.array_agg(build_rounded_distance_km(user, MatchProfile)),
+            _concatenate_integers(build_rounded_distance_km(user, MatchProfile)),
             _concatenate_bytes(MatchProfile.offered_cards),
-            func.array_agg(func.length(MatchProfile.offered_cards)),
+            _concatenate_integers(func.length(MatchProfile.offered_cards)),
             _concatenate_bytes(MatchProfile.wanted_cards),
-            func.array_agg(func.length(MatchProfile.wanted_cards)),
+            _concatenate_integers(func.length(MatchProfile.wanted_cards)),
         ).where(build_nearby_condition(user, MatchProfile), MatchProfile.user_id.not_in(unavailable_user_ids))
     )
     user_ids, distances_km, offered, offered_lengths, wanted, wanted_lengths = result.one()
@@ -89,19 +111,23 @@ async def _fetch_candidates(work: UnitOfWork, user: User) -> Candidates | None:
     )
 
 
-async def _fetch_previews(
-    work: UnitOfWork,
-    owner_ids: list[UUID],
-    receiver_ids: list[UUID],
-    collector_id: SQLColumnExpression[UUID],
-) -> dict[UUID, list[TradeCopy]]:
-    """The most valuable matching cards per value of `collector_id`, with one copy of each card."""
+@cache
+def _select_previews(direction: Direction) -> Select[*tuple[Any, ...]]:
+    """The most valuable matching cards per collector, with one copy of each card.
+
+    Cached, because SQLAlchemy takes as long to build the statement as PostgreSQL to run it.
+    """
+    user_ids: UserIds = bindparam("user_ids", expanding=True)
+    collector_ids: UserIds = bindparam("collector_ids", expanding=True)
+    if direction is Direction.GIVE:
+        statement, collector_id = select_copies_for_trade(user_ids, collector_ids), WantItem.user_id
+    else:
+        statement, collector_id = select_copies_for_trade(collector_ids, user_ids), BinderItem.user_id
     card_rank = func.row_number().over(
         partition_by=(collector_id, BinderItem.card_id), order_by=VALUE_EUR.desc()
     )
     copies = (
-        select_copies_for_trade(owner_ids, receiver_ids)
-        .add_columns(collector_id.label("collector_id"), card_rank.label("card_rank"))
+        statement.add_columns(collector_id.label("collector_id"), card_rank.label("card_rank"))
         .where(IS_WANTED)
         .subquery()
     )
@@ -109,8 +135,14 @@ async def _fetch_previews(
         partition_by=copies.c.collector_id, order_by=(copies.c.value_eur.desc(), copies.c.card_id)
     )
     ranked = select(copies, preview_rank.label("preview_rank")).where(copies.c.card_rank == 1).subquery()
+    return select(ranked).where(ranked.c.preview_rank <= PREVIEW_CARD_COUNT).order_by(ranked.c.preview_rank)
+
+
+async def _fetch_previews(
+    work: UnitOfWork, user: User, collector_ids: list[UUID], direction: Direction
+) -> dict[UUID, list[TradeCopy]]:
     result = await work.session.execute(
-        select(ranked).where(ranked.c.preview_rank <= PREVIEW_CARD_COUNT).order_by(ranked.c.preview_rank)
+        _select_previews(direction), {"user_ids": [user.id], "collector_ids": collector_ids}
     )
     rows = result.all()
     cards = await get_cards(work, rows)

@@ -4,7 +4,6 @@ In Paris, joining binder items to wants aggregates hundreds of thousands of rows
 holds the same facts in one row per user, and the comparison is then a few array operations.
 """
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
@@ -15,6 +14,8 @@ from numpy.typing import NDArray
 # One entry per distinct card: its serial number, and one bit per language offered or accepted.
 # The SQL function `refresh_match_profiles` writes this layout.
 ENTRY_TYPE = np.dtype([("card", ">i4"), ("languages", ">u2")])
+# The output of the SQL function `int4send`.
+INTEGER_TYPE = np.dtype(">i4")
 UUID_BYTE_COUNT = 16
 
 
@@ -22,15 +23,15 @@ class PackedCards(NamedTuple):
     """The entries of several users, concatenated, and the length of each user's part."""
 
     entries: bytes
-    byte_counts: Sequence[int]
+    byte_counts: bytes
 
 
 @dataclass(frozen=True)
 class Candidates:
-    """Columns with one value per user, all in the same order."""
+    """Packed columns with one value per user, all in the same order. Numbers are `INTEGER_TYPE`."""
 
-    packed_user_ids: bytes
-    distances_km: Sequence[int]
+    user_ids: bytes
+    distances_km: bytes
     offered_cards: PackedCards
     wanted_cards: PackedCards
 
@@ -65,7 +66,7 @@ def count_common_cards(own_entries: bytes, others: PackedCards) -> NDArray[np.in
     common_indexes = np.flatnonzero(
         languages_by_card.take(entries["card"], mode="clip") & entries["languages"]
     )
-    end_indexes = np.cumsum(others.byte_counts, dtype=np.int64) // ENTRY_TYPE.itemsize
+    end_indexes = np.frombuffer(others.byte_counts, INTEGER_TYPE).cumsum() // ENTRY_TYPE.itemsize
     return np.diff(np.searchsorted(common_indexes, end_indexes), prepend=0)
 
 
@@ -76,11 +77,12 @@ def rank_candidates(
     give_counts = count_common_cards(offered_cards, candidates.wanted_cards)
     receive_counts = count_common_cards(wanted_cards, candidates.offered_cards)
     card_counts = give_counts + receive_counts
+    distances_km = np.frombuffer(candidates.distances_km, INTEGER_TYPE)
     key_columns: list[NDArray[np.generic]] = [
         (give_counts == 0) | (receive_counts == 0),
         -card_counts,
-        np.array(candidates.distances_km),
-        np.frombuffer(candidates.packed_user_ids, f"S{UUID_BYTE_COUNT}"),
+        distances_km,
+        np.frombuffer(candidates.user_ids, f"S{UUID_BYTE_COUNT}"),
     ]
     is_listed = card_counts > 0
     total_count = int(is_listed.sum())
@@ -92,11 +94,11 @@ def rank_candidates(
     matches = []
     for index in indexes[order[:limit]].tolist():
         give_count, receive_count = int(give_counts[index]), int(receive_counts[index])
-        user_id = candidates.packed_user_ids[index * UUID_BYTE_COUNT : (index + 1) * UUID_BYTE_COUNT]
+        user_id = candidates.user_ids[index * UUID_BYTE_COUNT : (index + 1) * UUID_BYTE_COUNT]
         sort_key = SortKey(
             bool(key_columns[0][index]),
             -give_count - receive_count,
-            candidates.distances_km[index],
+            int(distances_km[index]),
             UUID(bytes=user_id),
         )
         matches.append(RankedMatch(sort_key, give_count, receive_count))
