@@ -3,9 +3,10 @@ from decimal import Decimal
 import pytest
 
 from arrivage.binder.models import CardLanguage
+from arrivage.core.geo import offset_position
 from tests.factories.binder import build_binder_item, build_item_change, build_want_item
 from tests.factories.trades import build_copy_for_trade, build_home, save_cards
-from tests.factories.users import build_user
+from tests.factories.users import LYON, build_user
 from tests.support.fakes import START_TIME
 
 
@@ -79,6 +80,14 @@ async def test_unavailable_collector_is_excluded(collector, cards, save_collecto
 
     assert list_names(await list_matches(collector)) == []
     assert (await collector.get(f"/cards/{cards[0].id}/collectors")).json()["totalCount"] == 0
+
+
+@pytest.mark.parametrize(("offset_km", "expected_count"), [(21.1, 1), (21.4, 0)])
+async def test_radius_is_a_circle(collector, cards, save_rows, offset_km, expected_count):
+    user = build_user(offset_position(LYON, north_km=offset_km, east_km=offset_km))
+    await save_rows(user, build_copy_for_trade(user, cards[0]))
+
+    assert (await list_matches(collector))["totalCount"] == expected_count
 
 
 async def test_copy_that_is_not_for_trade_does_not_match(collector, cards, save_collector, save_rows):

@@ -31,7 +31,7 @@ export function useBinder() {
   // Until its first pull ends or fails, a new device cannot tell that the binder is empty.
   const sync = useBinderSync();
   const isUnknown =
-    binder?.size === 0 && sync.isPending && !sync.isPaused && sync.failureCount === 0;
+    binder?.size === 0 && !sync.isFetched && sync.isPending && !sync.isPaused && !sync.failureCount;
   return { data: isUnknown ? undefined : binder, error, dataUpdatedAt, isPaused, refetch };
 }
 

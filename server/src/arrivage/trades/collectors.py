@@ -38,8 +38,8 @@ def build_availability_condition(viewer: User, now: datetime) -> ColumnElement[b
     )
 
 
-def build_nearby_condition(viewer: User, model: type[User | MatchProfile] = User) -> ColumnElement[bool]:
-    return build_radius_condition(model.home_lat, model.home_lng, viewer.home, MATCH_RADIUS_KM)
+def build_nearby_condition(viewer: User) -> ColumnElement[bool]:
+    return build_radius_condition(User.home_lat, User.home_lng, viewer.home, MATCH_RADIUS_KM)
 
 
 def build_rounded_distance_km(viewer: User, model: type[User | MatchProfile] = User) -> ColumnElement[int]:

@@ -24,7 +24,6 @@ from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.trades.collectors import (
     MATCH_RADIUS_KM,
     build_availability_condition,
-    build_nearby_condition,
     build_rounded_distance_km,
     get_collectors,
 )
@@ -84,21 +83,33 @@ def _concatenate_integers(column: SQLColumnExpression[int]) -> ColumnElement[byt
     return _concatenate_bytes(func.int4send(column))
 
 
+def _build_box_condition(user: User, model: type[User | MatchProfile]) -> ColumnElement[bool]:
+    return build_bounding_box_condition(model.home_lat, model.home_lng, user.home, MATCH_RADIUS_KM)
+
+
 async def _fetch_candidates(work: UnitOfWork, user: User) -> Candidates | None:
     """One row of aggregates, because decoding 20,000 rows would take longer than the query."""
     unavailable_user_ids = select(User.id).where(
-        build_bounding_box_condition(User.home_lat, User.home_lng, user.home, MATCH_RADIUS_KM),
+        _build_box_condition(user, User),
         build_availability_condition(user, work.now).is_not(True),
+    )
+    profiles = (
+        select(MatchProfile.__table__, build_rounded_distance_km(user, MatchProfile).label("distance_km"))
+        .where(_build_box_condition(user, MatchProfile), MatchProfile.user_id.not_in(unavailable_user_ids))
+        # Keeps PostgreSQL from inlining the subquery, which would compute each distance twice.
+        .offset(0)
+        .subquery()
+        .c
     )
     result = await work.session.execute(
         select(
-            _concatenate_bytes(func.uuid_send(MatchProfile.user_id)),
-            _concatenate_integers(build_rounded_distance_km(user, MatchProfile)),
-            _concatenate_bytes(MatchProfile.offered_cards),
-            _concatenate_integers(func.length(MatchProfile.offered_cards)),
-            _concatenate_bytes(MatchProfile.wanted_cards),
-            _concatenate_integers(func.length(MatchProfile.wanted_cards)),
-        ).where(build_nearby_condition(user, MatchProfile), MatchProfile.user_id.not_in(unavailable_user_ids))
+            _concatenate_bytes(func.uuid_send(profiles.user_id)),
+            _concatenate_integers(profiles.distance_km),
+            _concatenate_bytes(profiles.offered_cards),
+            _concatenate_integers(func.length(profiles.offered_cards)),
+            _concatenate_bytes(profiles.wanted_cards),
+            _concatenate_integers(func.length(profiles.wanted_cards)),
+        ).where(profiles.distance_km <= MATCH_RADIUS_KM)
     )
     user_ids, distances_km, offered, offered_lengths, wanted, wanted_lengths = result.one()
     if user_ids is None:
