@@ -1,6 +1,7 @@
 """A read-only copy of the catalogue in each process's memory, for search and for CSV matching."""
 
 import asyncio
+import gc
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -99,4 +100,6 @@ class CatalogueIndexCache(Generic[IndexT]):
             if self.entry is None or self.entry[0] != revision:
                 catalogue = await read_catalogue(work)
                 self.entry = (revision, await asyncio.to_thread(self.build_index, catalogue))
+                # Otherwise every full collection traverses the index while all requests wait.
+                gc.freeze()
             return self.entry[1]

@@ -13,6 +13,7 @@ from arrivage.core.unit_of_work import UnitOfWork
 
 HISTORY_DURATION = timedelta(days=366)
 
+CARD_IDS_PARAMETER = bindparam("card_ids", type_=ARRAY(Text))
 SUMMARY_STATEMENT = (
     select(
         Card.id,
@@ -38,7 +39,8 @@ SUMMARY_STATEMENT = (
     )
     .join(Card.card_set)
     .join(Card.variants)
-    .where(Card.id == any_(bindparam("card_ids", type_=ARRAY(Text))))
+    # PostgreSQL does not carry ANY across a join, and without the second condition it scans every variant.
+    .where(Card.id == any_(CARD_IDS_PARAMETER), CardVariant.card_id == any_(CARD_IDS_PARAMETER))
     .order_by(CardVariant.position)
 )
 

@@ -3,6 +3,7 @@
 import hashlib
 from collections import Counter, defaultdict
 from dataclasses import dataclass
+from functools import lru_cache
 
 from arrivage.cards.images import ImageSize, build_image_url_path
 from arrivage.core.errors import InvalidRequestError
@@ -102,6 +103,11 @@ def analyze_file(index: MatchingIndex, content: bytes, options: ImportOptions) -
     return Analysis(table, import_format, columns, rows)
 
 
+@lru_cache(maxsize=1024)
+def describe_variant(key: str, label_fr: str, label_en: str) -> ImportVariant:
+    return ImportVariant(key=key, label_fr=label_fr, label_en=label_en)
+
+
 def describe_cards(index: MatchingIndex, rows: list[ImportRow]) -> list[ImportCard]:
     variant_keys = defaultdict(set)
     for row in rows:
@@ -113,13 +119,17 @@ def describe_cards(index: MatchingIndex, rows: list[ImportRow]) -> list[ImportCa
         card_set = index.sets[card.set_id]
         descriptions.append(
             ImportCard(
-                **card._asdict(),
+                id=card_id,
+                name_fr=card.name_fr,
+                name_en=card.name_en,
+                number=card.number,
+                set_id=card.set_id,
                 set_name_fr=card_set.name_fr,
                 set_name_en=card_set.name_en,
                 set_official_card_count=card_set.official_card_count,
                 thumbnail_path=build_image_url_path(card_id, ImageSize.THUMBNAIL) if card.has_image else None,
                 variants=[
-                    ImportVariant.model_validate(variant)
+                    describe_variant(variant.key, variant.label_fr, variant.label_en)
                     for variant in index.variants_by_card_id[card_id]
                     if variant.key in keys
                 ],

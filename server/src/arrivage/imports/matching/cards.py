@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from rapidfuzz import fuzz
 
-from arrivage.cards.catalogue import CatalogueCard
+from arrivage.cards.catalogue import CatalogueCard, CatalogueSet
 from arrivage.imports.matching.index import MatchingIndex
 from arrivage.imports.matching.names import CardNumber, build_number_key
 from arrivage.imports.matching.set_aliases import UNNUMBERED_ENERGY_IDS
@@ -143,18 +143,22 @@ class CardMatcher:
         cards = []
         for set_id in set_ids:
             card_set = self.index.sets[set_id]
-            number_keys = [number_key]
-            # "68" is SWSH068 in the set that the row names, and "SVP FR 056" is 056.
-            if set_id == set_ids[0] and not is_reprint_set(card_set):
-                number_keys.append(self.index.number_prefixes.get(set_id, "") + number_key)
-                unprefixed_key = number_key.removeprefix(card_set.abbreviation or "")
-                number_keys.append(unprefixed_key.removeprefix("EN").removeprefix("FR"))
-            if is_reprint_set(card_set) and set_id != set_ids[0] and number_key.isdigit():
-                continue
-            found_cards = (self.index.cards_by_number.get((set_id, key)) for key in number_keys)
-            if card := next(filter(None, found_cards), None):
+            card = self.index.cards_by_number.get((set_id, number_key))
+            if is_reprint_set(card_set):
+                # Digits alone are the number of an original print, not the catalogue's.
+                card = None if number_key.isdigit() and set_id != set_ids[0] else card
+            elif card is None and set_id == set_ids[0]:
+                card = self._find_by_prefixed_number(card_set, number_key)
+            if card:
                 cards.append(card)
         return cards
+
+    def _find_by_prefixed_number(self, card_set: CatalogueSet, number_key: str) -> CatalogueCard | None:
+        """In the set that the row names, "68" is SWSH068, and "SVP FR 056" is 056."""
+        prefixed_key = self.index.number_prefixes.get(card_set.id, "") + number_key
+        bare_key = number_key.removeprefix(card_set.abbreviation or "").removeprefix("EN").removeprefix("FR")
+        cards = self.index.cards_by_number
+        return cards.get((card_set.id, prefixed_key)) or cards.get((card_set.id, bare_key))
 
     def _list_denominators(self, card: CatalogueCard) -> tuple[int | None, ...]:
         card_set = self.index.sets[card.set_id]

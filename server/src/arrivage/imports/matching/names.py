@@ -21,6 +21,7 @@ NAME_SYMBOLS = str.maketrans(
 NAME_NOISE_PATTERN = re.compile(r"\b(basic|de base|delta species|and|et|(lv|niv) \d+)\b")
 NAME_SYNONYMS = {"mega": "m", "niv": "lv", "female": "f", "male": "m", "imposter": "impostor"}
 
+PLAIN_NUMBER_PATTERN = re.compile(r"0*([0-9]+)(?:/([0-9]+))?")
 NUMBER_NOISE_PATTERN = re.compile(r"^(#|N[°º]|NO\.)|[.,]0+$|\s|(?<=[A-Z])-(?=\d)")
 MONTH_PATTERNS = (
     "jan",
@@ -87,6 +88,8 @@ def build_number_key(number: str) -> str:
 
 def parse_number(text: str) -> CardNumber:
     """Parse "025/165", "TG05/TG30", "SWSH001", or "avr-64", which a spreadsheet makes of "4/64"."""
+    if match := PLAIN_NUMBER_PATTERN.fullmatch(text):
+        return CardNumber(match[1], int(match[2]) if match[2] else None)
     if match := MONTH_YEAR_PATTERN.fullmatch(text):
         month = next(index for index, group in enumerate(match.groups(), start=1) if group)
         return CardNumber(str(month), int(match["year"]), is_date=True)

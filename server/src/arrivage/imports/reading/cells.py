@@ -91,5 +91,9 @@ def is_asian_language(text: str) -> bool:
     return bool(ASIAN_LANGUAGE_PATTERN.match(words) or ASIAN_WORD_PATTERN.search(words))
 
 
+def is_other_game(text: str) -> bool:
+    return bool(text) and "pok" not in normalize_text(text)
+
+
 def is_wishlist(text: str) -> bool:
     return bool(parse_flag(text) or WISHLIST_PATTERN.search(normalize_text(text)))
