@@ -11,7 +11,7 @@ module.exports = {
   // The first test of a file loads React Native's modules, which is slow with a cold cache.
   testTimeout: 30_000,
   transformIgnorePatterns: [
-    modulePattern.replace('(?!(', '(?!(supercluster|kdbush|@formatjs|'),
+    modulePattern.replace('(?!(', '(?!(supercluster|kdbush|@formatjs|@gorhom|'),
     ...otherPatterns,
   ],
 };

@@ -6,7 +6,6 @@ from sqlalchemy import (
     CTE,
     ColumnElement,
     Insert,
-    Select,
     Text,
     Uuid,
     any_,
@@ -51,13 +50,13 @@ async def dispatch_report(resources: Resources, report_id: UUID) -> None:
         restock = (await get_restocks(work, [report_id])).get(report_id)
         if restock is not None and not restock.sold_out and restock.expires_at > work.now:
             present_user_ids = await list_present_user_ids(resources)
-            recipients = select_recipient_ids(restock, report.reporter_id, work.now)
-            await _alert_present_users(resources, restock, recipients, present_user_ids)
+            await _alert_present_users(resources, restock, report.reporter_id, present_user_ids)
             range_count = ONLINE_USER_RANGE_COUNT if restock.store.kind is StoreKind.ONLINE else 1
             async with asyncio.TaskGroup() as task_group:
                 for user_id_range in _split_user_ids(range_count):
-                    recipients_in_range = recipients.where(User.id.between(*user_id_range))
-                    task_group.create_task(_alert_remaining_users(resources, restock, recipients_in_range))
+                    task_group.create_task(
+                        _alert_other_users(resources, restock, report.reporter_id, user_id_range)
+                    )
             await enqueue_alert_emails(work, report_id, present_user_ids)
         report.alerts_dispatched_at = work.now
 
@@ -83,28 +82,31 @@ def _split_user_ids(range_count: int) -> list[tuple[UUID, UUID]]:
 
 
 async def _alert_present_users(
-    resources: Resources, restock: Restock, recipients: Select[UUID], user_ids: set[str]
+    resources: Resources, restock: Restock, reporter_id: UUID | None, user_ids: set[str]
 ) -> None:
     """They come first, so that their delay does not grow with the number of other recipients."""
-    present_id = any_(literal(list(user_ids), ARRAY(Uuid(as_uuid=False))))
+    is_present = User.id == any_(literal(list(user_ids), ARRAY(Uuid(as_uuid=False))))
     async with open_unit_of_work(resources) as work:
-        await work.session.execute(_insert_alerts(work, restock, recipients.where(User.id == present_id)))
+        await work.session.execute(_insert_alerts(work, restock, reporter_id, is_present))
         # Includes the alerts that an interrupted dispatch stored and did not publish.
-        alerts = select(Alert.user_id).where(Alert.report_id == restock.id, Alert.user_id == present_id)
-        await _publish_alerts(work, restock, alerts.cte())
+        await _publish_alerts(work, restock, select(Alert.user_id).filter_by(report_id=restock.id).cte())
 
 
-async def _alert_remaining_users(resources: Resources, restock: Restock, recipients: Select[UUID]) -> None:
+async def _alert_other_users(
+    resources: Resources, restock: Restock, reporter_id: UUID | None, user_id_range: tuple[UUID, UUID]
+) -> None:
     async with open_unit_of_work(resources) as work:
+        statement = _insert_alerts(work, restock, reporter_id, User.id.between(*user_id_range))
         # Published too, because one of these users may have connected since the presence was read.
-        await _publish_alerts(
-            work, restock, _insert_alerts(work, restock, recipients).returning(Alert.user_id).cte()
-        )
+        await _publish_alerts(work, restock, statement.returning(Alert.user_id).cte())
 
 
-def _insert_alerts(work: UnitOfWork, restock: Restock, recipients: Select[UUID]) -> Insert:
+def _insert_alerts(
+    work: UnitOfWork, restock: Restock, reporter_id: UUID | None, scope: ColumnElement[bool]
+) -> Insert:
+    user_id = select_recipient_ids(restock, reporter_id, scope, work.now).subquery().c.id
     # In the order of the primary key, so that each of its pages is written once.
-    rows = recipients.add_columns(literal(restock.id, Uuid), literal(work.now)).order_by(User.id)
+    rows = select(user_id, literal(restock.id, Uuid), literal(work.now)).order_by(user_id)
     return insert(Alert).from_select(["user_id", "report_id", "created_at"], rows)
 
 

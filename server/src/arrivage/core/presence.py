@@ -2,6 +2,7 @@
 
 import time
 from contextlib import suppress
+from typing import cast
 from uuid import UUID
 
 from redis.exceptions import RedisError
@@ -28,4 +29,5 @@ async def list_present_user_ids(resources: Resources) -> set[str]:
     key = resources.build_redis_key(PRESENCE_KEY)
     # A killed API process leaves its connections behind.
     await resources.redis.zremrangebyscore(key, 0, time.time())
-    return {member.decode().partition(" ")[0] for member in await resources.redis.zrange(key, 0, -1)}
+    members = cast(list[bytes], await resources.redis.zrange(key, 0, -1))
+    return {member.decode().partition(" ")[0] for member in members}
