@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import CompoundSelect, Select, Text, any_, bindparam, select
+from sqlalchemy import CompoundSelect, Select, Text, any_, bindparam, select, true
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from arrivage.cards.images import ImageSize, build_image_url_path
@@ -13,7 +13,10 @@ from arrivage.core.unit_of_work import UnitOfWork
 
 HISTORY_DURATION = timedelta(days=366)
 
-CARD_IDS_PARAMETER = bindparam("card_ids", type_=ARRAY(Text))
+# With a plain join, PostgreSQL scans every variant for 30 cards. ORDER BY keeps the subquery separate.
+VARIANTS_OF_CARD = (
+    select(CardVariant).where(CardVariant.card_id == Card.id).order_by(CardVariant.position).lateral()
+)
 SUMMARY_STATEMENT = (
     select(
         Card.id,
@@ -31,17 +34,13 @@ SUMMARY_STATEMENT = (
         CardSet.official_card_count.label("set_official_card_count"),
         CardSet.card_count.label("set_card_count"),
         CardSet.release_date.label("set_release_date"),
-        CardVariant.key,
-        CardVariant.label_fr,
-        CardVariant.label_en,
-        CardVariant.value_eur,
-        CardVariant.value_date,
+        *VARIANTS_OF_CARD.c["key", "label_fr", "label_en", "value_eur", "value_date"],
     )
+    .select_from(Card)
     .join(Card.card_set)
-    .join(Card.variants)
-    # PostgreSQL does not carry ANY across a join, and without the second condition it scans every variant.
-    .where(Card.id == any_(CARD_IDS_PARAMETER), CardVariant.card_id == any_(CARD_IDS_PARAMETER))
-    .order_by(CardVariant.position)
+    .join(VARIANTS_OF_CARD, true())
+    .where(Card.id == any_(bindparam("card_ids", type_=ARRAY(Text))))
+    .order_by(VARIANTS_OF_CARD.c.position)
 )
 
 
