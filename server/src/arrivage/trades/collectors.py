@@ -70,7 +70,9 @@ async def list_nearby_collectors(work: UnitOfWork, viewer: User, card_id: str) -
     total_count = func.count().over().label("total_count")
     result = await work.session.execute(
         select(User.id, User.display_name, User.completed_trade_count, distance_km, total_count)
-        .where(User.id.in_(owner_ids))
+        # IS TRUE makes PostgreSQL hash the owners once. As a join, it underestimates the users of a city
+        # and reads the binder of each.
+        .where(User.id.in_(owner_ids).is_(True))
         .where(build_nearby_condition(viewer), build_availability_condition(viewer, work.now))
         .order_by(distance_km, User.id)
         .limit(NEAREST_COLLECTOR_COUNT)
