@@ -3,6 +3,7 @@ import type { IncomingShareAdapter } from '@/adapters/incoming-share';
 import { redirectSystemPath } from '@/app/+native-intent';
 export const browserFiles: FilesAdapter = {
   pickCsv: nativeFiles.pickCsv,
+  deleteTemporaryFiles: () => {},
 
   async createFormData(fieldName, { uri, name, mimeType }) {
     const content = await (await fetch(uri)).blob();

@@ -10,9 +10,18 @@ jest.mock('expo-document-picker');
 jest.mock('expo-sharing');
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: class {
+  Directory: class {
+    exists = true;
     constructor(...segments) {
       this.uri = segments.join('/');
+    }
+    delete() {
+      mockContents.forEach((_, uri) => uri.startsWith(this.uri) && mockContents.delete(uri));
+    }
+  },
+  File: class {
+    constructor(...segments) {
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
     }
     create(options) {
       if (mockContents.has(this.uri) && !options?.overwrite) throw new Error('The file exists.');
@@ -64,6 +73,14 @@ test('the share sheet receives the latest export of a file name', async () => {
 
   const [uri, options] = Sharing.shareAsync.mock.lastCall;
   expect([mockContents.get(uri), options.mimeType]).toEqual(['new', 'text/csv']);
+});
+
+test('an export is deleted with the temporary files', async () => {
+  await nativeFiles.shareTextFile({ name: 'me.json', mimeType: 'application/json', content: '{}' });
+
+  nativeFiles.deleteTemporaryFiles();
+
+  expect(mockContents.has(Sharing.shareAsync.mock.lastCall[0])).toBe(false);
 });
 
 test('a cancelled document picker resolves to null', async () => {

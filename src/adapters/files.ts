@@ -1,5 +1,5 @@
 import * as DocumentPicker from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
 export interface LocalFile {
@@ -23,6 +23,8 @@ export interface FilesAdapter {
   createFormData(fieldName: string, file: LocalFile): Promise<FormData>;
   /** Opens the share sheet. */
   shareTextFile(file: TextFile): Promise<void>;
+  /** Deletes the exported and received files, which hold the account's data. */
+  deleteTemporaryFiles(): void;
 }
 
 // Android providers give CSV files any of these types.
@@ -33,6 +35,15 @@ const CSV_MIME_TYPES = [
   'application/csv',
   'application/vnd.ms-excel',
 ];
+
+const getTemporaryDirectory = () => new Directory(Paths.cache, 'account-files');
+
+/** Returns an empty file that lasts until `deleteTemporaryFiles`. */
+export function createTemporaryFile(name: string): File {
+  const file = new File(getTemporaryDirectory(), name);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
 
 export const nativeFiles: FilesAdapter = {
   async pickCsv() {
@@ -51,9 +62,13 @@ export const nativeFiles: FilesAdapter = {
   },
 
   async shareTextFile({ name, mimeType, content }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = createTemporaryFile(name);
     file.write(content);
     await Sharing.shareAsync(file.uri, { mimeType });
+  },
+
+  deleteTemporaryFiles() {
+    const directory = getTemporaryDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -1,7 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
-import type { LocalFile } from './files';
+import { createTemporaryFile, type LocalFile } from './files';
 
 export interface IncomingShareAdapter {
   /** Returns the file that another app shared with this one, once; null when there is none. */
@@ -11,7 +11,7 @@ export interface IncomingShareAdapter {
 async function copySharedFile(): Promise<LocalFile | null> {
   const [payload] = await Sharing.getResolvedSharedPayloadsAsync();
   if (!payload?.contentUri) return null;
-  const copy = new File(Paths.cache, 'incoming-share');
+  const copy = createTemporaryFile('incoming-share');
   await new File(payload.contentUri).copy(copy, { overwrite: true });
   return {
     uri: copy.uri,

@@ -32,7 +32,9 @@ export function useOpenAccount(session: Session): Account | null {
       previousClosing = opening
         .then(async (openedAccount) => {
           await openedAccount.close();
-          if (hasSessionEnded) await adapters.notifications.clearAll();
+          if (!hasSessionEnded) return;
+          adapters.files.deleteTemporaryFiles();
+          await adapters.notifications.clearAll();
         })
         .catch(setError);
     };
