@@ -66,7 +66,8 @@ def count_common_cards(own_entries: bytes, others: PackedCards) -> NDArray[np.in
     common_indexes = np.flatnonzero(
         languages_by_card.take(entries["card"], mode="clip") & entries["languages"]
     )
-    end_indexes = np.frombuffer(others.byte_counts, INTEGER_TYPE).cumsum() // ENTRY_TYPE.itemsize
+    byte_counts = np.frombuffer(others.byte_counts, INTEGER_TYPE)
+    end_indexes = np.cumsum(byte_counts, dtype=np.int64) // ENTRY_TYPE.itemsize
     return np.diff(np.searchsorted(common_indexes, end_indexes), prepend=0)
 
 
