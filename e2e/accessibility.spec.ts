@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { findAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { getRestockCards } from './support/restocks';
 
 test.use({ viewport: { width: 320, height: 640 } });
 
@@ -31,21 +32,26 @@ async function visitScreenAndReturn(...parameters: Parameters<typeof visitScreen
   await clickControl(parameters[0], 'Retour');
 }
 
-test('restock screens are accessible at 320 points', async ({ getTestLogin, openApp }) => {
-  const page = await openApp(getTestLogin('adult'));
-  await expectAccessibleScreen(page, 'Jouets Bellecour');
+test('restock screens are accessible at 320 points', async ({ createUser, openApp }) => {
+  // Opening a restock marks its alert as read, so this test does not use a shared login.
+  const page = await openApp(await createUser());
+  await getRestockCards(page).first().waitFor();
+  await expectAccessibleScreen(page, 'Filtres');
 
-  await visitScreenAndReturn(page, /^Jouets Bellecour/, 'Itinéraire');
+  await getRestockCards(page).first().click();
+  await expectAccessibleScreen(page, /^Magasin$/);
+  await clickControl(page, 'Retour');
   await visitScreenAndReturn(page, 'Signaler', /^Conseillé/);
-  await visitScreenAndReturn(page, /^Alertes/, /^En rayon/);
   await visitScreen(page, 'Carte', 'OpenStreetMap');
   await visitScreen(page, 'Filtres', 'Voir les arrivages');
 });
 
-test('store screens are accessible at 320 points', async ({ getTestLogin, openApp }) => {
-  const page = await openApp(getTestLogin('adult'), '/search');
-  await expectAccessibleScreen(page, 'Magasins suivis');
+test('alert and store screens are accessible at 320 points', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('adult'), '/alerts');
+  await expectAccessibleScreen(page, /^En rayon/);
 
+  await clickControl(page, 'Retour');
+  await visitScreen(page, /un magasin ou un produit$/, 'Magasins suivis');
   await visitScreen(page, /^Jouets Bellecour/, /^Dernier relevé/);
   await visitScreen(page, /^ETB Évolutions Prismatiques, Conseillé/, 'Envoyer le prix');
 });
@@ -73,7 +79,7 @@ test('trade and profile screens are accessible at 320 points', async ({
   await visitScreen(page, /^Offres/, 'Rendez-vous fixé');
   await visitScreenAndReturn(page, /^Offre avec Camille/, 'Échange terminé');
   await visitScreen(page, 'Profil', 'Se déconnecter');
-  await visitScreen(page, /^(Mes alertes|Notifications)/, 'Heures calmes');
+  await visitScreen(page, /^Mes alertes/, 'Heures calmes');
 });
 
 test('onboarding and sign-in are accessible at 320 points', async ({ openApp }) => {
