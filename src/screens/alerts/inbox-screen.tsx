@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { RecyclingList } from '@/components/recycling-list';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { StackHeader, TabHeader } from '@/components/header';
@@ -79,7 +79,7 @@ export function InboxScreen() {
       <QueryView query={query}>
         {(alerts) =>
           alerts[0] ? (
-            <FlashList
+            <RecyclingList
               data={alerts}
               keyExtractor={({ restock }) => restock.id}
               renderItem={({ item }) => <InboxRow alert={item} />}

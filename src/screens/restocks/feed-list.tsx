@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { memo, useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import {
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import type { ProductType } from '@/api';
+import { RecyclingList } from '@/components/recycling-list';
 import { Button } from '@/components/button';
 import { RefreshControl } from '@/components/refresh-control';
 import { RestockCard } from '@/components/restocks/restock-card';
@@ -98,7 +99,7 @@ export function FeedList({ rows, productTypes, emptyState, footer, ...props }: F
   }
   return (
     <View style={styles.container}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={visibleRows}
         keyExtractor={(row) => row.restock.id}
