@@ -68,14 +68,6 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
   );
 }
 
-/** Opens `route` without reloading the bundle, which `page.goto` does. */
-export async function navigateInApp(page: Page, route: string): Promise<void> {
-  await page.evaluate((url) => {
-    history.pushState(null, '', url);
-    window.dispatchEvent(new PopStateEvent('popstate'));
-  }, route);
-}
-
 /** Answers the next confirmation dialog, and resolves to its text. Call it before the tap. */
 export async function answerConfirmation(page: Page, isConfirmed: boolean): Promise<string> {
   const dialog = await page.waitForEvent('dialog');

@@ -4,12 +4,12 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RecyclingList } from '@/components/recycling-list';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { StackHeader, TabHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { QueryView } from '@/components/query-view';
+import { RecyclingList } from '@/components/recycling-list';
 import { RefreshControl } from '@/components/refresh-control';
 import { Row } from '@/components/row';
 import { IsInTabsContext, Screen } from '@/components/screen';

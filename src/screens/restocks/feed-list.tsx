@@ -12,8 +12,8 @@ import {
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import type { ProductType } from '@/api';
-import { RecyclingList } from '@/components/recycling-list';
 import { Button } from '@/components/button';
+import { RecyclingList } from '@/components/recycling-list';
 import { RefreshControl } from '@/components/refresh-control';
 import { RestockCard } from '@/components/restocks/restock-card';
 import { applyOpacity, colors, opacities, radii, sizes, spacing } from '@/constants/theme';
