@@ -29,37 +29,54 @@ from arrivage.users.models import User
 
 STORE_HISTORY_PERIOD = timedelta(days=14)
 SORT_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
+NEWEST_FIRST = (RestockReport.created_at.desc(), RestockReport.id.desc())
 
-# An array makes the planner start from these few stores, not from every report of the country.
-FEED_STORE_IDS = func.array(
-    union_all(
-        select(Store.id).where(IS_IN_BOUNDS, bindparam("radius_km") >= HOME_DISTANCE_KM).correlate(None),
-        select(Store.id).where(Store.kind == StoreKind.ONLINE).correlate(None),
-        FOLLOWED_STORE_IDS,
-    ).scalar_subquery()
-)
+Conditions = list[ColumnElement[bool]]
+ReportStatement = Select[*tuple[Any, ...]]
 
-SELECT_NEWEST_REPORTS = SELECT_VISIBLE_REPORTS.order_by(
-    RestockReport.created_at.desc(), RestockReport.id.desc()
-).limit(bindparam("row_limit"))
-SELECT_FEED = SELECT_NEWEST_REPORTS.where(
-    IS_ACTIVE, Store.status == StoreStatus.ACTIVE, RestockReport.store_id == any_(FEED_STORE_IDS)
-)
-SELECT_STORE_HISTORY = SELECT_NEWEST_REPORTS.where(
-    RestockReport.store_id == bindparam("history_store_id"), RestockReport.created_at > bindparam("since")
+
+def _select_page(conditions: Conditions) -> ReportStatement:
+    """Choose the page's ids first, so that stores and votes are read for those reports only."""
+    report_ids = (
+        select(RestockReport.id).where(*conditions).order_by(*NEWEST_FIRST).limit(bindparam("row_limit"))
+    )
+    is_in_page = RestockReport.id == any_(func.array(report_ids.correlate(None).scalar_subquery()))
+    return SELECT_VISIBLE_REPORTS.where(is_in_page).order_by(*NEWEST_FIRST)
+
+
+def _select_feed(store_conditions: Conditions, report_conditions: Conditions) -> ReportStatement:
+    stores = select(Store.id).where(Store.status == StoreStatus.ACTIVE, *store_conditions).correlate(None)
+    store_ids = union_all(
+        stores.where(IS_IN_BOUNDS, bindparam("radius_km") >= HOME_DISTANCE_KM),
+        stores.where(Store.kind == StoreKind.ONLINE),
+        stores.where(Store.id == any_(func.array(FOLLOWED_STORE_IDS.scalar_subquery()))),
+    )
+    # An array makes the planner start from these few stores, not from every report of the country.
+    is_in_stores = RestockReport.store_id == any_(func.array(store_ids.scalar_subquery()))
+    return _select_page([IS_ACTIVE, is_in_stores, *report_conditions])
+
+
+SELECT_UNFILTERED_FEED = _select_feed([], [])
+SELECT_STORE_HISTORY = (
+    SELECT_VISIBLE_REPORTS.where(
+        RestockReport.store_id == bindparam("history_store_id"), RestockReport.created_at > bindparam("since")
+    )
+    .order_by(*NEWEST_FIRST)
+    .limit(bindparam("row_limit"))
 )
 
 
 async def list_feed(work: UnitOfWork, viewer: User, query: FeedQuery) -> Page[Restock]:
     """Active reports within the radius of the home, online, or at a followed store, newest first."""
-    conditions = _build_feed_conditions(query)
+    store_conditions = _build_feed_store_conditions(query)
+    report_conditions = _build_feed_report_conditions(query) + _build_cursor_conditions(query.cursor)
+    is_filtered = bool(store_conditions or report_conditions)
     radius_km = query.radius_km or viewer.alert_radius_km
     return await _fetch_page(
         work,
-        SELECT_FEED.where(*conditions) if conditions else SELECT_FEED,
+        _select_feed(store_conditions, report_conditions) if is_filtered else SELECT_UNFILTERED_FEED,
         viewer,
         limit=query.limit,
-        cursor=query.cursor,
         now=work.now,
         radius_km=radius_km,
         **get_bounding_box(viewer.home, radius_km)._asdict(),
@@ -72,10 +89,9 @@ async def list_store_history(
     """The recent reports of one store, expired ones included."""
     page = await _fetch_page(
         work,
-        SELECT_STORE_HISTORY,
+        SELECT_STORE_HISTORY.where(*_build_cursor_conditions(cursor)) if cursor else SELECT_STORE_HISTORY,
         viewer,
         limit=limit,
-        cursor=cursor,
         history_store_id=store_id,
         since=work.now - STORE_HISTORY_PERIOD,
     )
@@ -84,13 +100,17 @@ async def list_store_history(
     return page
 
 
-def _build_feed_conditions(query: FeedQuery) -> list[ColumnElement[bool]]:
-    filters = FilterKey.from_filters(query)
-    conditions = build_store_conditions(filters) + build_report_conditions(filters)
+def _build_feed_store_conditions(query: FeedQuery) -> Conditions:
+    conditions = build_store_conditions(FilterKey.from_filters(query))
     if query.channel is Channel.ONLINE:
         conditions.append(Store.kind == StoreKind.ONLINE)
     if query.channel is Channel.IN_STORE:
         conditions.append(Store.kind != StoreKind.ONLINE)
+    return conditions
+
+
+def _build_feed_report_conditions(query: FeedQuery) -> Conditions:
+    conditions = build_report_conditions(FilterKey.from_filters(query))
     if query.purchase_modes:
         conditions.append(RestockReport.purchase_mode.in_(query.purchase_modes))
     if query.product_id:
@@ -102,18 +122,15 @@ def _build_feed_conditions(query: FeedQuery) -> list[ColumnElement[bool]]:
     return conditions
 
 
+def _build_cursor_conditions(cursor: str | None) -> Conditions:
+    if cursor is None:
+        return []
+    return [tuple_(RestockReport.created_at, RestockReport.id) < decode_cursor(cursor, SORT_KEY_ADAPTER)]
+
+
 async def _fetch_page(
-    work: UnitOfWork,
-    statement: Select[*tuple[Any, ...]],
-    viewer: User,
-    *,
-    limit: int,
-    cursor: str | None,
-    **parameters: Any,
+    work: UnitOfWork, statement: ReportStatement, viewer: User, *, limit: int, **parameters: Any
 ) -> Page[Restock]:
-    if cursor is not None:
-        sort_key = decode_cursor(cursor, SORT_KEY_ADAPTER)
-        statement = statement.where(tuple_(RestockReport.created_at, RestockReport.id) < sort_key)
     restocks = await fetch_restocks(work, statement, viewer, row_limit=limit + 1, **parameters)
     items, next_cursor = split_page(restocks, limit, lambda restock: (restock.created_at, restock.id))
     return Page[Restock](items=list(items), next_cursor=next_cursor)
