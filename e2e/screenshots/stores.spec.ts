@@ -59,8 +59,8 @@ test('other stores', async ({ getTestLogin, openApp, stack }) => {
   await captureScreen(page, 'price-sheet-swiss-out-of-range');
 
   await page.goto('/stores/00000000-0000-4000-8000-000000000000');
-  await page.getByText('Chargement impossible').waitFor();
-  await captureScreen(page, 'store-error');
+  await page.getByText('Page introuvable').waitFor();
+  await captureScreen(page, 'store-not-found');
 });
 
 test('search and product', async ({ getTestLogin, openApp }) => {

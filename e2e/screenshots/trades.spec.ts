@@ -104,7 +104,7 @@ test('empty, loading and error states', async ({ createUser, openApp }) => {
   await page.goto(`/propose/${crypto.randomUUID()}`);
   await captureWithText(page, 'Collectionneur indisponible', 'propose-unavailable');
   await page.goto(`/offers/${crypto.randomUUID()}`);
-  await captureWithText(page, 'Chargement impossible', 'offer-error');
+  await captureWithText(page, 'Page introuvable', 'offer-not-found');
   await page.route('**/collectors/*', () => {});
   await page.goto(`/propose/${crypto.randomUUID()}`);
   await captureWithText(page, 'Proposer un échange', 'propose-loading');
