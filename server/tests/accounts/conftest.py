@@ -34,6 +34,7 @@ async def trade(create_client, save_rows, job_queue):
         put_settings(alex),
         alex.post(f"/restocks/{report['id']}/votes", json={"kind": "confirmed"}),
         alex.put(f"/me/followed-stores/{other_store.id}"),
+        alex.put(f"/meeting-candidates/{other_store.id}/request"),
         alex.post("/binder/changes", json={"items": [build_item_change(trade.camille_card.id)]}),
         alex.post("/corrections", json=correction),
         alex.post(

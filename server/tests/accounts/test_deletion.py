@@ -8,6 +8,7 @@ from arrivage.models import metadata
 from arrivage.prices.models import PriceSighting
 from tests.factories.alerts import put_settings
 from tests.support.apple import REFRESH_TOKEN, configure_apple, create_apple_app
+from tests.support.fakes import START_TIME
 from tests.support.servers import serve_app
 
 # UUID columns that hold something other than a user's id, and so need no foreign key.
@@ -57,6 +58,16 @@ async def test_no_table_refers_to_deleted_user(trade, fetch_all):
     await trade.alex.delete("/me")
 
     for value in (str(user.id), user.email, user.display_name, "Message from the first party"):
+        assert await list_tables_containing(fetch_all, value) == []
+
+
+async def test_ban_stores_no_readable_identity(create_client, fetch_all):
+    suspended_client = await create_client(apple_subject="apple-user", suspended_at=START_TIME)
+
+    await suspended_client.delete("/me")
+
+    email = suspended_client.user.email
+    for value in (email, email.encode().hex(), "apple-user", b"apple-user".hex()):
         assert await list_tables_containing(fetch_all, value) == []
 
 

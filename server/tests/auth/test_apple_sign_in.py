@@ -112,3 +112,10 @@ async def test_unconfigured_server_reports_apple_unavailable(resources, sign_in)
 
 async def test_malformed_response_of_apple_is_an_outage(sign_in):
     assert (await sign_in(code="code-without-token"))["code"] == "apple_unavailable"
+
+
+async def test_subject_deleted_while_suspended_cannot_register(sign_in, create_client):
+    suspended_client = await create_client(apple_subject="apple-user", suspended_at=START_TIME)
+    await suspended_client.delete("/me")
+
+    assert (await sign_in())["code"] == "registration_banned"

@@ -12,7 +12,7 @@ PRIVATE_FIELD_PATTERN = re.compile(
     r"^(lat|lng)$|latitude|longitude|home|cell|offset|postcode|address|area|email|birth|apple|minor", re.I
 )
 # A store's position is public.
-STORE_SCHEMAS = {"StoreSummary", "NearbyStore"}
+STORE_SCHEMAS = {"StoreSummary", "NearbyStore", "MeetingCandidate"}
 # One body that is valid for every write on an offer.
 ANY_OFFER_BODY = {
     "revisionNumber": 1,

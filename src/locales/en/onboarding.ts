@@ -123,7 +123,7 @@ export const onboarding: typeof french = {
         },
         conduct: {
           heading: 'Respect others',
-          body: 'Harassment, hate speech, scams and spam are not tolerated. You can block or report a member. Moderators can hide content and suspend an account. A suspended member sees the reason, can appeal by email, and can still download or delete their data.',
+          body: 'Harassment, hate speech, scams and spam are not tolerated. You can block or report a member. Moderators can hide content and suspend an account. A suspended member sees the reason, can appeal by email, and can still download or delete their data. If they delete their account, an unreadable fingerprint of their address or Apple identifier is kept for a year to prevent a new sign-up.',
         },
       },
     },

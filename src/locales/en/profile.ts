@@ -76,7 +76,8 @@ export const profile: typeof french = {
   },
   suspension: {
     title: 'Your account is suspended',
-    message: 'A moderator decided this on {{date}}. Your data is kept.',
+    message:
+      'A moderator decided this on {{date}}. Your data is kept. If you delete this account, you can’t sign up again for a year.',
     reason: 'Reason',
     appeal: 'Appeal the decision',
   },

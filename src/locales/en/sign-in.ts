@@ -41,6 +41,8 @@ export const signIn: typeof french = {
     code_attempts_exhausted: 'Too many attempts with this code. Request a new one.',
     mail_unavailable: 'The email couldn’t be sent. Try again in a moment.',
     registration_expired: 'Your sign-up has expired. Sign in again to finish it.',
+    registration_banned:
+      'Your account was deleted while suspended, so you can’t sign up again within the following year.',
     account_exists: 'Your account already exists. Sign in again.',
     apple_token_invalid: 'Apple couldn’t confirm your identity. Start again.',
     apple_unavailable: 'Sign in with Apple is unavailable. Use your email address.',

@@ -235,9 +235,12 @@ export const trades: typeof french = {
   },
   errors: {
     collector_unavailable: 'This collector is no longer available to trade.',
+    meeting_place_reviewed: 'Moderators have already reviewed this store.',
     meeting_place_unverified: 'This store is not a verified meetup spot.',
     meeting_time_invalid: 'Choose a time within the next {{maxDays}} days.',
     offer_action_forbidden: 'Only the other collector can do this.',
+    offer_copy_reserved:
+      'A card is already promised in another accepted trade. Make a counter-offer without it.',
     offer_copy_unavailable: 'A card in this offer is no longer for trade.',
     offer_empty: 'Choose at least one card or an amount.',
     offer_revision_stale: 'The offer has changed in the meantime. Check its latest version.',

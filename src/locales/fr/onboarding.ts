@@ -121,7 +121,7 @@ export const onboarding = {
         },
         conduct: {
           heading: 'Respectez les autres',
-          body: 'Le harcèlement, les propos haineux, les arnaques et le spam ne sont pas tolérés. Vous pouvez bloquer ou signaler un membre. La modération peut masquer un contenu et suspendre un compte. Un membre suspendu en voit le motif, peut le contester par e-mail, et peut toujours télécharger ou supprimer ses données.',
+          body: 'Le harcèlement, les propos haineux, les arnaques et le spam ne sont pas tolérés. Vous pouvez bloquer ou signaler un membre. La modération peut masquer un contenu et suspendre un compte. Un membre suspendu en voit le motif, peut le contester par e-mail, et peut toujours télécharger ou supprimer ses données. S’il supprime son compte, une empreinte illisible de son adresse ou de son identifiant Apple est gardée un an pour empêcher sa réinscription.',
         },
       },
     },

@@ -77,7 +77,8 @@ export const profile = {
   },
   suspension: {
     title: 'Votre compte est suspendu',
-    message: 'La modération a pris cette décision le {{date}}, sans effacer vos données.',
+    message:
+      'La modération a pris cette décision le {{date}}, sans effacer vos données. Si vous supprimez ce compte, vous ne pourrez pas vous réinscrire pendant un an.',
     reason: 'Motif',
     appeal: 'Contester la décision',
   },

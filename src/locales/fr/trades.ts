@@ -234,9 +234,12 @@ export const trades = {
   },
   errors: {
     collector_unavailable: 'Ce collectionneur n’est plus disponible pour un échange.',
+    meeting_place_reviewed: 'La modération a déjà examiné ce magasin.',
     meeting_place_unverified: 'Ce magasin n’est pas un lieu de rendez-vous vérifié.',
     meeting_time_invalid: 'Choisissez un horaire dans les {{maxDays}} prochains jours.',
     offer_action_forbidden: 'Cette action revient à l’autre collectionneur.',
+    offer_copy_reserved:
+      'Une carte est déjà promise dans un autre échange accepté. Faites une contre-offre sans elle.',
     offer_copy_unavailable: 'Une carte de cette offre n’est plus disponible à l’échange.',
     offer_empty: 'Choisissez au moins une carte ou une somme.',
     offer_revision_stale: 'L’offre a changé entre-temps. Consultez sa dernière version.',

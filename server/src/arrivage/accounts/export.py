@@ -19,7 +19,15 @@ from arrivage.products.models import Product
 from arrivage.restocks.models import RestockProduct, RestockReport, RestockVote
 from arrivage.safety.models import AbuseReport
 from arrivage.stores.models import Store, StoreFollow
-from arrivage.trades.models import Block, Message, Offer, OfferLine, OfferParty, OfferRevision
+from arrivage.trades.models import (
+    Block,
+    MeetingPlaceRequest,
+    Message,
+    Offer,
+    OfferLine,
+    OfferParty,
+    OfferRevision,
+)
 from arrivage.users.models import User, UserSession
 
 OMITTED_COLUMN_NAMES = {"encrypted_apple_refresh_token", "revision"}
@@ -56,6 +64,7 @@ def build_ownership_conditions(user_id: UUID) -> dict[type[Base], ColumnElement[
         OfferRevision: OfferRevision.offer_id.in_(offer_ids),
         OfferLine: OfferLine.offer_id.in_(offer_ids),
         Message: Message.sender_id == user_id,
+        MeetingPlaceRequest: MeetingPlaceRequest.user_id == user_id,
         Block: Block.blocker_id == user_id,
         AbuseReport: AbuseReport.reporter_id == user_id,
         # Only sanctions: the handling of an abuse report could reveal who made it.

@@ -21,3 +21,12 @@ class AppleNonce(Base):
 
     value: Mapped[str] = mapped_column(primary_key=True)
     expires_at: Mapped[datetime]
+
+
+class RegistrationBan(Base):
+    """The keyed hash of an email address or Apple subject whose account was deleted while suspended."""
+
+    __tablename__ = "registration_bans"
+
+    identity_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]

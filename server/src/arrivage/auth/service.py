@@ -7,6 +7,7 @@ from sqlalchemy.exc import IntegrityError
 
 from arrivage.auth import apple, email_codes
 from arrivage.auth.models import AppleNonce
+from arrivage.auth.registration_bans import ensure_not_banned
 from arrivage.auth.schemas import (
     AppleSignInRequest,
     RegistrationRequest,
@@ -41,9 +42,9 @@ async def sign_in_with_email(resources: Resources, email: str, code: str) -> Sig
     await email_codes.consume_code(resources, email, code)
     async with open_unit_of_work(resources) as work:
         user = await find_user_by_email(work, email)
-        return (
-            _start_session(work, user) if user else _start_registration(work, VerifiedIdentity(email=email))
-        )
+        if user is None:
+            return await _start_registration(work, VerifiedIdentity(email=email))
+        return _start_session(work, user)
 
 
 async def create_apple_nonce(work: UnitOfWork, client_address: str) -> str:
@@ -71,7 +72,7 @@ async def sign_in_with_apple(
             identity = VerifiedIdentity(
                 email=email, apple_subject=claims.sub, encrypted_apple_refresh_token=encrypted_refresh_token
             )
-            return _start_registration(work, identity)
+            return await _start_registration(work, identity)
         user.apple_subject, user.encrypted_apple_refresh_token = claims.sub, encrypted_refresh_token
         return _start_session(work, user)
 
@@ -84,6 +85,7 @@ async def register_user(work: UnitOfWork, request: RegistrationRequest) -> Signe
     except InvalidToken as error:
         raise RegistrationExpiredError("registrationToken is invalid or has expired") from error
     identity = VerifiedIdentity.model_validate_json(identity_json)
+    await ensure_not_banned(work, identity)
     try:
         user = await create_user(work, request, email=identity.email, apple_subject=identity.apple_subject)
     except IntegrityError as error:
@@ -107,8 +109,9 @@ def _start_session(work: UnitOfWork, user: User) -> SignedIn:
     return SignedIn(token=create_session_token(work, user), user=build_profile(user, work.now))
 
 
-def _start_registration(work: UnitOfWork, identity: VerifiedIdentity) -> RegistrationRequired:
+async def _start_registration(work: UnitOfWork, identity: VerifiedIdentity) -> RegistrationRequired:
     """The identity travels in an encrypted token, so nothing is stored before the age check."""
+    await ensure_not_banned(work, identity)
     cipher = create_cipher(work.settings, REGISTRATION_KEY_PURPOSE)
     token = cipher.encrypt_at_time(identity.model_dump_json().encode(), int(work.now.timestamp()))
     return RegistrationRequired(registration_token=token.decode())

@@ -70,6 +70,10 @@ async def _decide_correction(
             hidden_report = await set_report_and_prices_hidden(work, report, is_hidden=True)
             record_action(work, moderator, AuditAction.HIDDEN, hidden_report)
         await apply_correction(work, correction_id)
+        # A decision that does not name the link leaves it unverified, in the links section.
+        if isinstance(target, Store) and correction.field is CorrectionField.URL and decision.url is not None:
+            _ensure_same_url(correction.proposed_value, decision)
+            await update_store(work, target.id, StoreChanges(url_verified=True))
     else:
         await reject_correction(work, correction_id, decision.reason or "")
     is_creation = correction.field is CorrectionField.CREATION

@@ -18,6 +18,8 @@ from arrivage.restocks.models import RestockReport, UrlStatus
 from arrivage.safety.models import AbuseReport, AbuseReportStatus
 from arrivage.stores.models import Store, StoreKind
 from arrivage.stores.service import IS_ACTIVE
+from arrivage.trades.meeting_candidates import IS_UNREVIEWED_PLACE
+from arrivage.trades.models import MeetingPlaceRequest
 from arrivage.users.models import User
 
 IS_STORE_CREATION = and_(
@@ -41,13 +43,17 @@ STORE_LINK_PROPOSED_AT = (
 FIRST_REPORTED_AT = (
     select(func.min(RestockReport.created_at)).filter_by(store_id=Store.id, hidden_at=None).scalar_subquery()
 )
-# A store that a collector added, or a card shop that one has visited, on which no moderator has ruled.
+FIRST_REQUESTED_AT = (
+    select(func.min(MeetingPlaceRequest.created_at)).filter_by(store_id=Store.id).scalar_subquery()
+)
+# A store that a collector requested or added, or a card shop that one has visited.
 IS_MEETING_CANDIDATE = and_(
-    IS_ACTIVE,
-    Store.kind != StoreKind.ONLINE,
-    ~Store.verified_public,
-    Store.edited_fields.all_() != "verified_public",
-    or_(IS_USER_STORE, and_(Store.kind == StoreKind.SPECIALIST, FIRST_REPORTED_AT.is_not(None))),
+    IS_UNREVIEWED_PLACE,
+    or_(
+        Store.id.in_(select(MeetingPlaceRequest.store_id)),
+        IS_USER_STORE,
+        and_(Store.kind == StoreKind.SPECIALIST, FIRST_REPORTED_AT.is_not(None)),
+    ),
 )
 
 
@@ -72,7 +78,7 @@ def _build_queue(moderator: User, now: datetime) -> Subquery:
             QueueSection.STORES,
             QueueItemKind.MEETING_PLACE,
             Store.id,
-            func.coalesce(FIRST_REPORTED_AT, Store.created_at),
+            func.coalesce(func.least(FIRST_REQUESTED_AT, FIRST_REPORTED_AT), Store.created_at),
             IS_MEETING_CANDIDATE,
         ),
         _select_keys(

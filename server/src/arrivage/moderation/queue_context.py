@@ -21,7 +21,7 @@ from arrivage.safety.models import AbuseReport, AbuseReportStatus
 from arrivage.stores.models import Store
 from arrivage.stores.schemas import NearbyStore
 from arrivage.stores.service import IS_ACTIVE, select_stores_from
-from arrivage.trades.models import Message, MessageKind
+from arrivage.trades.models import MeetingPlaceRequest, Message, MessageKind
 from arrivage.users.models import User
 
 CONTEXT_MESSAGE_COUNT = 2
@@ -43,6 +43,7 @@ class QueueContext:
     reported_users: dict[UUID, ReportedUser]
     excerpts_by_message_id: dict[UUID, list[ReportedMessage]]
     similar_stores_by_store_id: dict[UUID, list[NearbyStore]]
+    request_counts_by_store_id: dict[UUID, int]
 
 
 async def fetch_context(work: UnitOfWork, item_ids: Collection[UUID]) -> QueueContext:
@@ -72,11 +73,21 @@ async def fetch_context(work: UnitOfWork, item_ids: Collection[UUID]) -> QueueCo
         similar_stores_by_store_id=await _find_similar_stores(
             work, [store for store in stores.values() if store.id in created_ids]
         ),
+        request_counts_by_store_id=await _count_meeting_place_requests(work, item_ids),
     )
 
 
 async def _fetch_rows(work: UnitOfWork, model: type[RowT], ids: Collection[UUID | None]) -> dict[UUID, RowT]:
     return {row.id: row for row in await work.session.scalars(select(model).where(model.id.in_(ids)))}
+
+
+async def _count_meeting_place_requests(work: UnitOfWork, store_ids: Collection[UUID]) -> dict[UUID, int]:
+    rows = await work.session.execute(
+        select(MeetingPlaceRequest.store_id, func.count())
+        .where(MeetingPlaceRequest.store_id.in_(store_ids))
+        .group_by(MeetingPlaceRequest.store_id)
+    )
+    return dict(rows.all())
 
 
 async def _fetch_users(work: UnitOfWork, user_ids: Collection[UUID | None]) -> dict[UUID, ReportedUser]:

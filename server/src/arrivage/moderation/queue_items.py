@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from arrivage.corrections.models import Correction
+from arrivage.corrections.models import Correction, CorrectionField
 from arrivage.corrections.schemas import CorrectionSummary
 from arrivage.corrections.targets import get_current_value
 from arrivage.moderation.queue_context import QueueContext
@@ -31,7 +31,8 @@ def build_item(
             return _build_abuse_item(context, context.abuse_reports[item_id])
         case QueueItemKind.MEETING_PLACE:
             store = ModeratedStore.model_validate(context.stores[item_id])
-            return MeetingPlaceItem(id=item_id, queued_at=queued_at, store=store)
+            request_count = context.request_counts_by_store_id.get(item_id, 0)
+            return MeetingPlaceItem(id=item_id, queued_at=queued_at, store=store, request_count=request_count)
         case QueueItemKind.STORE_LINK:
             store = ModeratedStore.model_validate(context.stores[item_id])
             url, report = store.url, None
@@ -49,6 +50,7 @@ def _build_correction_item(context: QueueContext, correction: Correction) -> Cor
     store, product = context.stores.get(target_id), context.products.get(target_id)
     target = store or product or context.reports.get(target_id)
     return CorrectionItem(
+        url=correction.proposed_value if correction.field is CorrectionField.URL else None,
         id=correction.id,
         queued_at=correction.created_at,
         correction=CorrectionSummary.model_validate(correction),

@@ -113,6 +113,7 @@ class BaseQueueItem(ApiModel):
 class CorrectionItem(BaseQueueItem):
     kind: Literal["correction"] = "correction"
     correction: CorrectionSummary
+    url: str | None = Field(description="A proposed link, which an approval that names it also verifies.")
     current_value: str | None = None
     store: ModeratedStore | None = None
     product: CatalogueProduct | None = None
@@ -152,6 +153,7 @@ class LinkItem(BaseQueueItem):
 class MeetingPlaceItem(BaseQueueItem):
     kind: Literal["meeting_place"] = "meeting_place"
     store: ModeratedStore
+    request_count: int = Field(description="The users who requested it for a trade.")
 
 
 QueueItem = CorrectionItem | AbuseReportItem | LinkItem | MeetingPlaceItem

@@ -126,6 +126,18 @@ class Message(Base):
     hidden_at: Mapped[datetime | None]
 
 
+class MeetingPlaceRequest(Base):
+    """A user's request that a moderator verify a store as a meeting place."""
+
+    __tablename__ = "meeting_place_requests"
+
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id", ondelete="CASCADE"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    created_at: Mapped[datetime]
+
+
 class Block(Base):
     __tablename__ = "blocks"
     __table_args__ = (CheckConstraint("blocker_id <> blocked_id", name="distinct_users"),)

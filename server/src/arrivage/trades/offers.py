@@ -21,9 +21,10 @@ from arrivage.trades.participation import (
     lock_participation,
     publish_offer_update,
 )
+from arrivage.trades.reservations import ensure_copies_for_trade
 from arrivage.trades.schemas import CounterOffer, MeetingInput, NewOffer, OfferReceipt, TermsInput
 from arrivage.trades.states import OfferAction, OfferStatus
-from arrivage.trades.terms import add_revision, ensure_copies_for_trade, list_latest_lines
+from arrivage.trades.terms import add_revision, list_latest_lines
 from arrivage.users.dependencies import ensure_not_suspended
 from arrivage.users.models import User
 
@@ -66,9 +67,11 @@ async def counter_offer(work: UnitOfWork, user: User, offer_id: UUID, counter: C
 
 
 async def accept_offer(work: UnitOfWork, user: User, offer_id: UUID, revision_number: int) -> OfferReceipt:
+    await _lock_parties(work, user, offer_id)
     participation = await _lock_revision(work, user, offer_id, revision_number)
     participation.apply_action(OfferAction.ACCEPT)
-    await ensure_copies_for_trade(work, participation, await list_latest_lines(work, participation))
+    lines = await list_latest_lines(work, participation)
+    await ensure_copies_for_trade(work, participation, lines, is_accepting=True)
     return _record_change(work, participation, MessageKind.ACCEPTED)
 
 
@@ -100,7 +103,7 @@ async def set_meeting(work: UnitOfWork, user: User, offer_id: UUID, meeting: Mee
 
 
 async def complete_offer(work: UnitOfWork, user: User, offer_id: UUID) -> OfferReceipt:
-    await lock_users(work, (await get_participation(work, user.id, offer_id)).user_ids)
+    await _lock_parties(work, user, offer_id)
     participation = await lock_participation(work, user.id, offer_id)
     participation.apply_action(OfferAction.COMPLETE)
     await work.session.execute(
@@ -109,6 +112,10 @@ async def complete_offer(work: UnitOfWork, user: User, offer_id: UUID) -> OfferR
         .values(completed_trade_count=User.completed_trade_count + 1)
     )
     return _record_change(work, participation, MessageKind.COMPLETED)
+
+
+async def _lock_parties(work: UnitOfWork, user: User, offer_id: UUID) -> None:
+    await lock_users(work, (await get_participation(work, user.id, offer_id)).user_ids)
 
 
 async def _lock_revision(work: UnitOfWork, user: User, offer_id: UUID, revision_number: int) -> Participation:

@@ -12,6 +12,7 @@ from arrivage.trades import (
     collectors,
     copies,
     matches,
+    meeting_candidates,
     meetings,
     messages,
     offer_views,
@@ -24,6 +25,7 @@ from arrivage.trades.schemas import (
     CounterOffer,
     Direction,
     MatchPage,
+    MeetingCandidate,
     MeetingInput,
     MessagePage,
     NearbyCollectors,
@@ -87,6 +89,20 @@ async def list_available_copies(
 @router.get("/meeting-places")
 async def list_meeting_places(user: CurrentAdult, work: Work) -> list[NearbyStore]:
     return await meetings.list_meeting_places(work, user)
+
+
+@router.get("/meeting-candidates")
+async def list_meeting_candidates(
+    user: CurrentAdult, work: Work, query: Annotated[str, Query(max_length=100)] = ""
+) -> list[MeetingCandidate]:
+    """Nearby stores that no moderator has reviewed as meeting places."""
+    return await meeting_candidates.list_candidates(work, user, query)
+
+
+@router.put("/meeting-candidates/{store_id}/request", status_code=204)
+async def request_meeting_place(user: CurrentAdult, work: Work, store_id: UUID) -> None:
+    """Adds the store to the moderation queue."""
+    await meeting_candidates.request_verification(work, user, store_id)
 
 
 @router.get("/offers")

@@ -13,7 +13,7 @@ from arrivage.cards.schemas import CardId, CardSummary
 from arrivage.core.events import Event
 from arrivage.core.pagination import Page
 from arrivage.core.schemas import ApiModel
-from arrivage.stores.schemas import StoreSummary
+from arrivage.stores.schemas import NearbyStore, StoreSummary
 from arrivage.trades.models import MessageKind
 from arrivage.trades.states import OfferAction, OfferStatus
 
@@ -132,6 +132,10 @@ class Meeting(ApiModel):
     store: StoreSummary
     starts_at: datetime
     is_verified: bool = Field(description="False if the store has since closed or lost its verification.")
+
+
+class MeetingCandidate(NearbyStore):
+    is_requested: bool = Field(description="Whether the caller has requested its verification.")
 
 
 class OfferView(ApiModel):

@@ -7,13 +7,13 @@ from uuid import UUID
 
 from sqlalchemy import select, tuple_
 
-from arrivage.binder.models import BinderItem
 from arrivage.binder.service import ITEM_KEY_COLUMNS, ItemKey
-from arrivage.core.errors import ConflictError, InvalidRequestError
+from arrivage.core.errors import InvalidRequestError
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.trades.copies import build_trade_copy, get_cards
 from arrivage.trades.models import OfferLine, OfferRevision, Side
 from arrivage.trades.participation import Participation
+from arrivage.trades.reservations import ensure_copies_for_trade
 from arrivage.trades.schemas import MAX_CARDS_PER_SIDE, OfferLineInput, Terms, TermsInput, TradeCopy
 
 
@@ -23,10 +23,6 @@ class EmptyOfferError(InvalidRequestError):
 
 class TooManyCardsError(InvalidRequestError):
     code = "offer_too_many_cards"
-
-
-class CopyUnavailableError(ConflictError):
-    code = "offer_copy_unavailable"
 
 
 class RevisionView(NamedTuple):
@@ -63,26 +59,6 @@ async def list_latest_lines(work: UnitOfWork, participation: Participation) -> S
     return (await work.session.scalars(statement)).all()
 
 
-async def ensure_copies_for_trade(
-    work: UnitOfWork, participation: Participation, lines: Sequence[OfferLine]
-) -> None:
-    side = participation.party.side
-    owner_ids = {side: participation.party.user_id, side.opposite: participation.counterpart_id}
-    rows = await work.session.execute(
-        select(BinderItem.trade_quantity, BinderItem.user_id, *ITEM_KEY_COLUMNS).where(
-            BinderItem.user_id.in_(participation.user_ids),
-            BinderItem.card_id.in_({line.card_id for line in lines}),
-        )
-    )
-    trade_quantities = {tuple(row[1:]): row.trade_quantity for row in rows}
-    for line in lines:
-        if trade_quantities.get((owner_ids[line.owner_side], *_get_item_key(line)), 0) < line.quantity:
-            raise CopyUnavailableError(
-                f"Its owner does not have {line.quantity} such copies of cardId {line.card_id!r} for trade",
-                card_id=line.card_id,
-            )
-
-
 async def get_terms(work: UnitOfWork, views: Sequence[RevisionView]) -> dict[RevisionView, Terms]:
     if not views:
         return {}
@@ -114,7 +90,7 @@ async def get_terms(work: UnitOfWork, views: Sequence[RevisionView]) -> dict[Rev
     return {view: build_terms(view) for view in views}
 
 
-def _get_item_key(line: OfferLine | OfferLineInput) -> ItemKey:
+def _get_item_key(line: OfferLineInput) -> ItemKey:
     return line.card_id, line.variant, line.condition, line.language, line.grade
 
 
