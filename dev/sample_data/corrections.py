@@ -23,7 +23,7 @@ NEW_STORE = NewStore(
     street="16 rue de Marseille",
     postcode="69007",
 )
-NEW_PRODUCT = NewProduct(name="Demi-display Règne Delta", type=ProductType.DISPLAY, rrp_eur=Decimal("107.82"))
+NEW_PRODUCT = NewProduct(name="Coffret Premium Règne Delta", type=ProductType.BOX, rrp_eur=Decimal("49.99"))
 
 
 async def add_correction(

@@ -6,9 +6,9 @@ from sqlalchemy import select
 
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.prices.models import PriceSighting
-from arrivage.products.models import Product
 from arrivage.stores.models import Store, StoreKind
 from arrivage.users.models import User
+from dev.sample_data.products import SAMPLE_RRPS_BY_NAME, get_sample_product
 
 HISTORY_DAYS = 30
 PRODUCTS_PER_STORE = 6
@@ -36,13 +36,16 @@ async def seed_prices(work: UnitOfWork) -> None:
     random = Random(3)
     session = work.session
     user_ids = list(await session.scalars(select(User.id).order_by(User.email)))
-    products = list(
-        await session.scalars(
-            select(Product).where(Product.name != PRODUCT_WITHOUT_PRICES).order_by(Product.name)
-        )
-    )
+    products = [
+        await get_sample_product(work, name)
+        for name in sorted(SAMPLE_RRPS_BY_NAME.keys() - {PRODUCT_WITHOUT_PRICES})
+    ]
+    # A store of a data load is real, and gets no invented price.
     for store in await session.scalars(
-        select(Store).where(Store.name != STORE_WITHOUT_PRICES).order_by(Store.name)
+        select(Store)
+        .filter_by(source_key=None)
+        .where(Store.name != STORE_WITHOUT_PRICES)
+        .order_by(Store.name)
     ):
         for product in random.sample(products, PRODUCTS_PER_STORE):
             markup_percent = random.choice(MARKUP_PERCENTS_BY_KIND[store.kind])

@@ -50,13 +50,19 @@ SAMPLE_REPORTS = (
     SampleReport(
         "Hyper Part-Dieu",
         64,
-        {"Booster Rivalités Destinées": "5.99", "Tripack Règne Delta": "17.99", "Bundle Règne Delta": None},
+        {
+            "Booster Rivalités Destinées": "5.99",
+            "Tripack Règne Delta": "17.99",
+            "Bundle 6 boosters Règne Delta": None,
+        },
         FEW,
     ),
     SampleReport("Le Repaire des Cartes", 125, {"Coffret Nymphali-ex 30e Anniversaire": "32.49"}, FEW, 1),
     SampleReport("Toupie & Cie", 150, {"ETB Règne Delta": "55.99", "Booster Règne Delta": "5.99"}, MANY, 2),
     SampleReport("Grand Bazar", 170, {"ETB 30e Anniversaire": "55.99"}, FEW, 4, PurchaseMode.INVITATION),
-    SampleReport("Hyper Confluence", 195, {"Bundle Héros Transcendants": "34.99"}, FEW, 1, sold_out=True),
+    SampleReport(
+        "Hyper Confluence", 195, {"Bundle 6 boosters Héros Transcendants": "34.99"}, FEW, 1, sold_out=True
+    ),
     SampleReport("Atout Cartes Oullins", 220, {"Display Nuit Noire": "229.90"}, FEW, 2),
     SampleReport("Boosterie", 250, {"Display Règne Delta": "215.64"}, FEW, 1, PurchaseMode.RAFFLE),
     SampleReport("Hyper Porte des Alpes", 275, {"Mini-boîte Héros Transcendants": None}, MANY, 2),
@@ -66,7 +72,9 @@ SAMPLE_REPORTS = (
     SampleReport("Hyper Part-Dieu", 4400, {"ETB Règne Delta": "54.99"}, MANY, 4),
     SampleReport("Cartes Voltaire", 8, {"Display Règne Delta": "219.90"}, FEW, 2),
     SampleReport("Jouets de la Bastille", 47, {"ETB Nuit Noire": "59.99"}, MANY, 1),
-    SampleReport("Hyper Bercy", 110, {"Booster Règne Delta": "5.79", "Bundle Règne Delta": "35.99"}),
+    SampleReport(
+        "Hyper Bercy", 110, {"Booster Règne Delta": "5.79", "Bundle 6 boosters Règne Delta": "35.99"}
+    ),
     SampleReport("Le Beffroi des Cartes", 18, {"ETB Règne Delta": "62.90"}, FEW, 1),
     SampleReport("Hyper Wazemmes", 85, {"Tripack Règne Delta": "17.49"}, MANY, 2),
     SampleReport("Manneken Cartes", 15, {"ETB 30e Anniversaire": "64.95"}, FEW, 2),
@@ -74,7 +82,7 @@ SAMPLE_REPORTS = (
     SampleReport("Cartes du Léman", 22, {"Display Nuit Noire": "239.00"}, FEW, 1),
     SampleReport("Hyper Cornavin", 70, {"Pokébox Amphinobi-ex 30e Anniversaire": "26.90"}),
     SampleReport("Cartes du Grund", 9, {"ETB Règne Delta": "55.99"}, MANY, 1),
-    SampleReport("Hyper Kirchberg", 130, {"Bundle Règne Delta": "33.99"}, MANY, 3),
+    SampleReport("Hyper Kirchberg", 130, {"Bundle 6 boosters Règne Delta": "33.99"}, MANY, 3),
 )
 
 

@@ -149,4 +149,4 @@ def build_sample_store(
 
 
 async def get_sample_store(work: UnitOfWork, name: str) -> Store:
-    return (await work.session.scalars(select(Store).filter_by(name=name))).one()
+    return (await work.session.scalars(select(Store).filter_by(name=name, source_key=None))).one()
