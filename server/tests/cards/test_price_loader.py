@@ -99,6 +99,32 @@ async def test_shared_product_values_only_the_card_that_it_describes(
     assert await load_values([variant("normal", 1)], {1: {"trend": 900}}) == {"normal": expected_value}
 
 
+@pytest.mark.parametrize(
+    ("product_name", "rival_expansion_id", "expected_value"),
+    [
+        pytest.param("Snorlax [Block]", 7, None, id="card of the same expansion"),
+        pytest.param("Snorlax [Block]", 8, "900.00", id="card of another expansion"),
+        pytest.param("Charizard [F] [Fire Spin]", 7, "900.00", id="other spelling"),
+    ],
+)
+async def test_product_named_after_another_card_gives_no_value(
+    load_values, sources, product_name, rival_expansion_id, expected_value
+):
+    sources.add_card("sv01", "2", [variant("normal", 2)], names={"en": "Snorlax"})
+    sources.publish_products({1: (product_name, 7), 2: ("Snorlax [Block]", rival_expansion_id)})
+
+    assert await load_values([variant("normal", 1)], {1: {"trend": 900}}) == {"normal": expected_value}
+
+
+async def test_basic_prefix_of_an_energy_is_not_another_name(load_values, sources):
+    sources.add_card("sv01", "2", [variant("normal", 2)], names={"en": "Basic Fire Energy"})
+    sources.publish_products(dict.fromkeys((1, 2), ("Basic Fire Energy", 7)))
+
+    values = await load_values([variant("normal", 1)], {1: {"trend": 1}}, names={"en": "Fire Energy"})
+
+    assert values == {"normal": "1.00"}
+
+
 async def test_value_is_dated_in_the_guide_time_zone(load_values, collector):
     await load_values([variant("normal", 1)], {1: {"trend": 1}})
 

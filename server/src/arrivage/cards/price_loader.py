@@ -9,7 +9,7 @@ from pydantic import AwareDatetime, Field
 from sqlalchemy import ARRAY, Numeric, Text, case, func, literal, literal_column, select, update
 
 from arrivage.cards.models import Card, CardVariant, PriceSeries
-from arrivage.cards.shared_products import ProductClaim, ProductList, find_product_owners
+from arrivage.cards.product_owners import ProductClaim, ProductList, find_product_owners
 from arrivage.cards.tcgdex import DocumentT, parse_document, read_gzip_file
 from arrivage.core.downloads import download_bytes
 from arrivage.core.errors import DataSourceError
