@@ -3,9 +3,8 @@ from typing import Annotated
 
 import numpy as np
 import typer
-from rich.console import Console
-from rich.progress import track
 
+from arrivage.cards.progress import track_progress
 from arrivage.core.downloads import read_source_file
 from arrivage.core.error_responses import ErrorResponse
 from arrivage.core.errors import ApiError
@@ -50,7 +49,7 @@ def evaluate_photos(
     index = open_current_index(Settings())
     evaluation = Evaluation()
     random = np.random.default_rng(0)
-    for label in track(read_labels(directory), "Recognizing", console=Console(stderr=True), transient=True):
+    for label in track_progress(read_labels(directory), "Recognizing"):
         image = distort_photo(decode_photo(read_source_file(directory / label.file)), distortion, random)
         evaluation.add_photo(index, label, recognize_cards(index, image, label.mode))
     for error in evaluation.errors:

@@ -1,13 +1,11 @@
 """Scores recognition against a directory of labelled photos."""
 
-import csv
 from dataclasses import dataclass, field
 from pathlib import Path
 
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel
 
-from arrivage.core.downloads import read_source_file
-from arrivage.core.errors import DataSourceError
+from arrivage.core.operator_csv import read_operator_csv
 from arrivage.scans.recognition.index import CardIndex
 from arrivage.scans.recognition.recognizer import CONFIDENCE_THRESHOLD, RecognizedCard, ScanMode
 
@@ -15,7 +13,7 @@ from arrivage.scans.recognition.recognizer import CONFIDENCE_THRESHOLD, Recogniz
 class PhotoLabel(BaseModel):
     file: str
     mode: ScanMode
-    card_ids: str
+    card_ids: str = ""
     in_reference: bool = True
     note: str = ""
 
@@ -62,11 +60,4 @@ class Evaluation:
 
 
 def read_labels(directory: Path) -> list[PhotoLabel]:
-    path = directory / "labels.csv"
-    try:
-        rows = csv.DictReader(read_source_file(path).decode("utf-8-sig").splitlines())
-        return [PhotoLabel.model_validate(row) for row in rows]
-    except (ValidationError, UnicodeDecodeError) as error:
-        raise DataSourceError(
-            f"{path} must be UTF-8 with columns file, mode and card_ids: {error}"
-        ) from error
+    return read_operator_csv(directory / "labels.csv", PhotoLabel)

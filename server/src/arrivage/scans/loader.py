@@ -2,6 +2,7 @@
 
 import asyncio
 from collections import defaultdict
+from datetime import timedelta
 from pathlib import Path
 
 from rich.console import Console
@@ -16,6 +17,10 @@ from arrivage.core.unit_of_work import UnitOfWork, open_unit_of_work
 from arrivage.scans.current_index import get_index_directory
 from arrivage.scans.recognition.index import ReferenceCard
 from arrivage.scans.recognition.index_builder import update_index
+
+# A trainer kit can precede the set that it draws from.
+MIN_REPRINT_DELAY = timedelta(days=-183)
+MAX_REPRINT_DELAY = timedelta(days=730)
 
 
 async def load_scan_index(resources: Resources, source_directory: Path | None) -> str:
@@ -59,11 +64,34 @@ async def list_reference_cards(work: UnitOfWork) -> list[ReferenceCard]:
 
 
 async def list_sibling_groups(work: UnitOfWork) -> list[list[str]]:
-    """Group the cards that have the same illustrator and the same French or English name."""
-    rows = await work.session.execute(select(Card.id, Card.name_fr, Card.name_en, Card.illustrator))
-    groups: defaultdict[tuple[str, str], set[str]] = defaultdict(set)
-    for card_id, name_fr, name_en, illustrator in rows:
-        for name in (name_fr, name_en):
-            groups[normalize_text(name), normalize_text(illustrator or "")].add(card_id)
-    distinct_groups = {frozenset(group) for group in groups.values() if len(group) > 1}
+    """Group the cards that may share an artwork.
+
+    These have the same French or English name and the same illustrator. A card with neither an
+    illustrator nor an image is paired with each card of its name that it may reprint.
+    """
+    rows = await work.session.execute(
+        select(
+            Card.id, Card.name_fr, Card.name_en, Card.illustrator, Card.has_image, CardSet.release_date
+        ).join(CardSet)
+    )
+    cards_by_name = defaultdict(list)
+    for card in rows:
+        for name in {normalize_text(card.name_fr), normalize_text(card.name_en)}:
+            cards_by_name[name].append(card)
+
+    groups: list[set[str]] = []
+    for cards in cards_by_name.values():
+        ids_by_illustrator = defaultdict(set)
+        for card in cards:
+            ids_by_illustrator[normalize_text(card.illustrator or "")].add(card.id)
+        groups += ids_by_illustrator.values()
+        groups += (
+            {reprint.id, original.id}
+            for reprint in cards
+            if not reprint.illustrator and not reprint.has_image
+            for original in cards
+            if original.illustrator
+            and MIN_REPRINT_DELAY <= reprint.release_date - original.release_date <= MAX_REPRINT_DELAY
+        )
+    distinct_groups = {frozenset(group) for group in groups if len(group) > 1}
     return sorted(sorted(group) for group in distinct_groups)
