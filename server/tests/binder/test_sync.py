@@ -1,4 +1,5 @@
 import asyncio
+from base64 import urlsafe_b64encode
 from collections import Counter
 from datetime import date
 from itertools import chain, starmap
@@ -10,9 +11,10 @@ from sqlalchemy import text, update
 from arrivage.binder import sync
 from arrivage.binder.schemas import ItemChange
 from arrivage.binder.service import apply_changes
-from arrivage.cards.models import Card, CardVariant
+from arrivage.cards.models import Card, CardSet, CardVariant
 from arrivage.core.unit_of_work import open_unit_of_work
 from tests.factories.binder import build_item_change
+from tests.factories.cards import build_card, build_card_set
 
 
 class Device:
@@ -120,9 +122,11 @@ async def test_slow_transaction_is_not_overtaken_by_a_later_write(device, collec
     assert device.quantities == {"a": 1, "b": 1, "c": 1}
 
 
-async def update_catalogue(resources, model, **fields):
+async def update_catalogue(resources, model, *conditions, **fields):
     async with open_unit_of_work(resources) as work:
-        await work.session.execute(update(model).values(**fields, revision=text("DEFAULT")))
+        await work.session.execute(
+            update(model).where(*conditions).values(**fields, revision=text("DEFAULT"))
+        )
 
 
 async def refresh_values(resources, value_eur):
@@ -170,22 +174,63 @@ async def test_refresh_between_two_pages_is_delivered_with_the_last_page(device,
     assert [sorted(page["values"] or ()) for page in pages] == [[], list("abcde")]
 
 
-async def test_changed_card_is_delivered_without_a_binder_change(device, resources):
+async def test_changed_card_is_delivered_without_the_other_entries(device, resources):
+    await device.add_copies(a=1, b=1)
+    await device.pull_all()
+    await update_catalogue(resources, Card, Card.id == "b", name_fr="Dracaufeu")
+
+    page = await device.pull_page()
+
+    assert [(card["id"], card["nameFr"]) for card in page["cards"]] == [("b", "Dracaufeu")]
+
+
+async def test_changed_set_delivers_its_cards(device, resources):
     await device.add_copies(a=1)
     await device.pull_all()
-    await update_catalogue(resources, Card, name_fr="Dracaufeu")
+    await update_catalogue(resources, CardSet, card_count=208)
 
-    assert (await device.pull_page())["cards"][0]["nameFr"] == "Dracaufeu"
+    assert (await device.pull_page())["cards"][0]["setCardCount"] == 208
 
 
-async def test_card_change_between_two_pages_restarts_only_after_the_last_page(device, resources):
+async def test_new_set_delivers_no_entry(device, save_rows):
+    await device.add_copies(a=1)
+    await device.pull_all()
+    await save_rows(build_card_set(id="sv04"), build_card("001", "sv04"))
+
+    assert (await device.pull_page())["entries"] == []
+
+
+async def test_card_changed_between_two_pages_is_delivered_with_the_last_page(device, resources):
     await device.add_copies(a=1, b=1, c=1)
     await device.pull_page()
+    await update_catalogue(resources, Card, Card.id == "a", has_image=True)
+
+    page = await device.pull_page()
+
+    assert [entry["cardId"] for entry in page["entries"]] == ["c", "a"]
+
+
+async def test_more_changed_cards_than_a_page_restart_the_pull(device, resources):
+    await device.add_copies(a=1, b=1, c=1)
+    await device.pull_all()
     await update_catalogue(resources, Card, has_image=True)
 
-    pages = [await device.pull_page(), await device.pull_page()]
+    pages = [await device.pull_page() for _ in range(3)]
 
-    assert [[entry["cardId"] for entry in page["entries"]] for page in pages] == [["c"], ["a", "b"]]
+    assert [([card["id"] for card in page["cards"]], page["hasMore"]) for page in pages] == [
+        ([], True),
+        (["a", "b"], True),
+        (["c"], False),
+    ]
+
+
+async def test_cursor_of_release_1_0_resumes(device):
+    await device.add_copies(a=1, b=1)
+    device.cursor = urlsafe_b64encode(b'["999999.999999.0","999999.999999.5",1,"a",false]').decode()
+
+    page = await device.pull_page()
+
+    assert [entry["cardId"] for entry in page["entries"]] == ["b"]
 
 
 @pytest.mark.parametrize("seed", range(3))
@@ -212,7 +257,8 @@ async def test_pull_excludes_other_users(device, create_client):
     assert device.quantities == {}
 
 
-async def test_malformed_cursor_is_refused(collector):
-    response = await collector.get("/binder", params={"cursor": "not-a-cursor"})
+@pytest.mark.parametrize("cursor", ["not-a-cursor", urlsafe_b64encode(b'["1.x.1",0,""]').decode()])
+async def test_malformed_cursor_is_refused(collector, cursor):
+    response = await collector.get("/binder", params={"cursor": cursor})
 
     assert response.status_code == 422

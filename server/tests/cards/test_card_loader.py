@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import select
 
-from arrivage.cards.catalogue import get_catalogue_version
+from arrivage.cards.catalogue import get_catalogue_version, select_changed_card_ids
 from arrivage.cards.loader import load_cards
 from arrivage.cards.models import Card, CardSet
 from arrivage.core.errors import DataSourceError
@@ -101,6 +101,18 @@ async def test_card_added_to_a_loaded_set_is_loaded(load, sources, fetch_all):
     await load()
 
     assert await fetch_all(select(CardSet.card_count)) == [2]
+
+
+async def test_new_variant_marks_its_card_as_changed(resources, sources, tmp_path, fetch_all):
+    for number in "12":
+        sources.add_card("sv01", number)
+    await load_cards(resources, sources.write_dumps(tmp_path))
+    version = await read_version(resources)
+    sources.add_card("sv01", "2", [build_source_variant(), build_source_variant("reverse")])
+
+    await load_cards(resources, sources.write_dumps(tmp_path))
+
+    assert await fetch_all(select_changed_card_ids(version)) == ["sv01-2"]
 
 
 async def test_later_load_downloads_only_new_sets(resources, sources):

@@ -125,7 +125,7 @@ def build_catalogue():
     """The same catalogue without a database."""
     sets, cards = build_catalogue_rows()
     return Catalogue(
-        {card_set.id: copy_fields(card_set, CatalogueSet) for card_set in sets},
+        {card_set.id: CatalogueSet.model_validate(card_set) for card_set in sets},
         [copy_fields(card, CatalogueCard) for card in cards],
         {card.id: [copy_fields(variant, CatalogueVariant) for variant in card.variants] for card in cards},
     )

@@ -5,45 +5,44 @@ from collections.abc import Collection
 from typing import Annotated, NamedTuple
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
+from pydantic import BeforeValidator, Field, TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy import Select, func, select, tuple_, union, union_all
 
 from arrivage.binder.models import BinderItem, BinderRevision, BinderTombstone, WantItem
 from arrivage.binder.schemas import BinderEntry, BinderSyncPage, BinderUpdate, CardValues, OwnedItem, Want
 from arrivage.binder.service import match_any
-from arrivage.cards.catalogue import get_catalogue_version
-from arrivage.cards.models import Card, CardSet, CardVariant
+from arrivage.cards.catalogue import CatalogueVersion, get_catalogue_version, select_changed_card_ids
+from arrivage.cards.models import CardVariant
 from arrivage.cards.service import list_card_summaries
 from arrivage.core.pagination import decode_cursor
 from arrivage.core.unit_of_work import UnitOfWork
 
 SYNC_PAGE_SIZE = 500
-# Unlike the catalogue's version, this one does not change with the values.
-METADATA_VERSION_STATEMENT = select(
-    func.concat_ws(
-        ".",
-        select(func.max(CardSet.revision)).scalar_subquery(),
-        select(func.max(Card.revision)).scalar_subquery(),
-        select(func.count()).select_from(CardVariant).scalar_subquery(),
-    )
-)
 
 
 class SyncCursor(NamedTuple):
-    catalogue_version: str
-    metadata_version: str
+    # The version of the cards and values that the device holds.
+    catalogue_version: CatalogueVersion
     revision: Annotated[int, Field(ge=0, lt=2**31)] = 0
     card_id: str = ""
-    has_more: bool = False
 
 
-CURSOR_ADAPTER = TypeAdapter(SyncCursor)
+def _upgrade_cursor(fields: object) -> object:
+    """Devices keep their cursor, and those of release 1.0 have two more fields."""
+    match fields:
+        case [catalogue_version, _, revision, card_id, _]:
+            return [catalogue_version, revision, card_id]
+    return fields
+
+
+CURSOR_ADAPTER: TypeAdapter[SyncCursor] = TypeAdapter(Annotated[SyncCursor, BeforeValidator(_upgrade_cursor)])
 
 
 async def get_sync_page(work: UnitOfWork, user_id: UUID, cursor: str | None) -> BinderSyncPage:
-    """Return the entries changed after `cursor`; the last page adds the values if those have changed."""
+    """Return the entries changed after `cursor`. The last page adds the catalogue's changes."""
     catalogue_version = await get_catalogue_version(work)
-    position = await _resolve_cursor(work, cursor, catalogue_version)
+    position = SyncCursor(catalogue_version) if cursor is None else decode_cursor(cursor, CURSOR_ADAPTER)
 
     await _block_writers(work, user_id)
     card_revisions = _select_card_revisions(user_id, min_revision=position.revision).subquery()
@@ -55,24 +54,27 @@ async def get_sync_page(work: UnitOfWork, user_id: UUID, cursor: str | None) -> 
         .limit(SYNC_PAGE_SIZE + 1)
     )
     rows = result.all()
-    page_rows = rows[:SYNC_PAGE_SIZE]
-    position = position._replace(has_more=len(rows) > SYNC_PAGE_SIZE)
+    page_rows, has_more = rows[:SYNC_PAGE_SIZE], len(rows) > SYNC_PAGE_SIZE
     if page_rows:
         position = position._replace(revision=page_rows[-1].revision, card_id=page_rows[-1].card_id)
+    revisions = {row.card_id: row.revision for row in page_rows}
     values = None
-    if position.catalogue_version != catalogue_version and not position.has_more:
-        values = await _fetch_card_values(work, user_id)
-        # After a change of metadata between two pages, the old version makes the next pull restart.
-        if position.metadata_version == await _get_metadata_version(work):
+    if position.catalogue_version != catalogue_version and not has_more:
+        outdated_revisions = await _fetch_outdated_revisions(work, user_id, position.catalogue_version)
+        if len(outdated_revisions) > SYNC_PAGE_SIZE:
+            position, has_more = SyncCursor(catalogue_version), True
+        else:
             position = position._replace(catalogue_version=catalogue_version)
+            revisions |= outdated_revisions
+            values = await _fetch_card_values(work, user_id)
 
-    update = await _build_update(work, user_id, {row.card_id: row.revision for row in page_rows})
+    update = await _build_update(work, user_id, revisions)
     return BinderSyncPage(
         entries=update.entries,
         cards=update.cards,
         values=values,
-        cursor=urlsafe_b64encode(CURSOR_ADAPTER.dump_json(position)).decode(),
-        has_more=position.has_more,
+        cursor=urlsafe_b64encode(to_json(position)).decode(),
+        has_more=has_more,
     )
 
 
@@ -85,20 +87,17 @@ async def get_entries(work: UnitOfWork, user_id: UUID, card_ids: Collection[str]
     return await _build_update(work, user_id, {row.card_id: row.revision for row in rows})
 
 
-async def _resolve_cursor(work: UnitOfWork, cursor: str | None, catalogue_version: str) -> SyncCursor:
-    """Decode `cursor`, or restart from the first entry if a set, a card or an image has changed since."""
-    position = None if cursor is None else decode_cursor(cursor, CURSOR_ADAPTER)
-    # A restart between two pages would never end while a loader keeps changing the catalogue.
-    if position is not None and (position.has_more or position.catalogue_version == catalogue_version):
-        return position
-    metadata_version = await _get_metadata_version(work)
-    if position is not None and position.metadata_version == metadata_version:
-        return position
-    return SyncCursor(catalogue_version, metadata_version)
-
-
-async def _get_metadata_version(work: UnitOfWork) -> str:
-    return str(await work.session.scalar(METADATA_VERSION_STATEMENT))
+async def _fetch_outdated_revisions(
+    work: UnitOfWork, user_id: UUID, catalogue_version: str
+) -> dict[str, int]:
+    """Return at most `SYNC_PAGE_SIZE + 1` entries whose card changed after `catalogue_version`."""
+    card_revisions = _select_card_revisions(user_id, min_revision=0).subquery()
+    rows = await work.session.execute(
+        select(card_revisions)
+        .where(card_revisions.c.card_id.in_(select_changed_card_ids(catalogue_version)))
+        .limit(SYNC_PAGE_SIZE + 1)
+    )
+    return {row.card_id: row.revision for row in rows}
 
 
 async def _fetch_card_values(work: UnitOfWork, user_id: UUID) -> CardValues:

@@ -5,34 +5,27 @@ import gc
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import date
-from typing import Generic, NamedTuple, TypeVar
+from typing import Annotated, Generic, NamedTuple, TypeVar
 
-from sqlalchemy import func, select
+from pydantic import StringConstraints
+from sqlalchemy import Select, func, select
 
 from arrivage.cards.models import Card, CardSet, CardVariant
+from arrivage.cards.schemas import SetSummary
 from arrivage.core.unit_of_work import UnitOfWork
 
 IndexT = TypeVar("IndexT")
+# The latest revisions of the sets, the cards and the variants.
+CatalogueVersion = Annotated[str, StringConstraints(pattern=r"^[0-9]{1,18}(\.[0-9]{1,18}){2}$")]
 
 REVISION_STATEMENT = select(
     *(select(func.max(model.revision)).scalar_subquery() for model in (CardSet, Card, CardVariant))
 )
 
 
-class CatalogueSet(NamedTuple):
-    id: str
-    name_fr: str
-    name_en: str
-    series_id: str
-    series_name_fr: str
-    series_name_en: str
-    abbreviation: str | None
+class CatalogueSet(SetSummary):
     abbreviation_fr: str | None
     online_code: str | None
-    official_card_count: int
-    card_count: int
-    release_date: date
 
 
 class CatalogueCard(NamedTuple):
@@ -60,10 +53,20 @@ class Catalogue:
     variants_by_card_id: dict[str, list[CatalogueVariant]]
 
 
-async def get_catalogue_version(work: UnitOfWork) -> str:
+async def get_catalogue_version(work: UnitOfWork) -> CatalogueVersion:
     """Return a string that changes whenever a set, card, value or image does."""
     revisions = (await work.session.execute(REVISION_STATEMENT)).one()
     return ".".join(str(revision or 0) for revision in revisions)
+
+
+def select_changed_card_ids(version: CatalogueVersion) -> Select[str]:
+    """Select the cards whose summary, apart from its values, has changed after `version`."""
+    set_revision, card_revision, _ = map(int, version.split("."))
+    return (
+        select(Card.id)
+        .join(Card.card_set)
+        .where((CardSet.revision > set_revision) | (Card.revision > card_revision))
+    )
 
 
 async def read_catalogue(work: UnitOfWork) -> Catalogue:
@@ -74,7 +77,7 @@ async def read_catalogue(work: UnitOfWork) -> Catalogue:
         .order_by(CardSet.release_date.desc(), CardSet.id, Card.position)
     )
     cards = list(map(CatalogueCard._make, card_rows.all()))
-    set_rows = await work.session.execute(select(*(getattr(CardSet, name) for name in CatalogueSet._fields)))
+    set_rows = await work.session.execute(select(CardSet.__table__))
     variant_rows = await work.session.execute(
         select(*(getattr(CardVariant, name) for name in CatalogueVariant._fields)).order_by(
             CardVariant.position
@@ -83,7 +86,8 @@ async def read_catalogue(work: UnitOfWork) -> Catalogue:
     variants_by_card_id = defaultdict(list)
     for variant in map(CatalogueVariant._make, variant_rows.all()):
         variants_by_card_id[variant.card_id].append(variant)
-    return Catalogue({row.id: CatalogueSet._make(row) for row in set_rows}, cards, variants_by_card_id)
+    sets = {row.id: CatalogueSet.model_validate(row) for row in set_rows}
+    return Catalogue(sets, cards, variants_by_card_id)
 
 
 class CatalogueIndexCache(Generic[IndexT]):

@@ -3,7 +3,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any, TypeVar
 
-from sqlalchemy import select
+from sqlalchemy import literal_column, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -64,8 +64,8 @@ async def write_changed_rows(
     model: type[CardSet | Card | CardVariant],
     scope: InstrumentedAttribute[str],
     rows: list[Row],
-) -> int:
-    """Insert or update the `rows` that differ from the stored ones, and return their count."""
+) -> list[Row]:
+    """Insert or update the `rows` that differ from the stored ones, and return them."""
     names = list(rows[0])
     stored_rows = await work.session.execute(
         select(*(getattr(model, name) for name in names)).where(scope.in_({row[scope.key] for row in rows}))
@@ -81,7 +81,7 @@ async def write_changed_rows(
             ),
             changed_rows,
         )
-    return len(changed_rows)
+    return changed_rows
 
 
 async def save_documents(resources: Resources, documents: SourceDocuments) -> int:
@@ -98,11 +98,17 @@ async def save_documents(resources: Resources, documents: SourceDocuments) -> in
         card_rows = [build_card_row(french, english, index) for index, (french, english) in enumerate(cards)]
         variant_rows = [row for french, english in cards for row in build_variant_rows(english, french)]
         async with open_unit_of_work(resources) as work:
-            changed_row_count += await write_changed_rows(work, CardSet, CardSet.id, [set_row])
-            changed_row_count += await write_changed_rows(work, Card, Card.set_id, card_rows)
-            changed_row_count += await write_changed_rows(
-                work, CardVariant, CardVariant.card_id, variant_rows
+            changed_sets = await write_changed_rows(work, CardSet, CardSet.id, [set_row])
+            changed_cards = await write_changed_rows(work, Card, Card.set_id, card_rows)
+            changed_variants = await write_changed_rows(work, CardVariant, CardVariant.card_id, variant_rows)
+            # A variant's own revision also changes with its value, so sync reads that of its card.
+            await work.session.execute(
+                update(Card)
+                .where(Card.id.in_({row["card_id"] for row in changed_variants}))
+                .values(revision=literal_column("DEFAULT"))
+                .execution_options(synchronize_session=False)
             )
+        changed_row_count += len(changed_sets) + len(changed_cards) + len(changed_variants)
     return changed_row_count
 
 

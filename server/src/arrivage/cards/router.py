@@ -9,6 +9,7 @@ from arrivage.cards.schemas import CardDetail, CardId, CardSummary, SetDetail, S
 from arrivage.cards.search import find_card_ids
 from arrivage.core.dependencies import AppResources, Work
 from arrivage.core.errors import NotFoundError
+from arrivage.core.pagination import PageSize
 from arrivage.users.dependencies import CurrentUser
 
 router = APIRouter(tags=["cards"])
@@ -19,7 +20,7 @@ async def search_cards(
     work: Work,
     _: CurrentUser,
     query: Annotated[str, Query(min_length=1, max_length=100)],
-    limit: Annotated[int, Query(ge=1, le=100)] = 30,
+    limit: PageSize = 30,
 ) -> list[CardSummary]:
     """Search by French or English name, set, set abbreviation and number. The best match is first."""
     card_ids = await find_card_ids(work, query, limit)
