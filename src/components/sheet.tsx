@@ -1,25 +1,44 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAdapters } from '@/adapters/adapters-context';
 import { colors, opacities, radii, sizes, spacing } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { hideToast } from '@/stores/toast-store';
 
 import { IconButton } from './icon-button';
 import { Row } from './row';
+import { SheetBody } from './sheet-body';
 import { useBackgroundHiding } from './sheet-provider';
 import { Text } from './text';
 
-export const IsInSheetContext = createContext(false);
+const SetHasUnsavedInputContext = createContext<(hasUnsavedInput: boolean) => void>(() => {});
+
+/** While `hasUnsavedInput`, the enclosing `Sheet` ignores swipes and asks before it closes. */
+export function useCloseConfirmation(hasUnsavedInput: boolean): void {
+  const setHasUnsavedInput = useContext(SetHasUnsavedInputContext);
+  useEffect(() => {
+    if (!hasUnsavedInput) return;
+    setHasUnsavedInput(true);
+    return () => setHasUnsavedInput(false);
+  }, [hasUnsavedInput, setHasUnsavedInput]);
+}
 
 interface SheetProps {
   visible: boolean;
@@ -36,7 +55,7 @@ interface SheetProps {
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 // The library's own backdrop, background and handle have English accessibility labels.
-function Backdrop(props: BottomSheetBackdropProps) {
+function Backdrop({ onPress, ...props }: BottomSheetBackdropProps & { onPress?: () => void }) {
   const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
@@ -48,6 +67,9 @@ function Backdrop(props: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={opacities.scrim}
+      // Index 0 keeps the sheet open.
+      pressBehavior={onPress ? 0 : 'close'}
+      onPress={onPress}
     />
   );
 }
@@ -65,7 +87,22 @@ export function Sheet({ visible, onClose, fullHeight = false, ...props }: SheetP
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
-  useAndroidBack(visible, onClose);
+  const { dialogs } = useAdapters();
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+
+  const confirmDismissal = useCallback(async () => {
+    Keyboard.dismiss();
+    const text = t('discardInput', { returnObjects: true });
+    if (await dialogs.confirm({ ...text, isDestructive: true })) modalRef.current?.dismiss();
+  }, [dialogs, t]);
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <Backdrop {...backdropProps} onPress={hasUnsavedInput ? confirmDismissal : undefined} />
+    ),
+    [hasUnsavedInput, confirmDismissal],
+  );
+  const requestClose = hasUnsavedInput ? confirmDismissal : onClose;
+  useAndroidBack(visible, requestClose);
   useBackgroundHiding(visible);
 
   // The last visible content stays on screen during the closing animation.
@@ -109,21 +146,22 @@ export function Sheet({ visible, onClose, fullHeight = false, ...props }: SheetP
       topInset={insets.top + spacing.sm}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasUnsavedInput}
+      backdropComponent={renderBackdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={content.title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-        >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={content.title}
+        onAccessibilityEscape={requestClose}
+        style={styles.fill}
+      >
+        <SheetBody>
           <Row>
-            <View style={styles.title}>
+            <View style={styles.fill}>
               {content.header ?? (
                 <Text variant="sectionTitle" role="heading">
                   {content.title}
@@ -134,13 +172,15 @@ export function Sheet({ visible, onClose, fullHeight = false, ...props }: SheetP
               variant="plain"
               icon="close"
               accessibilityLabel={t('actions.close')}
-              onPress={onClose}
+              onPress={requestClose}
               style={styles.closeButton}
             />
           </Row>
-          <IsInSheetContext value>{content.children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
+          <SetHasUnsavedInputContext value={setHasUnsavedInput}>
+            {content.children}
+          </SetHasUnsavedInputContext>
+        </SheetBody>
+      </View>
     </BottomSheetModal>
   );
 }
@@ -164,7 +204,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.borderInput,
   },
-  content: { gap: spacing.panelGap, paddingHorizontal: spacing.gutter },
-  title: { flex: 1 },
+  fill: { flex: 1 },
   closeButton: { marginRight: -spacing.sm },
 });

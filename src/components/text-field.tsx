@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -13,7 +13,7 @@ import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 
 import { FieldError } from './field-error';
 import { Icon, type IconName } from './icon';
-import { IsInSheetContext } from './sheet';
+import { useIsInSheet } from './sheet-body';
 import { Text } from './text';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -47,7 +47,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
+  const Input = useIsInSheet() ? SheetTextInput : TextInput;
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (

@@ -21,6 +21,12 @@ export const common: typeof french = {
     search: 'Search',
     undo: 'Undo',
   },
+  discardInput: {
+    title: 'Discard your changes?',
+    message: 'What you entered will be lost.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
   tabs: {
     restocks: 'Restocks',
     binder: 'Binder',

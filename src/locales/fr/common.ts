@@ -19,6 +19,12 @@ export const common = {
     search: 'Rechercher',
     undo: 'Annuler',
   },
+  discardInput: {
+    title: 'Abandonner la saisie ?',
+    message: 'Ce que vous avez saisi sera perdu.',
+    confirmLabel: 'Abandonner',
+    cancelLabel: 'Continuer la saisie',
+  },
   tabs: {
     restocks: 'Arrivages',
     binder: 'Classeur',

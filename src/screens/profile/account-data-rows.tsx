@@ -7,6 +7,7 @@ import { FieldError } from '@/components/field-error';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Sheet } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { colors } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useAccount } from '@/services/account/account-context';
@@ -63,13 +64,15 @@ function DeletionForm() {
           <ListRow key={name} icon={icon} {...t(`deletion.${name}`, { returnObjects: true })} />
         ))}
       </RowGroup>
-      <FieldError message={mutation.error && getErrorMessage(mutation.error)} />
-      <Button
-        variant="danger"
-        label={t('deletion.action')}
-        loading={mutation.isPending}
-        onPress={() => void confirmDeletion()}
-      />
+      <SheetFooter>
+        <FieldError message={mutation.error && getErrorMessage(mutation.error)} />
+        <Button
+          variant="danger"
+          label={t('deletion.action')}
+          loading={mutation.isPending}
+          onPress={() => void confirmDeletion()}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { useCloseConfirmation } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { TextField } from '@/components/text-field';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { isValidDisplayName, MAX_DISPLAY_NAME_LENGTH } from '@/lib/display-name';
@@ -18,6 +20,7 @@ export function DisplayNameForm({ displayName, onSaved }: DisplayNameFormProps) 
   const mutation = useUpdateDisplayName();
   const [text, setText] = useState(displayName);
   const [error, setError] = useState<string | null>(null);
+  useCloseConfirmation(text.trim() !== displayName);
 
   function saveName() {
     if (!isValidDisplayName(text)) return setError(t('name.invalid'));
@@ -44,7 +47,9 @@ export function DisplayNameForm({ displayName, onSaved }: DisplayNameFormProps) 
         onSubmitEditing={saveName}
         error={error}
       />
-      <Button label={t('common:actions.save')} loading={mutation.isPending} onPress={saveName} />
+      <SheetFooter>
+        <Button label={t('common:actions.save')} loading={mutation.isPending} onPress={saveName} />
+      </SheetFooter>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
 import { HomePicker, type HomeChoice } from '@/components/home/home-picker';
+import { SheetFooter } from '@/components/sheet-body';
 import { Text } from '@/components/text';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useMoveHome } from '@/services/profile/profile-queries';
@@ -22,13 +23,15 @@ export function HomeForm({ canUseGeolocation, onSaved }: HomeFormProps) {
     <>
       <Text color="textSecondary">{t('home.message')}</Text>
       <HomePicker canUseGeolocation={canUseGeolocation} value={choice} onChange={setChoice} />
-      <FieldError message={mutation.error && getErrorMessage(mutation.error)} />
-      <Button
-        label={t('common:actions.save')}
-        disabled={!choice}
-        loading={mutation.isPending}
-        onPress={() => choice && mutation.mutate(choice.input, { onSuccess: onSaved })}
-      />
+      <SheetFooter>
+        <FieldError message={mutation.error && getErrorMessage(mutation.error)} />
+        <Button
+          label={t('common:actions.save')}
+          disabled={!choice}
+          loading={mutation.isPending}
+          onPress={() => choice && mutation.mutate(choice.input, { onSuccess: onSaved })}
+        />
+      </SheetFooter>
     </>
   );
 }
