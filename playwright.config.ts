@@ -11,6 +11,10 @@ const executablePath =
   which.sync('chromium-browser', { nothrow: true }) ||
   undefined;
 
+const screenWidth = Number(process.env.SCREEN_WIDTH || 390);
+// A narrow phone is also a short one.
+const screenHeight = screenWidth < 360 ? 640 : 844;
+
 export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
@@ -20,7 +24,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    viewport: { width: Number(process.env.SCREEN_WIDTH || 390), height: 844 },
+    viewport: { width: screenWidth, height: screenHeight },
     locale: 'fr-FR',
     timezoneId: 'Europe/Paris',
     hasTouch: true,

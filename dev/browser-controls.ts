@@ -6,6 +6,7 @@ export const SESSION_STORAGE_KEY = 'dev.session';
 export const NOTIFICATION_PERMISSION_KEY = 'dev.notificationPermission';
 export const PUSH_AVAILABILITY_KEY = 'dev.pushAvailability';
 export const CAMERA_PERMISSION_KEY = 'dev.cameraPermission';
+export const FONT_SCALE_KEY = 'dev.fontScale';
 
 export interface PostedNotification extends LocalNotification {
   /** ISO time of a scheduled notification; null for one shown at once. */

@@ -3,11 +3,14 @@ import '@expo/metro-runtime';
 import { registerApp } from '@/register-app';
 import { TextInput } from 'react-native';
 
-import { API_URL_KEY } from './browser-controls';
+import { API_URL_KEY, FONT_SCALE_KEY } from './browser-controls';
 import { browserAdapters, browserControls } from './fakes/browser-adapters';
+import { emulateFontScale } from './fakes/browser-font-scale';
 
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+emulateFontScale(Number(localStorage.getItem(FONT_SCALE_KEY) ?? 1));
 
 window.devControls = browserControls;
 

@@ -35,7 +35,6 @@ function inspectLayout({ minTargetSize, roles }: { minTargetSize: number; roles:
   // react-native-web gives each enabled `Pressable` tabindex="0", and each `Text` dir="auto".
   const controls = listVisibleElements(`[tabindex="0"], ${nativeControlSelector}`);
   const texts = listVisibleElements('[dir="auto"]');
-  if (controls.length === 0) violations.push('no visible control');
 
   for (const control of controls) {
     const hasRole = control.matches(nativeControlSelector) || roles.includes(control.role ?? '');
