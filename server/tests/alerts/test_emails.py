@@ -1,5 +1,9 @@
+from unittest.mock import AsyncMock
+
 import pytest
 
+from arrivage.alerts import emails
+from arrivage.core.mail import MailUnavailableError, MessageRefusedError
 from tests.factories.alerts import put_settings
 from tests.factories.stores import build_online_store
 
@@ -86,3 +90,38 @@ async def test_email_is_dropped_once_report_has_expired(
     await job_queue.run_pending_jobs()
 
     assert mailbox.messages == []
+
+
+async def test_email_is_sent_once_after_smtp_outage(
+    subscriber, report_restock, resources, job_queue, mailbox
+):
+    resources.send_mail = AsyncMock(side_effect=MailUnavailableError("", retry_after_seconds=30))
+    await report_restock()
+    resources.send_mail = mailbox
+
+    await job_queue.run_job("alerts.send_due_emails")
+    await job_queue.run_job("alerts.send_due_emails")
+
+    assert len(mailbox.messages) == 1
+
+
+async def test_refused_address_does_not_block_next_email(
+    subscriber, create_client, report_restock, resources
+):
+    await put_settings(await create_client(), emailEnabled=True)
+    resources.send_mail = AsyncMock(side_effect=[MessageRefusedError("", retry_after_seconds=30), None])
+
+    await report_restock()
+
+    assert len({call.args[0]["To"] for call in resources.send_mail.await_args_list}) == 2
+
+
+async def test_emails_beyond_one_job_are_sent(
+    subscriber, create_client, report_restock, mailbox, monkeypatch
+):
+    monkeypatch.setattr(emails, "EMAILS_PER_JOB", 1)
+    await put_settings(await create_client(), emailEnabled=True)
+
+    await report_restock()
+
+    assert len(mailbox.messages) == 2

@@ -4,17 +4,18 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.smtp import SMTP
 
-from arrivage.core.mail import MailUnavailableError, build_email, send_smtp_message
+from arrivage.core.mail import MailUnavailableError, MessageRefusedError, build_email, send_smtp_message
 from arrivage.core.settings import Settings
 
 
 class RecordingHandler:
     def __init__(self):
         self.messages = []
+        self.reply = "250 OK"
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+        return self.reply
 
 
 @pytest.fixture
@@ -46,5 +47,14 @@ async def test_line_break_in_subject_adds_no_header(smtp_server):
 
 
 async def test_server_without_starttls_is_refused(smtp_server):
-    with pytest.raises(MailUnavailableError):
+    with pytest.raises(MailUnavailableError) as failure:
         await send_test_message(smtp_server.port, "starttls")
+
+    assert failure.type is MailUnavailableError
+
+
+async def test_refusal_of_one_message_differs_from_an_outage(smtp_server):
+    smtp_server.reply = "550 Mailbox unavailable"
+
+    with pytest.raises(MessageRefusedError):
+        await send_test_message(smtp_server.port, "none")

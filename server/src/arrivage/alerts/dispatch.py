@@ -105,7 +105,7 @@ def _insert_alerts(
     work: UnitOfWork, restock: Restock, reporter_id: UUID | None, scope: ColumnElement[bool]
 ) -> Insert:
     user_id = select_recipient_ids(restock, reporter_id, scope, work.now).subquery().c.id
-    # In the order of the primary key, so that each of its pages is written once.
+    # In the order of both indexes, so that each of their pages is written once.
     rows = select(user_id, literal(restock.id, Uuid), literal(work.now)).order_by(user_id)
     return insert(Alert).from_select(["user_id", "report_id", "created_at"], rows)
 

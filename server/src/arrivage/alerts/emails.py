@@ -4,12 +4,12 @@ from email.message import EmailMessage
 from uuid import UUID
 
 import structlog
-from sqlalchemy import Select, select
+from sqlalchemy import ARRAY, Uuid, any_, literal, not_, select, update
 
 from arrivage.alerts.email_texts import EMAIL_TEXTS, format_product_line
 from arrivage.alerts.models import Alert, AlertPreference
 from arrivage.alerts.unsubscribe import build_unsubscribe_url
-from arrivage.core.mail import MailUnavailableError, build_email
+from arrivage.core.mail import MailUnavailableError, MessageRefusedError, build_email
 from arrivage.core.resources import Resources
 from arrivage.core.settings import Settings
 from arrivage.core.unit_of_work import UnitOfWork, open_unit_of_work
@@ -19,42 +19,63 @@ from arrivage.users.models import User
 
 # Small, so that a worker is soon free for the next dispatch.
 EMAILS_PER_JOB = 20
+SELECT_NEXT_DUE_ALERT = (
+    select(Alert)
+    .where(Alert.is_email_due)
+    .order_by(Alert.created_at)
+    .limit(1)
+    .with_for_update(skip_locked=True)
+)
 
 logger = structlog.get_logger()
 
 
-def _select_subscribers(report_id: UUID) -> Select[User]:
-    return (
-        select(User)
-        .join(Alert)
-        .join(AlertPreference)
-        .where(Alert.report_id == report_id, ~Alert.is_read, AlertPreference.email_enabled)
-    )
-
-
 async def enqueue_alert_emails(work: UnitOfWork, report_id: UUID, present_user_ids: set[str]) -> None:
-    subscriber_ids = await work.session.scalars(_select_subscribers(report_id).with_only_columns(User.id))
-    user_ids = sorted(set(map(str, subscriber_ids)) - present_user_ids)
-    for start in range(0, len(user_ids), EMAILS_PER_JOB):
-        batch = user_ids[start : start + EMAILS_PER_JOB]
-        work.enqueue_job("alerts.send_emails", report_id=str(report_id), user_ids=batch)
+    """A due email is marked on its alert, so that it survives an outage of Redis or SMTP."""
+    subscriber_ids = select(AlertPreference.user_id).where(AlertPreference.email_enabled)
+    is_present = Alert.user_id == any_(literal(list(present_user_ids), ARRAY(Uuid(as_uuid=False))))
+    user_ids = await work.session.scalars(
+        update(Alert)
+        .where(Alert.report_id == report_id, Alert.user_id.in_(subscriber_ids), not_(is_present))
+        .values(is_email_due=True)
+        .returning(Alert.user_id)
+        .execution_options(synchronize_session=False)
+    )
+    if user_ids.first() is not None:
+        work.enqueue_job("alerts.send_due_emails")
 
 
-async def send_alert_emails(resources: Resources, report_id: UUID, user_ids: list[UUID]) -> None:
-    async with open_unit_of_work(resources) as work:
-        restock = (await get_restocks(work, [report_id])).get(report_id)
-        users = (
-            await work.session.scalars(_select_subscribers(report_id).where(User.id.in_(user_ids)))
-        ).all()
+async def send_due_emails(resources: Resources) -> None:
+    """While SMTP is unavailable the emails stay due, and the next periodic run tries again."""
+    try:
+        for _ in range(EMAILS_PER_JOB):
+            async with open_unit_of_work(resources) as work:
+                alert = await work.session.scalar(SELECT_NEXT_DUE_ALERT)
+                if alert is None:
+                    return
+                await _send_alert_email(work, alert)
+                alert.is_email_due = False
+    except MailUnavailableError as error:
+        logger.warning("alert_emails_postponed", error=error.message)
+    else:
+        await resources.send_job("alerts.send_due_emails", {})
+
+
+async def _send_alert_email(work: UnitOfWork, alert: Alert) -> None:
+    """Send nothing if the email has become obsolete, or the user has unsubscribed, since the dispatch."""
+    user = await work.session.scalar(
+        select(User).join(AlertPreference).where(User.id == alert.user_id, AlertPreference.email_enabled)
+    )
+    if user is None or user.email is None or alert.is_read:
+        return
+    restock = (await get_restocks(work, [alert.report_id])).get(alert.report_id)
     if restock is None or restock.sold_out or restock.expires_at <= work.now:
         return
-    for user in users:
-        if user.email is not None:
-            try:
-                await resources.send_mail(_build_alert_email(resources.settings, user, user.email, restock))
-            except MailUnavailableError as error:
-                # One refused address must not cancel the others. The alert remains in the inbox.
-                logger.warning("alert_email_failed", error=error.message)
+    try:
+        await work.resources.send_mail(_build_alert_email(work.settings, user, user.email, restock))
+    except MessageRefusedError as error:
+        # One refused address must not block the others. The alert remains in the inbox.
+        logger.warning("alert_email_refused", error=error.message)
 
 
 def _build_alert_email(settings: Settings, user: User, recipient: str, restock: Restock) -> EmailMessage:

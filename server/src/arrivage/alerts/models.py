@@ -1,7 +1,7 @@
 from datetime import datetime, time
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Text
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from arrivage.core.database import Base
@@ -28,10 +28,16 @@ class AlertPreference(Base):
 
 class Alert(Base):
     __tablename__ = "alerts"
+    __table_args__ = (Index("alerts_email_due_idx", "created_at", postgresql_where=text("is_email_due")),)
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    # A fan-out appends to the primary key. It touches every page of the index on user_id, which is small
+    # because PostgreSQL stores each user's id once.
     report_id: Mapped[UUID] = mapped_column(
-        ForeignKey("restock_reports.id", ondelete="CASCADE"), primary_key=True, index=True
+        ForeignKey("restock_reports.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     created_at: Mapped[datetime]
     is_read: Mapped[bool] = mapped_column(server_default="false")
+    is_email_due: Mapped[bool] = mapped_column(server_default="false")

@@ -20,9 +20,9 @@ async def enqueue_undispatched_reports(resources: Resources) -> None:
         await dispatch.enqueue_undispatched_reports(work)
 
 
-@define_job("alerts.send_emails")
-async def send_emails(resources: Resources, report_id: str, user_ids: list[str]) -> None:
-    await emails.send_alert_emails(resources, UUID(report_id), [UUID(user_id) for user_id in user_ids])
+@define_job("alerts.send_due_emails", schedule=timedelta(seconds=30))
+async def send_due_emails(resources: Resources) -> None:
+    await emails.send_due_emails(resources)
 
 
 @define_job("alerts.delete_old_alerts", schedule=crontab(hour=4, minute=30))

@@ -11,10 +11,15 @@ from arrivage.core.settings import Settings
 MailSender = Callable[[EmailMessage], Awaitable[None]]
 
 SMTP_TIMEOUT_SECONDS = 10
+MESSAGE_ERRORS = (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPDataError, aiosmtplib.SMTPNotSupported)
 
 
 class MailUnavailableError(UnavailableError):
     code = "mail_unavailable"
+
+
+class MessageRefusedError(MailUnavailableError):
+    """The server works, and refuses this recipient or content."""
 
 
 def build_email(settings: Settings, *, recipient: str, subject: str, body: str) -> EmailMessage:
@@ -44,4 +49,6 @@ async def send_smtp_message(settings: Settings, message: EmailMessage) -> None:
         )
     except (aiosmtplib.SMTPException, OSError) as error:
         reason = f"The SMTP server did not accept the message: {type(error).__name__}"
+        if isinstance(error, MESSAGE_ERRORS):
+            raise MessageRefusedError(reason, retry_after_seconds=30) from error
         raise MailUnavailableError(reason, retry_after_seconds=30) from error

@@ -7,12 +7,13 @@ from prometheus_client import Gauge, generate_latest
 from redis.exceptions import RedisError
 from sqlalchemy import Double, cast, func, select
 
+from arrivage.alerts.models import Alert
 from arrivage.core.resources import Resources
 from arrivage.core.unit_of_work import open_unit_of_work
 from arrivage.restocks.models import RestockReport
 
 DELAY_WINDOW = timedelta(minutes=15)
-QUEUE_NAMES = ("celery", "scans")
+QUEUE_NAMES = ("celery", "imports", "scans")
 
 ALERT_DELAY = Gauge(
     "arrivage_alert_delay_seconds",
@@ -20,6 +21,7 @@ ALERT_DELAY = Gauge(
     ["statistic"],
 )
 UNDISPATCHED_REPORTS = Gauge("arrivage_undispatched_reports", "Reports whose alerts are due")
+DUE_EMAILS = Gauge("arrivage_due_emails", "Alert emails that are not sent yet")
 QUEUE_DEPTH = Gauge("arrivage_queue_depth", "Jobs that wait for a worker", ["queue"])
 
 
@@ -37,6 +39,7 @@ async def render_metrics(resources: Resources) -> bytes:
             select(func.count()).where(RestockReport.alerts_dispatched_at.is_(None))
         )
         UNDISPATCHED_REPORTS.set(counts.one())
+        DUE_EMAILS.set((await work.session.scalars(select(func.count()).where(Alert.is_email_due))).one())
     for queue_name in QUEUE_NAMES:
         try:
             QUEUE_DEPTH.labels(queue_name).set(
