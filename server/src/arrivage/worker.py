@@ -9,6 +9,7 @@ import arrivage.auth.tasks
 import arrivage.binder.tasks
 import arrivage.cards.tasks
 import arrivage.core.tasks
+import arrivage.imports.tasks
 import arrivage.models
 import arrivage.restocks.tasks
 import arrivage.scans.tasks  # noqa: F401

@@ -24,6 +24,11 @@ async def catalogue(save_rows):
     await save_rows(*sets, *cards)
 
 
+@pytest.fixture(autouse=True)
+def worker(job_queue):
+    job_queue.is_eager = True
+
+
 def build_file(*lines, header=GENERIC_HEADER):
     return "\n".join([header, *lines]).encode()
 

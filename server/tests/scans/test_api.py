@@ -5,9 +5,9 @@ import numpy as np
 import pytest
 from PIL import ExifTags, Image
 
-from arrivage.scans import queue
+from arrivage.core import upload_jobs
 from arrivage.scans.photos import MAX_PHOTO_BYTES
-from arrivage.scans.router import SCAN_RATE_LIMIT
+from arrivage.scans.router import SCAN_QUEUE, SCAN_RATE_LIMIT
 from tests.factories.scans import draw_card, draw_page, draw_single, encode_photo
 
 IMAGE = draw_single(draw_card("001"))
@@ -15,9 +15,8 @@ PHOTO = encode_photo(IMAGE)
 
 
 @pytest.fixture
-def worker(resources, job_queue, catalogue):
-    """Run each job as soon as it is enqueued."""
-    resources.send_job = lambda name, arguments: job_queue.run_job(name, **arguments)
+def worker(job_queue, catalogue):
+    job_queue.is_eager = True
 
 
 async def post_photo(client, photo=PHOTO, mode="single"):
@@ -29,7 +28,7 @@ def get_refusal(response):
 
 
 async def list_scan_keys(resources):
-    return await resources.redis.keys(resources.build_redis_key("scans:*"))
+    return await resources.redis.keys(resources.build_redis_key("uploads:*"))
 
 
 async def test_result_has_the_dated_value_of_the_card(collector, worker):
@@ -117,7 +116,7 @@ async def test_scans_are_rate_limited(collector):
 
 
 async def test_full_queue_refuses_the_next_scan(collector, catalogue, resources, job_queue, monkeypatch):
-    monkeypatch.setattr(queue, "MAX_PENDING_SCAN_COUNT", 1)
+    monkeypatch.setattr(upload_jobs, "MAX_PENDING_COUNT", 1)
     jobs = asyncio.Queue()
     resources.send_job = lambda *job: jobs.put(job)
     first_scan = asyncio.create_task(post_photo(collector))
@@ -133,7 +132,7 @@ async def test_full_queue_refuses_the_next_scan(collector, catalogue, resources,
 async def test_scan_without_worker_times_out_and_leaves_nothing(
     collector, catalogue, resources, job_queue, monkeypatch
 ):
-    monkeypatch.setattr(queue, "SCAN_TIMEOUT_SECONDS", 1)
+    monkeypatch.setattr(SCAN_QUEUE, "timeout_seconds", 1)
 
     refusal = get_refusal(await post_photo(collector))
     await job_queue.run_pending_jobs()

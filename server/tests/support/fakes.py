@@ -26,14 +26,17 @@ class FakeMailbox:
 
 
 class InProcessJobQueue:
-    """Holds the enqueued jobs until a test runs them."""
+    """Holds the enqueued jobs until a test runs them, or runs each at once if `is_eager`."""
 
     def __init__(self, resources):
         self.resources = resources
         self.pending_jobs = []
+        self.is_eager = False
 
     async def __call__(self, name, arguments):
         self.pending_jobs.append((name, json.loads(json.dumps(arguments))))
+        if self.is_eager:
+            await self.run_pending_jobs()
 
     async def run_job(self, name, **arguments):
         await JOBS[name].function(self.resources, **arguments)

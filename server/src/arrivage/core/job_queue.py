@@ -3,6 +3,7 @@ from collections.abc import Awaitable, Callable, Mapping
 from typing import Any
 
 from celery import Celery
+from kombu import Queue
 
 from arrivage.core.settings import Settings
 
@@ -21,8 +22,14 @@ def create_celery(settings: Settings) -> Celery:
         broker_connection_max_retries=None,
         task_publish_retry=False,
         task_ignore_result=True,
-        # On Redis, 9 is the lowest priority: emails wait for every other job.
-        task_routes={"scans.*": {"queue": "scans"}, "alerts.send_emails": {"priority": 9}},
+        # The queues of a worker that is started without `--queues`.
+        task_queues=[Queue(name, routing_key=name) for name in ("celery", "imports")],
+        task_routes={
+            "scans.*": {"queue": "scans"},
+            "imports.*": {"queue": "imports"},
+            # On Redis, 9 is the lowest priority: emails wait for every other job.
+            "alerts.send_due_emails": {"priority": 9},
+        },
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
         timezone="Europe/Paris",

@@ -1,4 +1,4 @@
-"""From a file's bytes to its matched rows. It is CPU-bound, so callers run it in a thread."""
+"""From a file's bytes to its matched rows."""
 
 import hashlib
 from collections import Counter, defaultdict

@@ -1,4 +1,5 @@
-import asyncio
+"""CPU-bound, so only a worker or a command calls it."""
+
 from uuid import UUID
 
 from sqlalchemy import select
@@ -20,9 +21,9 @@ async def preview_file(
     work: UnitOfWork, user_id: UUID | None, content: bytes, options: ImportOptions
 ) -> ImportPreview:
     index = await MATCHING_INDEX_CACHE.get_index(work)
-    analysis = await asyncio.to_thread(analyze_file, index, content, options)
-    preview = await asyncio.to_thread(build_preview, index, analysis)
-    content_hash = await asyncio.to_thread(analysis.compute_content_hash)
+    analysis = analyze_file(index, content, options)
+    preview = build_preview(index, analysis)
+    content_hash = analysis.compute_content_hash()
     preview.previously_imported_at = await work.session.scalar(
         select(ImportedFile.imported_at).filter_by(user_id=user_id, content_hash=content_hash)
     )
@@ -33,20 +34,20 @@ async def import_file(
     work: UnitOfWork, user_id: UUID, content: bytes, options: ImportOptions
 ) -> ImportResult:
     index = await MATCHING_INDEX_CACHE.get_index(work)
-    analysis = await asyncio.to_thread(analyze_file, index, content, options)
+    analysis = analyze_file(index, content, options)
     if analysis.needs_columns:
         raise ColumnsRequiredError("The header is not recognised; assign its columns in options.columns")
-    items = await asyncio.to_thread(build_item_changes, analysis.rows, options.language)
+    items = build_item_changes(analysis.rows, options.language)
     wanted_card_ids = set(await work.session.scalars(select(WantItem.card_id).filter_by(user_id=user_id)))
-    wants = await asyncio.to_thread(build_want_changes, analysis.rows, wanted_card_ids)
+    wants = build_want_changes(analysis.rows, wanted_card_ids)
     await apply_changes(work, user_id, items, wants)
-    content_hash = await asyncio.to_thread(analysis.compute_content_hash)
+    content_hash = analysis.compute_content_hash()
     await work.session.execute(
         insert(ImportedFile)
         .values(user_id=user_id, content_hash=content_hash, imported_at=work.now)
         .on_conflict_do_update(index_elements=["user_id", "content_hash"], set_={"imported_at": work.now})
     )
-    return await asyncio.to_thread(build_result, analysis)
+    return build_result(analysis)
 
 
 def build_item_changes(rows: list[ImportRow], default_language: CardLanguage | None) -> list[ItemChange]:

@@ -6,6 +6,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from arrivage.core.dependencies import Work
 from arrivage.core.errors import ForbiddenError, UnauthorizedError
 from arrivage.core.idempotency import IdempotentRequest
+from arrivage.core.rate_limits import RateLimit, consume_rate_limit
+from arrivage.core.unit_of_work import open_unit_of_work
 from arrivage.users.account_lock import lock_account
 from arrivage.users.age import is_minor
 from arrivage.users.models import Role, User
@@ -71,11 +73,24 @@ CurrentAdult = Annotated[User, Depends(get_current_adult)]
 CurrentModerator = Annotated[User, Depends(get_current_moderator)]
 
 
+class UploadAuthorizer:
+    """Admits the same callers as `CurrentUser`, but holds no connection while a worker reads the upload."""
+
+    def __init__(self, rate_limit: RateLimit) -> None:
+        self.rate_limit = rate_limit
+
+    async def __call__(self, request: Request, claims: CurrentSession) -> SessionClaims:
+        async with open_unit_of_work(request.app.state.resources) as work:
+            user = await get_current_user(request, claims, work)
+            await consume_rate_limit(work, self.rate_limit, user.id)
+        return claims
+
+
+IdempotencyKey = Annotated[str | None, Header(alias="Idempotency-Key", min_length=8, max_length=100)]
+
+
 async def get_idempotent_request(
-    request: Request,
-    claims: CurrentSession,
-    work: Work,
-    key: Annotated[str | None, Header(alias="Idempotency-Key", min_length=8, max_length=100)] = None,
+    request: Request, claims: CurrentSession, work: Work, key: IdempotencyKey = None
 ) -> IdempotentRequest:
     return IdempotentRequest(work, claims.user_id, key, f"{request.method} {request.scope['path']}")
 
