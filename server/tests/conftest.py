@@ -4,28 +4,23 @@ from contextlib import AsyncExitStack
 import httpx2
 import hypothesis
 import pytest
-from sqlalchemy import text
 from websockets.asyncio.client import connect
 
 import arrivage.worker  # noqa: F401  (registers the jobs)
 from arrivage.app import create_app
+from arrivage.core.database import API_STATEMENT_TIMEOUT
 from arrivage.core.migrations import apply_migrations
 from arrivage.core.resources import create_resources
 from arrivage.core.settings import Settings
 from arrivage.core.unit_of_work import open_unit_of_work
-from arrivage.models import metadata
 from arrivage.users.sessions import create_session_token
 from tests.factories.users import build_user
-from tests.support.databases import create_temporary_database
+from tests.support.databases import create_temporary_database, delete_all_rows
 from tests.support.fakes import FakeClock, FakeMailbox, InProcessJobQueue
 from tests.support.servers import SocketClient, serve_app
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
-
-DELETE_ALL_ROWS = "DO $$ BEGIN {} END $$".format(
-    " ".join(f'DELETE FROM "{table.name}";' for table in reversed(metadata.sorted_tables))
-)
 
 
 @pytest.fixture(scope="session")
@@ -42,7 +37,7 @@ def database_url():
 
 @pytest.fixture(scope="session")
 async def shared_resources(database_url):
-    resources = create_resources(Settings(database_url=database_url))
+    resources = create_resources(Settings(database_url=database_url), API_STATEMENT_TIMEOUT)
     yield resources
     await resources.close()
 
@@ -66,8 +61,7 @@ async def resources(shared_resources, database_url, tmp_path):
     shared_resources.clock = FakeClock()
     shared_resources.send_mail = FakeMailbox()
     shared_resources.send_job = InProcessJobQueue(shared_resources)
-    async with shared_resources.engine.begin() as connection:
-        await connection.execute(text(DELETE_ALL_ROWS))
+    await delete_all_rows(shared_resources.engine)
     return shared_resources
 
 

@@ -4,10 +4,15 @@ from urllib.parse import urlsplit
 from uuid import uuid4
 
 import asyncpg
+from sqlalchemy import text
 
 from arrivage.core.settings import Settings
+from arrivage.models import metadata
 
 SERVER_URL = Settings().database_url
+DELETE_ALL_ROWS = "DO $$ BEGIN {} END $$".format(
+    " ".join(f'DELETE FROM "{table.name}";' for table in reversed(metadata.sorted_tables))
+)
 
 
 def build_database_url(name):
@@ -20,6 +25,11 @@ async def execute_on_server(statement):
         await connection.execute(statement)
     finally:
         await connection.close()
+
+
+async def delete_all_rows(engine):
+    async with engine.begin() as connection:
+        await connection.execute(text(DELETE_ALL_ROWS))
 
 
 @contextmanager

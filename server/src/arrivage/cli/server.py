@@ -5,6 +5,7 @@ import typer
 import uvicorn
 
 from arrivage.app import create_app
+from arrivage.core.database import API_STATEMENT_TIMEOUT
 from arrivage.core.logs import configure_logging
 from arrivage.core.migrations import apply_migrations
 from arrivage.core.openapi import build_openapi_document
@@ -23,7 +24,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     settings = Settings()
     settings.get_secret_key()
     configure_logging()
-    api = create_app(create_resources(settings))
+    api = create_app(create_resources(settings, API_STATEMENT_TIMEOUT))
     # Keeps the objects of imported modules out of later collections, whose pauses delay requests.
     gc.freeze()
     uvicorn.run(

@@ -16,6 +16,8 @@ CONNECTION_SETTINGS = {
     # Without it, the requests that wait for one stuck transaction would hold every connection.
     "lock_timeout": "10s",
 }
+# Shorter than the app's request timeout. Migrations, commands and jobs have no limit.
+API_STATEMENT_TIMEOUT = "10s"
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 
@@ -43,11 +45,13 @@ class Base(DeclarativeBase):
     }
 
 
-def create_engine(settings: Settings) -> AsyncEngine:
+def create_engine(settings: Settings, statement_timeout: str = "0") -> AsyncEngine:
+    """`statement_timeout` is a PostgreSQL duration, where "0" disables the limit."""
+    server_settings = CONNECTION_SETTINGS | {"statement_timeout": statement_timeout}
     return create_async_engine(
         # asyncpg parses the address itself, because the dialect refuses standard options such as sslmode.
         "postgresql+asyncpg://",
-        connect_args={"dsn": settings.database_url, "timeout": 5, "server_settings": CONNECTION_SETTINGS},
+        connect_args={"dsn": settings.database_url, "timeout": 5, "server_settings": server_settings},
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,

@@ -36,13 +36,13 @@ class Resources:
         await self.engine.dispose()
 
 
-def create_resources(settings: Settings) -> Resources:
+def create_resources(settings: Settings, statement_timeout: str = "0") -> Resources:
     redis_pool = BlockingConnectionPool.from_url(
         settings.redis_url, socket_connect_timeout=2, socket_keepalive=True, timeout=5
     )
     return Resources(
         settings=settings,
-        engine=create_engine(settings),
+        engine=create_engine(settings, statement_timeout),
         connection_semaphore=asyncio.Semaphore(settings.database_pool_size),
         redis=Redis.from_pool(redis_pool),
         http_client=httpx2.AsyncClient(

@@ -17,8 +17,8 @@ from arrivage.core.events import Delivery, Disconnection, Event, publish_instruc
 from arrivage.core.resources import Resources
 
 CONNECTION_WAIT_SECONDS = 10
-# A referenced row deleted concurrently, a deadlock, a lock timeout, and a shutdown of the server.
-TRANSIENT_SQL_STATES = {"23503", "40P01", "55P03", "57P01", "57P02", "57P03"}
+# A referenced row deleted concurrently, a deadlock, a lock or statement timeout, and a server shutdown.
+TRANSIENT_SQL_STATES = {"23503", "40P01", "55P03", "57014", "57P01", "57P02", "57P03"}
 # A parameter that PostgreSQL cannot represent: NUL, a lone surrogate or an oversized number.
 UNSTORABLE_VALUE_SQL_STATES = {"22000", "22003", "22021", "22P05"}
 
@@ -80,6 +80,7 @@ async def _open_transaction(resources: Resources) -> AsyncIterator[AsyncSession]
     except DBAPIError as error:
         sql_state = getattr(error.orig, "sqlstate", None)
         if error.connection_invalidated or sql_state in TRANSIENT_SQL_STATES:
+            logger.warning("transaction_interrupted", sql_state=sql_state)
             raise UnavailableError("The transaction was interrupted", retry_after_seconds=1) from error
         if sql_state in UNSTORABLE_VALUE_SQL_STATES:
             raise InvalidRequestError("A value has a forbidden character or is out of range") from error
