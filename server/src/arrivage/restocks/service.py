@@ -28,7 +28,7 @@ from arrivage.restocks.schemas import (
     VoteKind,
 )
 from arrivage.restocks.urls import is_on_verified_domain
-from arrivage.restocks.votes import apply_vote
+from arrivage.restocks.votes import apply_votes
 from arrivage.stores.models import Store, StoreKind
 from arrivage.stores.service import get_active_store
 from arrivage.users.models import User
@@ -70,15 +70,15 @@ async def submit_report(work: UnitOfWork, user: User, body: NewReport) -> Report
     # The store's row lock serialises its reports, so that concurrent duplicates see each other.
     await work.session.execute(select(Store.id).filter_by(id=store.id).with_for_update(key_share=True))
     duplicates = await _lock_duplicates(work, body, product_ids, created_at)
-    confirmed_reports = list(dict.fromkeys(duplicates.values()))
-    for report in confirmed_reports:
-        await apply_vote(work, report, user.id, VoteKind.CONFIRMED, created_at)
+    confirmed = {}
+    if confirmed_reports := list(dict.fromkeys(duplicates.values())):
+        await apply_votes(work, confirmed_reports, user.id, VoteKind.CONFIRMED, created_at)
+        confirmed = await get_restocks(work, [report.id for report in confirmed_reports], user)
 
     created = None
     if new_product_ids := [product_id for product_id in product_ids if product_id not in duplicates]:
         report_id = await _create_report(work, user, store, body, new_product_ids, created_at)
         created = await get_restock(work, report_id, user)
-    confirmed = await get_restocks(work, [report.id for report in confirmed_reports], user)
     return ReportResult(created=created, confirmed=list(confirmed.values()))
 
 

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -32,22 +33,33 @@ async def submit_vote(work: UnitOfWork, user: User, report_id: UUID, vote: NewVo
         raise ReportNotFoundError(f"Report {report_id} does not exist")
     if report.expired or report.expires_at <= work.now:
         raise ReportExpiredError(f"Report {report_id} expired at {report.expires_at.isoformat()}")
-    await apply_vote(work, report, user.id, vote.kind, min(vote.created_at or work.now, work.now))
+    await apply_votes(work, [report], user.id, vote.kind, min(vote.created_at or work.now, work.now))
     return await get_restock(work, report_id, user)
 
 
-async def apply_vote(
-    work: UnitOfWork, report: RestockReport, user_id: UUID, kind: VoteKind, voted_at: datetime
+async def apply_votes(
+    work: UnitOfWork, reports: Collection[RestockReport], user_id: UUID, kind: VoteKind, voted_at: datetime
 ) -> None:
-    """The caller holds the row lock of `report`."""
-    voted_at = max(voted_at, report.created_at)
-    previous_state = FeedUpdatedEvent.model_validate(report)
-    rows = await work.session.scalars(select(RestockVote).filter_by(report_id=report.id))
-    votes = {vote.user_id: vote for vote in rows}
-    if user_id not in votes:
-        votes[user_id] = RestockVote(report_id=report.id, user_id=user_id)
-        work.session.add(votes[user_id])
+    """Cast the user's vote on each of `reports`, whose row locks the caller holds."""
+    votes_by_report_id: dict[UUID, dict[UUID, RestockVote]] = {report.id: {} for report in reports}
+    statement = select(RestockVote).where(RestockVote.report_id.in_(votes_by_report_id))
+    for vote in await work.session.scalars(statement):
+        votes_by_report_id[vote.report_id][vote.user_id] = vote
+    for report in reports:
+        votes = votes_by_report_id[report.id]
+        if user_id not in votes:
+            votes[user_id] = RestockVote(report_id=report.id, user_id=user_id)
+            work.session.add(votes[user_id])
+        previous_state = FeedUpdatedEvent.model_validate(report)
+        _apply_vote(report, votes, user_id, kind, max(voted_at, report.created_at))
+        if (state := FeedUpdatedEvent.model_validate(report)) != previous_state:
+            work.broadcast_event(state)
+    await work.session.flush()
 
+
+def _apply_vote(
+    report: RestockReport, votes: dict[UUID, RestockVote], user_id: UUID, kind: VoteKind, voted_at: datetime
+) -> None:
     if kind is VoteKind.CONFIRMED:
         _confirm_report(report, votes, user_id, voted_at)
     elif user_id == report.reporter_id or voted_at >= (report.last_confirmed_at or voted_at):
@@ -57,10 +69,6 @@ async def apply_vote(
     report.sold_out = (
         report.reporter_id in sold_out_user_ids or len(sold_out_user_ids) >= SOLD_OUT_VOTE_THRESHOLD
     )
-    await work.session.flush()
-    state = FeedUpdatedEvent.model_validate(report)
-    if state != previous_state:
-        work.broadcast_event(state)
 
 
 def _confirm_report(
