@@ -58,6 +58,21 @@ async def test_feed_covers_alert_radius_unless_given_another(
     assert list_store_names(await get_feed(**parameters)) == expected_names
 
 
+@pytest.mark.parametrize(
+    ("filters", "expected_ownership"),
+    [({}, [True]), ({"followedOnly": True}, []), ({"productTypes": ["booster"]}, [])],
+    ids=str,
+)
+async def test_feed_includes_own_report_outside_radius(
+    collector, save_rows, save_report, get_feed, filters, expected_ownership
+):
+    distant_store = await save_rows(build_store(km_north=80))
+    await save_report(distant_store, reporter_id=collector.user.id)
+    await save_report(distant_store)
+
+    assert [restock["isOwn"] for restock in await get_feed(**filters)] == expected_ownership
+
+
 @pytest.mark.parametrize(("elapsed_seconds", "expected_count"), [(21599, 1), (21600, 0)])
 async def test_report_leaves_feed_after_6_hours(
     store, save_report, clock, get_feed, elapsed_seconds, expected_count

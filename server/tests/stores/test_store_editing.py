@@ -2,9 +2,10 @@ import pytest
 from pydantic import ValidationError
 
 from arrivage.core.errors import ApiError
+from arrivage.core.geo import offset_position
 from arrivage.core.unit_of_work import open_unit_of_work
-from arrivage.stores.editing import update_store
-from arrivage.stores.schemas import StoreChanges
+from arrivage.stores.editing import create_pending_store, update_store
+from arrivage.stores.schemas import NewStore, StoreChanges
 from tests.factories.stores import build_online_store, build_store
 from tests.factories.users import LYON, build_postcode
 
@@ -41,6 +42,36 @@ async def test_edited_position_is_no_longer_approximate(edit_store, collector):
     store = await edit_store(build_store(), position=LYON)
 
     assert (await collector.get(f"/stores/{store.id}")).json()["positionApproximate"] is False
+
+
+@pytest.fixture
+def create_store(resources, save_rows):
+    async def create(position):
+        await save_rows(build_postcode())
+        new_store = NewStore(
+            name="Pioche", kind="toy", country="FR", street="1 rue Neuve", postcode="69003", position=position
+        )
+        async with open_unit_of_work(resources) as work:
+            store = await create_pending_store(work, new_store)
+            return await update_store(work, store.id, StoreChanges(status="active"))
+
+    return create
+
+
+async def test_new_store_keeps_its_given_position(create_store, collector):
+    position = offset_position(LYON, north_km=29, east_km=0)
+    store = await create_store(position)
+
+    detail = (await collector.get(f"/stores/{store.id}")).json()
+
+    assert (detail["lat"], detail["positionApproximate"]) == (position.lat, False)
+
+
+async def test_position_over_30_km_from_postcode_is_refused(create_store):
+    with pytest.raises(ApiError) as refusal:
+        await create_store(offset_position(LYON, north_km=31, east_km=0))
+
+    assert refusal.value.code == "store_position_too_far"
 
 
 @pytest.mark.parametrize(

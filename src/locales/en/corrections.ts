@@ -90,6 +90,7 @@ export const corrections: typeof french = {
     product_exists: 'The catalogue already has a product with this name.',
     store_link_required: 'A link is required for an online store, or to verify it.',
     store_address_required: 'Enter the store’s street and postcode.',
+    store_position_too_far: 'This pin is too far from the postcode.',
     online_store_mismatch: 'This change doesn’t apply to this kind of store.',
   },
 };

@@ -88,6 +88,7 @@ export const corrections = {
     product_exists: 'Un produit porte déjà ce nom dans le catalogue.',
     store_link_required: 'Un lien est nécessaire pour une boutique en ligne ou pour le vérifier.',
     store_address_required: 'Indiquez la rue et le code postal du magasin.',
+    store_position_too_far: 'Ce repère est trop loin du code postal indiqué.',
     online_store_mismatch: 'Ce changement ne s’applique pas à ce type de magasin.',
   },
 };

@@ -3,7 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import ColumnElement, Select, any_, bindparam, exists, func, select, tuple_, union_all
+from sqlalchemy import ColumnElement, Select, any_, bindparam, exists, func, select, tuple_, union, union_all
 
 from arrivage.core.pagination import Page, decode_cursor, split_page
 from arrivage.core.unit_of_work import UnitOfWork
@@ -19,6 +19,7 @@ from arrivage.restocks.items import (
     HOME_DISTANCE_KM,
     IS_ACTIVE,
     SELECT_VISIBLE_REPORTS,
+    VIEWER_ID,
     fetch_restocks,
 )
 from arrivage.restocks.models import RestockProduct, RestockReport
@@ -35,15 +36,6 @@ Conditions = list[ColumnElement[bool]]
 ReportStatement = Select[*tuple[Any, ...]]
 
 
-def _select_page(conditions: Conditions) -> ReportStatement:
-    """Choose the page's ids first, so that stores and votes are read for those reports only."""
-    report_ids = (
-        select(RestockReport.id).where(*conditions).order_by(*NEWEST_FIRST).limit(bindparam("row_limit"))
-    )
-    is_in_page = RestockReport.id == any_(func.array(report_ids.correlate(None).scalar_subquery()))
-    return SELECT_VISIBLE_REPORTS.where(is_in_page).order_by(*NEWEST_FIRST)
-
-
 def _select_feed(store_conditions: Conditions, report_conditions: Conditions) -> ReportStatement:
     stores = select(Store.id).where(Store.status == StoreStatus.ACTIVE, *store_conditions).correlate(None)
     store_ids = union_all(
@@ -51,9 +43,20 @@ def _select_feed(store_conditions: Conditions, report_conditions: Conditions) ->
         stores.where(Store.kind == StoreKind.ONLINE),
         stores.where(Store.id == any_(func.array(FOLLOWED_STORE_IDS.scalar_subquery()))),
     )
-    # An array makes the planner start from these few stores, not from every report of the country.
-    is_in_stores = RestockReport.store_id == any_(func.array(store_ids.scalar_subquery()))
-    return _select_page([IS_ACTIVE, is_in_stores, *report_conditions])
+    reports = select(RestockReport.id, RestockReport.created_at).where(IS_ACTIVE, *report_conditions)
+    candidates = union(
+        # An array makes the planner start from these few stores, not from every report of the country.
+        reports.where(RestockReport.store_id == any_(func.array(store_ids.scalar_subquery()))),
+        reports.where(RestockReport.reporter_id == VIEWER_ID, RestockReport.store_id.in_(stores)),
+    ).subquery()
+    # The page's ids are chosen first, so that stores and votes are read for those reports only.
+    report_ids = (
+        select(candidates.c.id)
+        .order_by(candidates.c.created_at.desc(), candidates.c.id.desc())
+        .limit(bindparam("row_limit"))
+    )
+    is_in_page = RestockReport.id == any_(func.array(report_ids.scalar_subquery()))
+    return SELECT_VISIBLE_REPORTS.where(is_in_page).order_by(*NEWEST_FIRST)
 
 
 SELECT_UNFILTERED_FEED = _select_feed([], [])
@@ -67,7 +70,6 @@ SELECT_STORE_HISTORY = (
 
 
 async def list_feed(work: UnitOfWork, viewer: User, query: FeedQuery) -> Page[Restock]:
-    """Active reports within the radius of the home, online, or at a followed store, newest first."""
     store_conditions = _build_feed_store_conditions(query)
     report_conditions = _build_feed_report_conditions(query) + _build_cursor_conditions(query.cursor)
     is_filtered = bool(store_conditions or report_conditions)

@@ -22,7 +22,7 @@ router = APIRouter(tags=["restocks"])
 
 @router.get("/restocks")
 async def list_restocks(user: CurrentUser, work: Work, query: Annotated[FeedQuery, Query()]) -> Page[Restock]:
-    """Active reports within the radius of the home, online, or at a followed store, newest first."""
+    """Active reports within the radius, online, at a followed store or by the caller, newest first."""
     return await feed.list_feed(work, user, query)
 
 

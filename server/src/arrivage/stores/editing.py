@@ -3,8 +3,11 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import literal, select
+
 from arrivage.core.edited_fields import apply_edited_values
 from arrivage.core.errors import InvalidRequestError
+from arrivage.core.geo import Position, build_distance_km
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.postcodes.schemas import PlaceReference
 from arrivage.postcodes.service import get_nearest_place, get_place
@@ -14,6 +17,7 @@ from arrivage.stores.schemas import NewStore, StoreChanges
 from arrivage.stores.service import StoreNotFoundError, build_search_text
 
 PHYSICAL_STORE_FIELDS = ("address", "position", "verified_public")
+MAX_POSTCODE_DISTANCE_KM = 30
 
 
 class StoreLinkRequiredError(InvalidRequestError):
@@ -22,6 +26,10 @@ class StoreLinkRequiredError(InvalidRequestError):
 
 class StoreAddressRequiredError(InvalidRequestError):
     code = "store_address_required"
+
+
+class StorePositionTooFarError(InvalidRequestError):
+    code = "store_position_too_far"
 
 
 class OnlineStoreMismatchError(InvalidRequestError):
@@ -36,6 +44,7 @@ async def create_pending_store(work: UnitOfWork, new_store: NewStore) -> Store:
         address="",
         url=new_store.url,
         status=StoreStatus.PENDING,
+        edited_fields=[],
         created_at=work.now,
     )
     if new_store.kind is StoreKind.ONLINE:
@@ -44,16 +53,23 @@ async def create_pending_store(work: UnitOfWork, new_store: NewStore) -> Store:
     elif new_store.street is None or new_store.postcode is None:
         raise StoreAddressRequiredError("street and postcode are required for a physical store")
     else:
-        place = await get_place(
-            work,
-            PlaceReference(country=store.country, postcode=new_store.postcode),
-        )
-        store.lat, store.lng = place.position.lat, place.position.lng
+        place = await get_place(work, PlaceReference(country=store.country, postcode=new_store.postcode))
+        if new_store.position is None:
+            store.lat, store.lng = place.position.lat, place.position.lng
+        else:
+            await _ensure_near_postcode(work, new_store.position, place.position)
+            apply_edited_values(store, dict(new_store.position))
         store.address = format_address(new_store.street, place.postcode, place.name)
     store.search_text = build_search_text(store.name, store.address)
     work.session.add(store)
     await work.session.flush()
     return store
+
+
+async def _ensure_near_postcode(work: UnitOfWork, position: Position, postcode_centre: Position) -> None:
+    distance_km = build_distance_km(literal(position.lat), literal(position.lng), postcode_centre)
+    if await work.session.scalar(select(distance_km > MAX_POSTCODE_DISTANCE_KM)):
+        raise StorePositionTooFarError(f"position is over {MAX_POSTCODE_DISTANCE_KM} km from postcode")
 
 
 def validate_store_changes(store: Store, changes: StoreChanges) -> dict[str, Any]:

@@ -57,6 +57,7 @@ class NewStore(ApiModel):
     country: Country
     street: SingleLineText | None = None
     postcode: str | None = Field(None, min_length=1, max_length=12)
+    position: Position | None = Field(None, description="The store's place. Default: its postcode's centre.")
     url: StoreUrl | None = None
 
 
