@@ -1,5 +1,6 @@
 """Refuses insults, slurs and sexual terms in French and English, using the glin-profanity word lists."""
 
+import asyncio
 import re
 import tomllib
 from pathlib import Path
@@ -49,6 +50,11 @@ def normalize_spelling(text: str) -> str:
     return WORD_BOUNDARY_PATTERN.sub(" ", text)
 
 
-def ensure_acceptable_text(text: str) -> None:
-    if WORD_FILTER.is_profane(normalize_spelling(text)):
+def is_objectionable(text: str) -> bool:
+    return WORD_FILTER.is_profane(normalize_spelling(text))
+
+
+async def ensure_acceptable_text(text: str) -> None:
+    # A message of the maximum length would block the event loop for tens of milliseconds.
+    if await asyncio.to_thread(is_objectionable, text):
         raise ObjectionableTextError("The text contains an objectionable word")

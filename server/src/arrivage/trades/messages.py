@@ -34,7 +34,7 @@ async def append_text_message(
     work: UnitOfWork, participation: Participation, body: str, client_id: UUID | None = None
 ) -> ThreadMessage:
     sender = participation.party
-    ensure_acceptable_text(body)
+    await ensure_acceptable_text(body)
     await consume_rate_limit(work, MESSAGE_LIMIT, sender.user_id)
     message = append_message(
         work, participation, MessageKind.TEXT, sender_id=sender.user_id, body=body, client_id=client_id

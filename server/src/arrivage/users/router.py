@@ -15,7 +15,7 @@ async def get_profile(user: AccountHolder, work: Work) -> Profile:
 
 @router.patch("/me")
 async def update_profile(user: CurrentUser, work: Work, body: ProfileUpdate) -> Profile:
-    service.update_profile(user, body)
+    await service.update_profile(user, body)
     return service.build_profile(user, work.now)
 
 

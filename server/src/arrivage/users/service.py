@@ -55,7 +55,7 @@ def build_profile(user: User, now: datetime) -> Profile:
 async def create_user(
     work: UnitOfWork, profile: NewProfile, *, email: str | None, apple_subject: str | None = None
 ) -> User:
-    ensure_acceptable_text(profile.display_name)
+    await ensure_acceptable_text(profile.display_name)
     offset_north_km, offset_east_km = draw_offset_km(random.SystemRandom())
     user = User(
         email=email,
@@ -76,9 +76,9 @@ async def create_user(
     return user
 
 
-def update_profile(user: User, update: ProfileUpdate) -> None:
+async def update_profile(user: User, update: ProfileUpdate) -> None:
     if update.display_name is not None:
-        ensure_acceptable_text(update.display_name)
+        await ensure_acceptable_text(update.display_name)
         user.display_name = update.display_name
     user.language = update.language or user.language
 
