@@ -2,7 +2,7 @@ from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from arrivage.core.error_responses import build_error_response
+from arrivage.core.error_responses import build_body_limit_response
 from arrivage.core.errors import PayloadTooLargeError
 
 
@@ -23,13 +23,12 @@ class BodyLimitMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         is_refused = False
 
-        async def send_unless_refused(message: Message) -> None:
+        async def send_or_replace(message: Message) -> None:
             nonlocal is_refused
-            is_refused = is_refused or is_plain_text_refusal(message)
-            if not is_refused:
+            if is_plain_text_refusal(message):
+                is_refused = True
+                await build_body_limit_response(scope)(scope, receive, send)
+            elif not is_refused:
                 await send(message)
 
-        await self.app(scope, receive, send_unless_refused)
-        if is_refused:
-            error = PayloadTooLargeError("Content-Length exceeds the limit of this route")
-            await build_error_response(error)(scope, receive, send)
+        await self.app(scope, receive, send_or_replace)

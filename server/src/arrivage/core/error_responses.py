@@ -5,11 +5,11 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import WithJsonSchema
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.types import Scope
 
 from arrivage.core.errors import ApiError, InvalidRequestError, NotFoundError, PayloadTooLargeError
 from arrivage.core.schemas import ApiModel
-
-CODES_BY_STATUS = {404: NotFoundError.code, 413: PayloadTooLargeError.code}
 
 
 class ErrorResponse(ApiModel):
@@ -23,7 +23,14 @@ def build_error_response(error: ApiError) -> JSONResponse:
     return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
 
-async def handle_error(_request: Request, error: Exception) -> JSONResponse:
+def build_body_limit_response(scope: Scope) -> JSONResponse:
+    max_bytes = scope[MAX_BODY_SIZE_SCOPE_KEY]
+    return build_error_response(
+        PayloadTooLargeError(f"The body exceeds this route's limit of {max_bytes} bytes", max_bytes=max_bytes)
+    )
+
+
+async def handle_error(request: Request, error: Exception) -> JSONResponse:
     match error:
         case ApiError():
             return build_error_response(error)
@@ -31,8 +38,14 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
             first_error = error.errors()[0]
             field = ascii(".".join(map(str, first_error["loc"])))[1:-1]
             return build_error_response(InvalidRequestError(f"{field}: {first_error['msg']}", field=field))
+        case HTTPException(status_code=PayloadTooLargeError.status_code):
+            return build_body_limit_response(request.scope)
         case HTTPException():
-            code = CODES_BY_STATUS.get(error.status_code, InvalidRequestError.code)
+            code = (
+                NotFoundError.code
+                if error.status_code == NotFoundError.status_code
+                else InvalidRequestError.code
+            )
             body = ErrorResponse(code=code, message=error.detail)
             return JSONResponse(body.model_dump(), error.status_code, error.headers)
     raise error

@@ -9,8 +9,9 @@ from arrivage.core.rate_limits import RateLimit, consume_rate_limit
 from arrivage.core.upload_jobs import UploadQueue, run_upload_job
 from arrivage.imports import export
 from arrivage.imports.schemas import MAX_FILE_BYTES, CsvFile, ImportOptions, ImportPreview, ImportResult
-from arrivage.users.dependencies import CurrentUser, IdempotencyKey, UploadAuthorizer
+from arrivage.users.dependencies import CurrentUser, IdempotencyKey
 from arrivage.users.sessions import SessionClaims
+from arrivage.users.uploads import UploadAuthorizer, UploadRoute
 
 # Room for the options and the multipart framing.
 MAX_BODY_BYTES = MAX_FILE_BYTES + 1024 * 1024
@@ -20,7 +21,7 @@ IMPORT_QUEUE = UploadQueue("imports", timeout_seconds=100)
 Options = Annotated[Json[ImportOptions] | None, Form()]
 UploaderSession = Annotated[SessionClaims, Depends(UploadAuthorizer(FILE_RATE_LIMIT))]
 
-router = APIRouter(tags=["imports"])
+router = APIRouter(tags=["imports"], route_class=UploadRoute)
 
 
 @router.post("/imports/preview", response_model=ImportPreview, max_body_size=MAX_BODY_BYTES)

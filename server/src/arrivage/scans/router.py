@@ -12,13 +12,13 @@ from arrivage.scans.errors import ScanQueueFullError, ScanRateLimitedError, Scan
 from arrivage.scans.photos import MAX_PHOTO_BYTES, validate_photo
 from arrivage.scans.recognition.recognizer import ScanMode
 from arrivage.scans.schemas import Scan
-from arrivage.users.dependencies import UploadAuthorizer
+from arrivage.users.uploads import UploadAuthorizer, UploadRoute
 
 SCAN_RATE_LIMIT = RateLimit("scans", 20, timedelta(minutes=1), ScanRateLimitedError)
 SCAN_QUEUE = UploadQueue("scans", 30, ScanQueueFullError, ScanTimeoutError)
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
-router = APIRouter(tags=["scans"])
+router = APIRouter(tags=["scans"], route_class=UploadRoute)
 
 
 @router.post(

@@ -6,14 +6,14 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from arrivage.core.dependencies import Work
 from arrivage.core.errors import ForbiddenError, UnauthorizedError
 from arrivage.core.idempotency import IdempotentRequest
-from arrivage.core.rate_limits import RateLimit, consume_rate_limit
-from arrivage.core.unit_of_work import open_unit_of_work
 from arrivage.users.account_lock import lock_account
 from arrivage.users.age import is_minor
 from arrivage.users.models import Role, User
 from arrivage.users.sessions import SessionClaims, decode_token, get_session_user
 
-BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+BEARER_SCHEME = HTTPBearer(auto_error=False)
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(BEARER_SCHEME)]
 
 
 class AccountSuspendedError(ForbiddenError):
@@ -71,19 +71,6 @@ async def get_current_moderator(user: CurrentUser) -> User:
 
 CurrentAdult = Annotated[User, Depends(get_current_adult)]
 CurrentModerator = Annotated[User, Depends(get_current_moderator)]
-
-
-class UploadAuthorizer:
-    """Admits the same callers as `CurrentUser`, but holds no connection while a worker reads the upload."""
-
-    def __init__(self, rate_limit: RateLimit) -> None:
-        self.rate_limit = rate_limit
-
-    async def __call__(self, request: Request, claims: CurrentSession) -> SessionClaims:
-        async with open_unit_of_work(request.app.state.resources) as work:
-            user = await get_current_user(request, claims, work)
-            await consume_rate_limit(work, self.rate_limit, user.id)
-        return claims
 
 
 IdempotencyKey = Annotated[str | None, Header(alias="Idempotency-Key", min_length=8, max_length=100)]
