@@ -40,7 +40,7 @@ export const signIn = {
     mail_unavailable: 'L’e-mail n’a pas pu être envoyé. Réessayez dans un instant.',
     registration_expired: 'Votre inscription a expiré. Reconnectez-vous pour la terminer.',
     registration_banned:
-      'Votre compte a été supprimé pendant une suspension : vous ne pouvez pas vous réinscrire dans l’année qui suit.',
+      'Votre compte a été supprimé pendant une suspension : vous ne pouvez pas vous réinscrire dans l’année qui suit.',
     account_exists: 'Votre compte existe déjà. Reconnectez-vous.',
     apple_token_invalid: 'Apple n’a pas pu confirmer votre identité. Recommencez.',
     apple_unavailable: 'La connexion avec Apple est indisponible. Utilisez votre adresse e-mail.',
