@@ -74,6 +74,16 @@ export const corrections: typeof french = {
     site: 'Website',
     optionalSite: 'Website (optional)',
   },
+  position: {
+    open: 'Pin it on the map',
+    openHint: 'Optional, for exact directions',
+    placed: 'Store pinned',
+    placedHint: 'Tap to move it',
+    title: 'Pin the store',
+    zoomHint: 'Zoom in to the store’s street.',
+    moveHint: 'Move the store under the pin.',
+    confirm: 'The store is here',
+  },
   newProduct: {
     title: 'Suggest a product',
     identity: 'The product',

@@ -72,6 +72,16 @@ export const corrections = {
     site: 'Site internet',
     optionalSite: 'Site internet (facultatif)',
   },
+  position: {
+    open: 'Placer sur la carte',
+    openHint: 'Facultatif, pour un itinéraire exact',
+    placed: 'Magasin placé',
+    placedHint: 'Touchez pour le déplacer',
+    title: 'Placer le magasin',
+    zoomHint: 'Zoomez jusqu’à la rue du magasin.',
+    moveHint: 'Amenez le magasin sous le repère.',
+    confirm: 'Le magasin est ici',
+  },
   newProduct: {
     title: 'Proposer un produit',
     identity: 'Le produit',

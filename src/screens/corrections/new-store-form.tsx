@@ -1,15 +1,18 @@
 import { useForm, useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
+import { useAdapters } from '@/adapters/adapters-context';
 import type { StoreKind } from '@/api';
 import { zCountry, zStoreKind } from '@/api/zod.gen';
 import { ChipGroup } from '@/components/chip-group';
 import { Panel } from '@/components/panel';
 import { TextField, type TextFieldProps } from '@/components/text-field';
+import type { Position } from '@/lib/geo';
 import { useCurrentUser } from '@/services/users/current-user';
 
 import { CorrectionLayout } from './correction-layout';
 import { INPUT_PROPS, validateRequiredText } from './field-rules';
+import { PositionField } from './position-field';
 import { useCorrectionSubmission } from './use-correction-submission';
 
 type TextFieldName = 'name' | 'street' | 'postcode' | 'url';
@@ -20,6 +23,7 @@ const MAX_POSTCODE_LENGTH = 5;
 export function NewStoreForm({ initialName }: { initialName: string }) {
   const { t } = useTranslation(['corrections', 'common']);
   const { home } = useCurrentUser();
+  const { map } = useAdapters();
   const submission = useCorrectionSubmission(FIELD_NAMES_BY_CODE);
   const form = useForm({
     defaultValues: {
@@ -28,18 +32,27 @@ export function NewStoreForm({ initialName }: { initialName: string }) {
       country: home.country,
       street: '',
       postcode: '',
+      position: null as Position | null,
       url: '',
     },
-    listeners: { onChange: () => submission.mutation.reset() },
-    onSubmit({ value: { street, postcode, url, ...store } }) {
-      const address = store.kind === 'online' ? {} : { street, postcode };
+    listeners: {
+      onChange({ formApi, fieldApi }) {
+        submission.mutation.reset();
+        if (fieldApi.name === 'postcode') formApi.setFieldValue('position', null);
+      },
+    },
+    onSubmit({ value: { street, postcode, position, url, ...store } }) {
+      const address = store.kind === 'online' ? {} : { street, postcode, position };
       submission.mutation.mutate({
         type: 'store',
         body: { ...store, ...address, url: url.trim() || null },
       });
     },
   });
-  const { kind, country } = useStore(form.store, (state) => state.values);
+  const { kind, country, street, postcode, position } = useStore(
+    form.store,
+    (state) => state.values,
+  );
   const isDefaultValue = useStore(form.store, (state) => state.isDefaultValue);
   const isOnline = kind === 'online';
 
@@ -74,6 +87,7 @@ export function NewStoreForm({ initialName }: { initialName: string }) {
       <Panel title={t('newStore.identity')}>
         {renderTextField('name', { ...INPUT_PROPS.name, label: t('fields.name') })}
         <ChipGroup
+          showLabel
           accessibilityLabel={t('fields.kind')}
           options={zStoreKind.options.map((value) => ({
             value,
@@ -101,6 +115,18 @@ export function NewStoreForm({ initialName }: { initialName: string }) {
             inputMode: 'numeric',
             maxLength: MAX_POSTCODE_LENGTH,
           })}
+        {!isOnline && map.isAvailable && (
+          <PositionField
+            // The error of a lookup applies to one postcode.
+            key={`${country}:${postcode}`}
+            country={country}
+            street={street}
+            postcode={postcode}
+            value={position}
+            onChange={(value) => form.setFieldValue('position', value)}
+            onPostcodeMissing={() => void form.validateField('postcode', 'submit')}
+          />
+        )}
         {renderTextField(
           'url',
           { ...INPUT_PROPS.url, label: t(isOnline ? 'newStore.site' : 'newStore.optionalSite') },
