@@ -96,7 +96,7 @@ test('a product opens from search with its prices and chart', async ({ createUse
 
   await expect(page.getByRole('img', { name: /^Prix sur 30 jours/ })).toBeVisible();
   await expect(
-    page.getByRole('button', { name: /km · \d+ relevés?, médiane/ }).first(),
+    page.getByRole('button', { name: /km, \d+ relevés?, médiane/ }).first(),
   ).toBeVisible();
 });
 

@@ -1,8 +1,12 @@
+import { waitForSocket } from '../support/alerts';
 import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { getRow } from '../support/prices';
 import {
   getRestockCards,
   openReportForm,
+  PARIS_HOME,
+  postReport,
   searchProduct,
   selectStore,
   sendReport,
@@ -38,6 +42,39 @@ test('feed, filters and restock', async ({ getTestLogin, openApp }) => {
   }
 });
 
+test('live and own restocks', async ({ createUser, openApp }) => {
+  const user = await createUser(PARIS_HOME);
+  const page = await openApp(user);
+  await waitForSocket(page);
+  await postReport(user, 'Hyper Kirchberg');
+  await page.reload();
+  await getRestockCards(page, 'Cartes Voltaire').hover();
+  await captureScreen(page, 'restocks-own');
+
+  await page.mouse.wheel(0, 200);
+  await postReport(await createUser(), 'Hyper Bercy');
+  await page.getByRole('button', { name: '1 nouvel arrivage' }).waitFor();
+  await captureScreen(page, 'restocks-new-rows');
+
+  await getRestockCards(page, 'Jouets de la Bastille').click();
+  await page.getByRole('button', { name: 'Toujours là' }).click();
+  await page.getByText('Vous avez confirmé cet arrivage.').waitFor();
+  await captureScreen(page, 'restock-confirmed');
+  await page.getByRole('button', { name: 'Plus d’actions' }).click();
+  await captureScreen(page, 'restock-actions');
+  await page.getByRole('button', { name: 'Suggérer une correction' }).click();
+  await page.getByRole('radio', { name: 'Signalement erroné' }).click();
+  await captureScreen(page, 'correction-restock');
+});
+
+test('map without a provider', async ({ getTestLogin, openApp }) => {
+  const storage = { 'dev.mapAvailability': 'unavailable' };
+  const page = await openApp(getTestLogin('minor'), '/', { storage });
+  await page.getByRole('tab', { name: 'Carte' }).click();
+  await getRestockCards(page).first().waitFor();
+  await captureScreen(page, 'restocks-map-unavailable');
+});
+
 test('map', async ({ getTestLogin, openApp }) => {
   const page = await openApp(getTestLogin('adult'));
   await expect(getRestockCards(page, 'Jouets Bellecour')).toBeVisible();
@@ -56,8 +93,12 @@ test('map', async ({ getTestLogin, openApp }) => {
   await expect(page.getByRole('button', { name: /^4 magasins/ })).toBeVisible();
   await captureScreen(page, 'restocks-map-country');
 
-  await setOffline(page, true);
   await page.getByRole('button', { name: 'Centrer sur ma position' }).click();
+  await page.getByText('Position indisponible').waitFor();
+  await captureScreen(page, 'restocks-map-location-denied');
+  await map.click({ position: { x: 4, y: 4 } });
+
+  await setOffline(page, true);
   await captureScreen(page, 'restocks-map-offline');
 });
 
@@ -70,6 +111,9 @@ test('report form', async ({ createUser, openApp }) => {
 
   await page.getByRole('button', { name: 'Chercher un autre magasin' }).click();
   await captureScreen(page, 'report-store-picker');
+  await page.getByRole('searchbox').fill('zzzz');
+  await page.getByText('Aucun magasin trouvé').waitFor();
+  await captureScreen(page, 'report-store-picker-empty');
   await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
 
   await page.getByRole('tab', { name: 'En ligne' }).click();
@@ -92,6 +136,10 @@ test('report form', async ({ createUser, openApp }) => {
   await sendReport(page);
   await expect(getRestockCards(page, 'En attente')).toBeVisible();
   await captureScreen(page, 'restocks-offline-pending');
+
+  await page.getByRole('button', { name: 'Rechercher un magasin ou un produit' }).click();
+  await getRow(page, 'Le Dé Pipé').last().click();
+  await captureScreen(page, 'store-pending-restock');
 });
 
 test('empty, loading and error', async ({ createUser, openApp }) => {

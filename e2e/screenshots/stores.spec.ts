@@ -108,6 +108,15 @@ test('corrections', async ({ getTestLogin, createUser, openApp }) => {
   await page.goto('/corrections/new?targetType=store&name=La Guilde');
   await submitButton.click();
   await captureScreen(page, 'correction-new-store');
+  await page.getByLabel('Numéro et rue').fill('8 rue Paul Bert');
+  await page.getByLabel('Code postal').fill('69003');
+  await page.getByRole('button', { name: /^Placer sur la carte/ }).click();
+  const map = page.getByRole('application');
+  await map.waitFor();
+  await captureScreen(page, 'correction-position');
+  for (let count = 0; count < 2; count++) await map.press('+');
+  await page.getByRole('button', { name: 'Le magasin est ici' }).click();
+  await captureScreen(page, 'correction-new-store-placed');
   await page.goto('/corrections/new?targetType=product');
   await submitButton.waitFor();
   await captureScreen(page, 'correction-new-product');
@@ -115,4 +124,12 @@ test('corrections', async ({ getTestLogin, createUser, openApp }) => {
   const emptyPage = await openApp(await createUser(), '/corrections');
   await emptyPage.getByText('Aucune correction').waitFor();
   await captureScreen(emptyPage, 'corrections-empty');
+  await emptyPage.getByRole('button', { name: 'Faire une suggestion' }).first().click();
+  await captureScreen(emptyPage, 'corrections-menu');
+  await emptyPage.getByRole('button', { name: 'Proposer un produit' }).click();
+  await emptyPage.getByRole('textbox', { name: 'Nom' }).fill('Coffret Collection Premium Zénith');
+  await setOffline(emptyPage, true);
+  await emptyPage.getByRole('button', { name: 'Envoyer la suggestion' }).click();
+  await emptyPage.getByTestId('correction-card').waitFor();
+  await captureScreen(emptyPage, 'corrections-pending');
 });

@@ -34,12 +34,13 @@ export interface MapHandle {
 
 /** `markers`, `circles` and the callbacks must be memoised: a change rebuilds the clusters. */
 export interface MapViewProps {
-  ref: Ref<MapHandle>;
+  ref?: Ref<MapHandle>;
   accessibilityLabel: string;
   initialBounds: Bounds;
   markers: readonly MapMarker[];
   circles: readonly MapCircle[];
-  describeCluster(markerIds: string[]): MarkerAppearance;
+  /** Returns null to hide the cluster. */
+  describeCluster(markerIds: string[], position: Position): MarkerAppearance | null;
   onMarkerPress(id: string): void;
   onBackgroundPress(): void;
   /** Called when the map comes to rest. */

@@ -24,7 +24,7 @@ function buildMarker(id, lat, isProminent = false) {
   return { id, position: { lat, lng: 4.75 }, isProminent, ...appearance };
 }
 
-function renderMap() {
+function renderMap(overrides = {}) {
   const props = {
     ref: createRef(),
     accessibilityLabel: 'map',
@@ -35,6 +35,7 @@ function renderMap() {
     onMarkerPress: jest.fn(),
     onBackgroundPress: jest.fn(),
     onBoundsChange: jest.fn(),
+    ...overrides,
   };
   render(<nativeMap.View {...props} />);
   return props;
@@ -55,6 +56,12 @@ test('nearby markers merge into a cluster, except a prominent one', () => {
   renderMap();
 
   expect(listPinTexts()).toEqual(['a+b', 'c']);
+});
+
+test('a cluster without an appearance is hidden', () => {
+  renderMap({ describeCluster: () => null });
+
+  expect(listPinTexts()).toEqual(['c']);
 });
 
 test('zooming in splits a cluster', () => {

@@ -144,13 +144,15 @@ function NativeMap({ ref, markers, circles, onMarkerPress, ...props }: MapViewPr
     const leaves = clusterIndexRef.current?.getLeaves(id, Infinity) ?? [];
     const markerIds = leaves.map((leaf) => leaf.properties.identifier);
     const [longitude, latitude] = geometry.coordinates;
+    const appearance = props.describeCluster(markerIds, { lat: latitude, lng: longitude });
+    if (!appearance) return null;
     // The library's own id changes with every index, which would remount the marker.
     const identifier = `cluster:${markerIds[0]}`;
     return (
       <Pin
         key={identifier}
         identifier={identifier}
-        appearance={props.describeCluster(markerIds)}
+        appearance={appearance}
         coordinate={{ latitude, longitude }}
         onPress={onPress}
       />

@@ -55,3 +55,30 @@ export function buildRestock(minutesAgo: number, fields = {}): Restock {
     ...fields,
   };
 }
+
+/** A restock at the store "Store <minutesAgo>". */
+export function buildNamedRestock(minutesAgo: number): Restock {
+  return buildRestock(minutesAgo, { store: buildStore({ name: `Store ${minutesAgo}` }) });
+}
+
+/** The API's responses for three stores and three products, of which two names start alike. */
+export function buildCatalogueResponses() {
+  const stores = ['Jouets Bellecour', 'Jouets Bastille', 'Hyper Bercy'].map((name, index) =>
+    buildStore({ id: createUuid(800 + index), name, address: '' }),
+  );
+  const products = ['ETB Zenith', 'ETB Zorua', 'ETB Nuit'].map((name, index) =>
+    buildProduct({
+      id: createUuid(900 + index),
+      name,
+      setName: null,
+      releaseDate: null,
+      ean: null,
+    }),
+  );
+  return {
+    '/products': products,
+    '/stores/nearby': stores,
+    '/stores/search': (parameters) =>
+      stores.filter(({ name }) => name.toLowerCase().includes(parameters.get('query'))),
+  };
+}

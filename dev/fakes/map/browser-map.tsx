@@ -97,12 +97,15 @@ function BrowserMap({ ref, markers, ...props }: MapViewProps) {
     return { ...marker, onPress: () => props.onMarkerPress(marker.id) };
   }
 
-  function createClusterPin(clusterId: number, position: Position): Pin {
+  function createClusterPin(clusterId: number, position: Position): Pin | [] {
     const leaves = clusterIndex.getLeaves(clusterId, Infinity);
+    const markerIds = leaves.map((leaf) => leaf.properties.marker.id);
+    const appearance = props.describeCluster(markerIds, position);
+    if (!appearance) return [];
     const scale = 256 * 2 ** clusterIndex.getClusterExpansionZoom(clusterId);
     return {
-      ...props.describeCluster(leaves.map((leaf) => leaf.properties.marker.id)),
-      id: `cluster:${leaves[0]?.properties.marker.id}`,
+      ...appearance,
+      id: `cluster:${markerIds[0]}`,
       position,
       onPress: () => moveCamera((current) => ({ ...current, ...convertToWorld(position), scale })),
     };
@@ -117,20 +120,13 @@ function BrowserMap({ ref, markers, ...props }: MapViewProps) {
     const prominentMarkers = markers.filter(
       ({ isProminent, position }) => isProminent && isWithinBounds(position, bounds),
     );
-    return [
-      ...features.map(
-        ({
-          properties,
-          geometry: {
-            coordinates: [lng = 0, lat = 0],
-          },
-        }) =>
-          'cluster_id' in properties
-            ? createClusterPin(properties.cluster_id, { lat, lng })
-            : createMarkerPin(properties.marker),
-      ),
-      ...prominentMarkers.map(createMarkerPin),
-    ];
+    const clusteredPins = features.flatMap(({ properties, geometry }) => {
+      const [lng = 0, lat = 0] = geometry.coordinates;
+      return 'cluster_id' in properties
+        ? createClusterPin(properties.cluster_id, { lat, lng })
+        : createMarkerPin(properties.marker);
+    });
+    return [...clusteredPins, ...prominentMarkers.map(createMarkerPin)];
   }
 
   return (

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import type { CorrectionField } from '@/api';
-import { zProductType, zPurchaseMode, zStockLevel, zStoreKind } from '@/api/zod.gen';
+import { zStoreKind } from '@/api/zod.gen';
 import type { Option } from '@/components/chip-group';
+import { useRestockOptions } from '@/components/restocks/use-restock-options';
 import { useFormat } from '@/hooks/use-format';
 
 export function useCorrectionValues() {
   const { t } = useTranslation(['corrections', 'common']);
   const { formatMoney } = useFormat();
+  const { productTypes, levels, purchaseModes } = useRestockOptions();
 
   /** The values of a field that is a choice; undefined for a field that is typed. */
   function listOptions(field: CorrectionField): Option<string>[] | undefined {
@@ -23,17 +25,11 @@ export function useCorrectionValues() {
           label: t(`storeStatuses.${value}`),
         }));
       case 'type':
-        return zProductType.options.map((value) => ({
-          value,
-          label: t(`common:productTypes.${value}`),
-        }));
+        return productTypes;
       case 'level':
-        return zStockLevel.options.map((value) => ({ value, label: t(`common:levels.${value}`) }));
+        return levels;
       case 'purchase_mode':
-        return zPurchaseMode.options.map((value) => ({
-          value,
-          label: t(`common:purchaseModes.${value}`),
-        }));
+        return purchaseModes;
       default:
         return undefined;
     }

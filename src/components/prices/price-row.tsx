@@ -8,9 +8,10 @@ import { Row } from '@/components/row';
 import { SyncBadge } from '@/components/sync-badge';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { colors, radii, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useNow } from '@/hooks/use-now';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useNowSelector } from '@/hooks/use-now';
 import { getGapTone } from '@/lib/gap';
 
 export interface UnsentPrice {
@@ -20,9 +21,9 @@ export interface UnsentPrice {
 }
 
 interface PriceRowProps {
+  /** Omitted on a narrow screen, where the text needs its width. */
   leading: ReactNode;
   title: string;
-  /** Precedes the number of sightings. */
   detail: string;
   statistics?: Omit<ShelfPrice, 'product'>;
   unsentPrice?: UnsentPrice;
@@ -31,27 +32,23 @@ interface PriceRowProps {
   accessibilityHint?: string;
 }
 
-interface PriceLineProps {
-  children: ReactNode;
+interface SmallPriceProps {
   price: string | number;
   gapPercent: number | null;
   isEstimate: boolean;
 }
 
-function PriceLine({ children, price, gapPercent, isEstimate }: PriceLineProps) {
+function SmallPrice({ price, gapPercent, isEstimate }: SmallPriceProps) {
   const { formatMoney, formatGap } = useFormat();
   return (
-    <Row wrap style={styles.line}>
-      {children}
-      <Row style={styles.linePrice}>
-        <Text variant="captionStrong">{formatMoney(price)}</Text>
-        {gapPercent !== null && (
-          <Text variant="captionStrong" color={getGapTone(gapPercent)}>
-            {isEstimate && '≈\u00A0'}
-            {formatGap(gapPercent)}
-          </Text>
-        )}
-      </Row>
+    <Row gap="xxs">
+      <Text variant="captionStrong">{formatMoney(price)}</Text>
+      {gapPercent !== null && (
+        <Text variant="captionStrong" color={getGapTone(gapPercent)}>
+          {isEstimate && '≈\u00A0'}
+          {formatGap(gapPercent)}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -61,30 +58,25 @@ export function PriceRow(props: PriceRowProps) {
   const { leading, title, detail, statistics, unsentPrice, isEstimate, ...pressProps } = props;
   const { t } = useTranslation(['stores', 'common']);
   const { formatMoney, formatGap, formatTimeAgo } = useFormat();
-  const now = useNow();
+  const isNarrow = useIsNarrow();
+  const age = useNowSelector((now) =>
+    statistics ? formatTimeAgo(statistics.latestSeenAt, now) : '',
+  );
 
-  const countLabel =
-    statistics &&
-    (statistics.sightingCount > 0
-      ? t('prices.sightings', { count: statistics.sightingCount })
-      : t('prices.noRecentSighting'));
-  const subtitle = [detail, countLabel].filter(Boolean).join(' · ');
-  // The caption wraps before the count, never inside it.
-  const caption = [detail, countLabel?.replaceAll(' ', '\u00A0')].filter(Boolean).join('\u00A0· ');
-  const latestLabel =
-    statistics && t('prices.latest', { age: formatTimeAgo(statistics.latestSeenAt, now) });
-  const isLatestRepeated = statistics && statistics.latestPriceEur === statistics.medianPriceEur;
+  const count = statistics?.sightingCount ?? 0;
+  const countLabel = count > 0 && t('prices.sightings', { count });
   const describeGap = (gapPercent: number | null) =>
     gapPercent !== null && t('common:gapLabel', { gap: formatGap(gapPercent) });
   const spokenParts = [
     title,
-    subtitle,
+    detail,
+    countLabel,
     statistics?.medianPriceEur && [
       t('prices.medianLabel', { price: formatMoney(statistics.medianPriceEur) }),
       describeGap(statistics.medianGapPercent),
     ],
     statistics && [
-      latestLabel,
+      `${t('prices.latest')} ${age}`,
       formatMoney(statistics.latestPriceEur),
       describeGap(statistics.latestGapPercent),
     ],
@@ -97,54 +89,57 @@ export function PriceRow(props: PriceRowProps) {
       style={styles.row}
       {...pressProps}
     >
-      <Row gap="panelGap">
-        {leading}
-        <View style={styles.summary}>
-          <Text variant="button" numberOfLines={3}>
+      {!isNarrow && leading}
+      <View style={styles.fill}>
+        <Row align="baseline">
+          <Text variant="button" numberOfLines={3} style={styles.fill}>
             {title}
           </Text>
-          <Text variant="caption">{caption}</Text>
-          {isLatestRepeated && <Text variant="caption">{latestLabel}</Text>}
-        </View>
+          {statistics && <Text variant="price">{formatMoney(statistics.medianPriceEur)}</Text>}
+        </Row>
+        <Row>
+          <Text variant="caption" color="textSecondary" style={styles.fill}>
+            {detail}
+          </Text>
+          <GapBadge gapPercent={statistics?.medianGapPercent} isEstimate={isEstimate} />
+        </Row>
         {statistics && (
-          <View style={styles.median}>
-            <Text variant="price">{formatMoney(statistics.medianPriceEur)}</Text>
-            <GapBadge gapPercent={statistics.medianGapPercent} isEstimate={isEstimate} />
-          </View>
+          <Row wrap justify="space-between" style={styles.wrappingLine}>
+            <Text variant="caption">{countLabel || t('prices.latest')}</Text>
+            <Row>
+              <Text variant="caption">{age}</Text>
+              {statistics.latestPriceEur !== statistics.medianPriceEur && (
+                <SmallPrice
+                  price={statistics.latestPriceEur}
+                  gapPercent={statistics.latestGapPercent}
+                  isEstimate={isEstimate}
+                />
+              )}
+            </Row>
+          </Row>
         )}
-      </Row>
-      {statistics && !isLatestRepeated && (
-        <PriceLine
-          price={statistics.latestPriceEur}
-          gapPercent={statistics.latestGapPercent}
-          isEstimate={isEstimate}
-        >
-          <Text variant="caption">{latestLabel}</Text>
-        </PriceLine>
-      )}
-      {unsentPrice && (
-        <PriceLine
-          price={unsentPrice.priceCents}
-          gapPercent={unsentPrice.gapPercent}
-          isEstimate={isEstimate}
-        >
-          <SyncBadge status={unsentPrice.status} />
-        </PriceLine>
-      )}
+        {unsentPrice && (
+          <Row wrap justify="space-between" style={styles.wrappingLine}>
+            <SyncBadge status={unsentPrice.status} />
+            <SmallPrice
+              price={unsentPrice.priceCents}
+              gapPercent={unsentPrice.gapPercent}
+              isEstimate={isEstimate}
+            />
+          </Row>
+        )}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs, paddingVertical: spacing.sm },
-  summary: { flex: 1 },
-  median: { alignItems: 'flex-end' },
-  line: {
-    rowGap: 0,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.xxs,
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.surfaceInset,
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.panelGap,
+    paddingVertical: spacing.sm,
   },
-  linePrice: { marginLeft: 'auto' },
+  fill: { flex: 1 },
+  wrappingLine: { rowGap: 0, marginTop: spacing.xxs },
 });

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CatalogueProduct } from '@/api';
@@ -13,8 +14,19 @@ import { ProductRow } from './product-row';
 
 const MAX_RESULT_COUNT = 25;
 
+interface ProductOptionProps {
+  product: CatalogueProduct;
+  selected: boolean | undefined;
+  onSelect: (product: CatalogueProduct) => void;
+}
+
+const ProductOption = memo(function ProductOption({ onSelect, ...rowProps }: ProductOptionProps) {
+  return <ProductRow {...rowProps} onPress={() => onSelect(rowProps.product)} />;
+});
+
 interface ProductResultsProps {
   query: string;
+  /** Must be stable across keystrokes. */
   onSelect: (product: CatalogueProduct) => void;
   /** Shows checkboxes. */
   selectedIds?: readonly string[];
@@ -49,11 +61,11 @@ export function ProductResults({ query, onSelect, selectedIds, onLeave }: Produc
           <>
             <RowGroup title={query.trim() ? undefined : t('search.currentProducts')}>
               {products.map((product) => (
-                <ProductRow
+                <ProductOption
                   key={product.id}
                   product={product}
                   selected={selectedIds?.includes(product.id)}
-                  onPress={() => onSelect(product)}
+                  onSelect={onSelect}
                 />
               ))}
             </RowGroup>

@@ -27,8 +27,6 @@ interface RestockCardProps {
   syncStatus?: 'pending' | 'failed';
   /** On the store's own screen, the product is the title. */
   hideStore?: boolean;
-  /** Replaces the navigation to the restock. */
-  onPress?: () => void;
 }
 
 const TYPE_PREFIX_PATTERN = /^(ETB|Display|Booster) /;
@@ -43,7 +41,6 @@ export const RestockCard = memo(function RestockCard({
   productId,
   syncStatus,
   hideStore = false,
-  onPress = () => router.push(syncStatus ? '/outbox' : `/restocks/${restock.id}`),
 }: RestockCardProps) {
   const { t } = useTranslation(['restocks', 'common']);
   const { formatDistance, formatMoney, formatGap, formatTime } = useFormat();
@@ -59,6 +56,7 @@ export const RestockCard = memo(function RestockCard({
     confirmationCount > 0
       ? t('confirmationCount', { count: confirmationCount })
       : store.kind === 'online' && store.urlVerified && t('card.verifiedLink'),
+    restock.isOwn && !syncStatus && t('card.own'),
   ].filter(Boolean);
   const otherProducts = products.length > 1 && t('card.others', { count: products.length - 1 });
   const productLabel = (
@@ -82,7 +80,7 @@ export const RestockCard = memo(function RestockCard({
     <Panel
       testID="restock-card"
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => router.push(syncStatus ? '/outbox' : `/restocks/${restock.id}`)}
       tone={syncStatus && (syncStatus === 'failed' ? 'danger' : 'warning')}
       style={styles.card}
     >

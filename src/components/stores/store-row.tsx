@@ -1,5 +1,6 @@
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import type { NearbyStore } from '@/api';
 import { IconTile } from '@/components/icon-tile';
@@ -32,3 +33,17 @@ export function StoreRow({ store, ...rowProps }: StoreRowProps) {
     />
   );
 }
+
+interface StoreOptionProps {
+  store: NearbyStore;
+  /** Must be stable across keystrokes. */
+  onSelect: (store: NearbyStore) => void;
+}
+
+/** A search result. Each response has its own store objects, so they are compared by value. */
+export const StoreOption = memo(
+  function StoreOption({ store, onSelect }: StoreOptionProps) {
+    return <StoreRow store={store} onPress={() => onSelect(store)} />;
+  },
+  (previous, next) => previous.onSelect === next.onSelect && shallow(previous.store, next.store),
+);

@@ -11,6 +11,7 @@ export const restocks: typeof french = {
   confirmationCount_other: '{{count}} confirmations',
   card: {
     verifiedLink: 'verified link',
+    own: 'reported by you',
     others_one: 'and {{count}} more',
     others_other: 'and {{count}} more',
     reportedAt: 'reported at {{time}}',
@@ -44,7 +45,7 @@ export const restocks: typeof french = {
     radiusOption: '{{radiusKm}} km',
     followedOnly: 'Followed stores only',
     reset: 'Clear filters',
-    resetShort: 'Reset',
+    resetShort: 'Clear',
     apply: 'Show restocks',
   },
   map: {

@@ -3,8 +3,8 @@ export const alerts = {
   channelName: 'Alertes',
   inStore: 'En rayon',
   online: 'En ligne · {{mode}}',
-  productAndOthers_one: '{{name}} et {{count}} autre',
-  productAndOthers_other: '{{name}} et {{count}} autres',
+  productAndOthers_one: '{{name}} et {{count}} autre',
+  productAndOthers_other: '{{name}} et {{count}} autres',
   bannerLabel: 'Nouvel arrivage : {{products}}, {{store}}, {{status}}',
   inbox: {
     title: 'Alertes',

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Restock } from '@/api';
 import { IconButton } from '@/components/icon-button';
 import { Touchable } from '@/components/touchable';
+import { transitions } from '@/constants/motion';
 import { applyOpacity, colors, opacities, radii, sizes, spacing } from '@/constants/theme';
 import { describeAvailability, describeProducts } from '@/services/alerts/alert-text';
 import { hideAlertBanner, useAlertBannerStore } from '@/stores/alert-banner-store';
@@ -65,7 +66,8 @@ export function AlertBanner() {
   return (
     <Animated.View
       key={restock.id}
-      entering={FadeInUp}
+      entering={transitions.dropIn}
+      exiting={transitions.fadeOut}
       style={[styles.host, { top: insets.top + spacing.xs }]}
     >
       <BannerCard restock={restock} />

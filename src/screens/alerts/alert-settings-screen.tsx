@@ -2,11 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AlertSettings, ProductType, PurchaseMode } from '@/api';
+import type { AlertSettings } from '@/api';
 import { ChipGroup } from '@/components/chip-group';
 import { StackHeader } from '@/components/header';
 import { Panel } from '@/components/panel';
 import { QueryView } from '@/components/query-view';
+import { useRestockOptions } from '@/components/restocks/use-restock-options';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { SwitchRow } from '@/components/switch-row';
@@ -25,11 +26,9 @@ import { MaxGapRow } from './max-gap-row';
 import { QuietHoursRow } from './quiet-hours-row';
 import { RadiusPanel } from './radius-panel';
 
-const PRODUCT_TYPES: ProductType[] = ['display', 'etb', 'box', 'booster', 'other'];
-const PURCHASE_MODES: PurchaseMode[] = ['in_stock', 'preorder', 'raffle', 'invitation'];
-
 function SettingsForm({ savedSettings }: { savedSettings: AlertSettings }) {
-  const { t } = useTranslation(['alerts', 'common']);
+  const { t } = useTranslation('alerts');
+  const options = useRestockOptions();
   const getErrorMessage = useErrorMessage();
   const { outbox } = useAccount();
   const { email } = useCurrentUser();
@@ -56,10 +55,7 @@ function SettingsForm({ savedSettings }: { savedSettings: AlertSettings }) {
         <ChipGroup
           multiple
           accessibilityLabel={t('settings.products')}
-          options={PRODUCT_TYPES.map((value) => ({
-            value,
-            label: t(`common:productTypes.${value}`),
-          }))}
+          options={options.productTypes}
           value={settings.productTypes}
           onChange={(productTypes) => saveChanges({ productTypes })}
         />
@@ -74,10 +70,7 @@ function SettingsForm({ savedSettings }: { savedSettings: AlertSettings }) {
         <ChipGroup
           multiple
           accessibilityLabel={t('settings.online')}
-          options={PURCHASE_MODES.map((value) => ({
-            value,
-            label: t(`common:purchaseModes.${value}`),
-          }))}
+          options={options.purchaseModes}
           value={settings.purchaseModes}
           onChange={(purchaseModes) => saveChanges({ purchaseModes })}
         />

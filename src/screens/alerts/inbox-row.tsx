@@ -1,28 +1,29 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { InboxAlert } from '@/api';
 import { Panel } from '@/components/panel';
+import { useRestockStatus } from '@/components/restocks/use-restock-status';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useNow } from '@/hooks/use-now';
+import { useNowSelector } from '@/hooks/use-now';
 import { describeAvailability, describeProducts } from '@/services/alerts/alert-text';
-import { getRestockStatus } from '@/services/restocks/restock-rules';
 
 import { AlertSummary, getAvailabilityTone } from './alert-summary';
 
-export function InboxRow({ alert: { restock, createdAt, isRead } }: { alert: InboxAlert }) {
+export const InboxRow = memo(function InboxRow({ alert }: { alert: InboxAlert }) {
+  const { restock, createdAt, isRead } = alert;
   const { t } = useTranslation('alerts');
   const { formatAge } = useFormat();
-  const now = useNow();
+  const age = useNowSelector((now) => formatAge(createdAt, now));
+  const isOver = useRestockStatus(restock) !== 'active';
 
-  const isOver = getRestockStatus(restock, now) !== 'active';
   const endStatus = isOver && t(restock.soldOut ? 'inbox.soldOut' : 'inbox.expired');
   const status = [describeAvailability(restock), endStatus].filter(Boolean).join(' · ');
-  const age = formatAge(createdAt, now);
   const label = [
     !isRead && t('inbox.unread'),
     status,
@@ -55,7 +56,7 @@ export function InboxRow({ alert: { restock, createdAt, isRead } }: { alert: Inb
       </Row>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { marginBottom: spacing.panelGap },

@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +16,7 @@ import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useAccount } from '@/services/account/account-context';
-import { inboxQuery, useUnreadAlertCount } from '@/services/alerts/alert-queries';
+import { useInboxAlerts, useUnreadAlertCount } from '@/services/alerts/alert-queries';
 import { enqueueAlertRead } from '@/services/alerts/read-write';
 import { showToast } from '@/stores/toast-store';
 
@@ -54,10 +53,7 @@ function UnreadSummary({ newestAlertTime }: { newestAlertTime: string }) {
 export function InboxScreen() {
   const { t } = useTranslation('alerts');
   const Header = use(IsInTabsContext) ? TabHeader : StackHeader;
-  const query = useInfiniteQuery({
-    ...inboxQuery,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  const query = useInboxAlerts();
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { flattenPages } from '@/lib/page-items';
 import { useAccount } from '@/services/account/account-context';
 import { inboxQuery } from '@/services/alerts/alert-queries';
 import { enqueueAlertRead } from '@/services/alerts/read-write';
@@ -12,11 +13,10 @@ export function useMarkOpenedAlertRead(): void {
   const account = useAccount();
   const { data: reportId } = useInfiniteQuery({
     ...inboxQuery,
-    select: ({ pages }) =>
-      pages
-        .flatMap((page) => page.items)
-        .find(({ isRead, restock }) => !isRead && pathname === `/restocks/${restock.id}`)?.restock
-        .id,
+    select: (inbox) =>
+      flattenPages(inbox).find(
+        ({ isRead, restock }) => !isRead && pathname === `/restocks/${restock.id}`,
+      )?.restock.id,
   });
 
   useEffect(() => {

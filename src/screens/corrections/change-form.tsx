@@ -116,10 +116,8 @@ export function ChangeForm({ targetName, fields, ...target }: ChangeFormProps) {
             if (options) {
               return (
                 <>
-                  <Text variant="captionStrong" color="textSecondary">
-                    {label}
-                  </Text>
                   <ChipGroup
+                    showLabel
                     accessibilityLabel={label}
                     options={options}
                     value={input.value}

@@ -2,10 +2,10 @@ import { useForm, useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ProductType } from '@/api';
-import { zProductType } from '@/api/zod.gen';
 import { ChipGroup } from '@/components/chip-group';
 import { Panel } from '@/components/panel';
 import { PriceField } from '@/components/price-field';
+import { useRestockOptions } from '@/components/restocks/use-restock-options';
 import { TextField } from '@/components/text-field';
 import { convertCentsToDecimal, parseCents } from '@/lib/money';
 
@@ -17,6 +17,7 @@ const FIELD_NAMES_BY_CODE = { product_exists: 'name', invalid_ean: 'ean' };
 
 export function NewProductForm({ initialName }: { initialName: string }) {
   const { t } = useTranslation(['corrections', 'common']);
+  const options = useRestockOptions();
   const submission = useCorrectionSubmission(FIELD_NAMES_BY_CODE);
   const { bindField } = submission;
   const form = useForm({
@@ -52,11 +53,9 @@ export function NewProductForm({ initialName }: { initialName: string }) {
         <form.Field name="type">
           {({ state, handleChange }) => (
             <ChipGroup
+              showLabel
               accessibilityLabel={t('fields.type')}
-              options={zProductType.options.map((value) => ({
-                value,
-                label: t(`common:productTypes.${value}`),
-              }))}
+              options={options.productTypes}
               value={state.value}
               onChange={(value) => handleChange(value)}
             />

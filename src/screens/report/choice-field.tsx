@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { ChipGroup, type Option } from '@/components/chip-group';
 import { FieldError } from '@/components/field-error';
-import { Text } from '@/components/text';
 
 interface ChoiceFieldProps<Value> {
   label: string;
@@ -19,10 +18,7 @@ export function ChoiceField<Value extends string>({
 }: ChoiceFieldProps<Value>) {
   return (
     <View>
-      <Text variant="captionStrong" color="textSecondary" aria-hidden>
-        {label}
-      </Text>
-      <ChipGroup accessibilityLabel={label} {...groupProps} />
+      <ChipGroup showLabel accessibilityLabel={label} {...groupProps} />
       <FieldError message={error} />
     </View>
   );

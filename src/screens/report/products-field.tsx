@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -57,9 +57,41 @@ function EntryPrice({ entry, showsError, onChangeText }: EntryPriceProps) {
   );
 }
 
+interface EntryRowProps {
+  product: CatalogueProduct;
+  entry: ProductEntry | undefined;
+  showsError: boolean;
+  onToggle: (entry: ProductEntry) => void;
+  onChangePrice: (entry: ProductEntry) => void;
+}
+
+const EntryRow = memo(function EntryRow({ product, entry, ...props }: EntryRowProps) {
+  // A product that is unchecked by mistake gets its typed price back.
+  const [lastPriceText, setLastPriceText] = useState('');
+
+  function changePrice(priceText: string) {
+    setLastPriceText(priceText);
+    props.onChangePrice({ product, priceText });
+  }
+
+  return (
+    <View>
+      <ProductRow
+        product={product}
+        selected={entry !== undefined}
+        onPress={() => props.onToggle({ product, priceText: lastPriceText })}
+      />
+      {entry && (
+        <EntryPrice entry={entry} showsError={props.showsError} onChangeText={changePrice} />
+      )}
+    </View>
+  );
+});
+
 interface ProductsFieldProps {
   value: ProductEntry[];
-  onChange: (entries: ProductEntry[]) => void;
+  /** Must be stable, so that typing a price re-renders only its own row. */
+  onChange: (update: (entries: ProductEntry[]) => ProductEntry[]) => void;
   showsPriceErrors: boolean;
   /** The store's shelf prices are in Swiss francs. */
   isSwiss: boolean;
@@ -69,55 +101,46 @@ export function ProductsField({ value, onChange, showsPriceErrors, isSwiss }: Pr
   const { t } = useTranslation('report');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [pickedProducts, setPickedProducts] = useState<CatalogueProduct[]>([]);
-  // A product that is unchecked by mistake gets its typed price back.
-  const [priceTextsById, setPriceTextsById] = useState<Record<string, string>>({});
   const { isLoading } = useProducts();
   const suggestions = useProductSearch('').slice(0, SUGGESTED_PRODUCT_COUNT);
   const products = [...suggestions, ...pickedProducts].filter(
     (product, index, all) => all.findIndex(({ id }) => id === product.id) === index,
   );
-  const findEntry = (id: string) => value.find((entry) => entry.product.id === id);
 
-  function toggleProduct(product: CatalogueProduct) {
-    const entry = findEntry(product.id);
-    if (entry) return onChange(value.filter((candidate) => candidate !== entry));
-    if (value.length >= MAX_PRODUCT_COUNT) {
-      return showToast({
-        tone: 'warning',
-        message: t('products.limit', { count: MAX_PRODUCT_COUNT }),
+  const toggleEntry = useCallback(
+    (entry: ProductEntry) => {
+      setPickedProducts((picked) => [...picked, entry.product]);
+      onChange((entries) => {
+        const otherEntries = entries.filter(({ product }) => product.id !== entry.product.id);
+        if (otherEntries.length < entries.length) return otherEntries;
+        if (entries.length < MAX_PRODUCT_COUNT) return [...entries, entry];
+        showToast({ tone: 'warning', message: t('products.limit', { count: MAX_PRODUCT_COUNT }) });
+        return entries;
       });
-    }
-    setPickedProducts([...pickedProducts, product]);
-    onChange([...value, { product, priceText: priceTextsById[product.id] ?? '' }]);
-  }
-
-  function changePrice(entry: ProductEntry, priceText: string) {
-    setPriceTextsById({ ...priceTextsById, [entry.product.id]: priceText });
-    onChange(value.map((candidate) => (candidate === entry ? { ...entry, priceText } : candidate)));
-  }
+    },
+    [onChange, t],
+  );
+  const changePrice = useCallback(
+    (entry: ProductEntry) =>
+      onChange((entries) =>
+        entries.map((other) => (other.product.id === entry.product.id ? entry : other)),
+      ),
+    [onChange],
+  );
 
   return (
     <View>
       {isLoading && <ListSkeleton rowCount={1} />}
-      {products.map((product) => {
-        const entry = findEntry(product.id);
-        return (
-          <View key={product.id}>
-            <ProductRow
-              product={product}
-              selected={entry !== undefined}
-              onPress={() => toggleProduct(product)}
-            />
-            {entry && (
-              <EntryPrice
-                entry={entry}
-                showsError={showsPriceErrors}
-                onChangeText={(text) => changePrice(entry, text)}
-              />
-            )}
-          </View>
-        );
-      })}
+      {products.map((product) => (
+        <EntryRow
+          key={product.id}
+          product={product}
+          entry={value.find((entry) => entry.product.id === product.id)}
+          showsError={showsPriceErrors}
+          onToggle={toggleEntry}
+          onChangePrice={changePrice}
+        />
+      ))}
       {isSwiss && value.length > 0 && <Text variant="caption">{t('products.euroNotice')}</Text>}
       <Button
         variant="text"
@@ -131,7 +154,7 @@ export function ProductsField({ value, onChange, showsPriceErrors, isSwiss }: Pr
         onClose={() => setIsPickerVisible(false)}
         onSelect={(product) => {
           setIsPickerVisible(false);
-          toggleProduct(product);
+          toggleEntry({ product, priceText: '' });
         }}
       />
     </View>

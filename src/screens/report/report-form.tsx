@@ -1,14 +1,14 @@
 import { useStore } from '@tanstack/react-form';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import type { NearbyStore } from '@/api';
-import { zPurchaseMode, zStockLevel } from '@/api/zod.gen';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
 import { StackHeader } from '@/components/header';
+import { useRestockOptions } from '@/components/restocks/use-restock-options';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
@@ -50,6 +50,7 @@ export function ReportHeader() {
 
 export function ReportForm({ initialStore }: { initialStore: NearbyStore | null }) {
   const { t } = useTranslation(['report', 'common']);
+  const options = useRestockOptions();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const scrollRef = useRef<ScrollView>(null);
@@ -61,6 +62,14 @@ export function ReportForm({ initialStore }: { initialStore: NearbyStore | null 
   });
   const values = useStore(form.store, (state) => state.values);
   const wasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
+
+  const selectStore = useCallback(
+    (store: NearbyStore) => {
+      form.setFieldValue('channel', getChannel({ store }));
+      form.setFieldValue('store', store);
+    },
+    [form],
+  );
 
   function translateErrors([error]: (ReportError | undefined)[]) {
     // An invalid price has its message under its own field.
@@ -122,10 +131,7 @@ export function ReportForm({ initialStore }: { initialStore: NearbyStore | null 
               <StoreField
                 channel={values.channel}
                 value={field.state.value}
-                onChange={(store) => {
-                  form.setFieldValue('channel', getChannel({ store }));
-                  field.handleChange(store);
-                }}
+                onChange={selectStore}
               />
             </>
           )}
@@ -153,10 +159,7 @@ export function ReportForm({ initialStore }: { initialStore: NearbyStore | null 
           {(field) => (
             <ChoiceField
               label={t('details.level')}
-              options={zStockLevel.options.map((value) => ({
-                value,
-                label: t(`common:levels.${value}`),
-              }))}
+              options={options.levels}
               value={field.state.value}
               onChange={field.handleChange}
               error={translateErrors(field.state.meta.errors)}
@@ -168,10 +171,7 @@ export function ReportForm({ initialStore }: { initialStore: NearbyStore | null 
             values.channel === 'online' && (
               <ChoiceField
                 label={t('details.purchaseMode')}
-                options={zPurchaseMode.options.map((value) => ({
-                  value,
-                  label: t(`common:purchaseModes.${value}`),
-                }))}
+                options={options.purchaseModes}
                 value={field.state.value}
                 onChange={field.handleChange}
                 error={translateErrors(field.state.meta.errors)}

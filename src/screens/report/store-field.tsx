@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ interface StoreFieldProps {
   onChange: (store: NearbyStore) => void;
 }
 
-export function StoreField({ channel, value, onChange }: StoreFieldProps) {
+export const StoreField = memo(function StoreField({ channel, value, onChange }: StoreFieldProps) {
   const { t } = useTranslation('report');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const nearbyStores = useNearbyStores();
@@ -79,4 +79,4 @@ export function StoreField({ channel, value, onChange }: StoreFieldProps) {
       />
     </>
   );
-}
+});

@@ -10,10 +10,8 @@ import { RowGroup } from '@/components/row-group';
 import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
 import { ListSkeleton } from '@/components/skeleton';
-import { StoreRow } from '@/components/stores/store-row';
-import { useStoreSearch } from '@/services/stores/store-search';
-
-const MAX_RESULT_COUNT = 30;
+import { StoreOption } from '@/components/stores/store-row';
+import { MAX_STORE_RESULT_COUNT, useStoreSearch } from '@/services/stores/store-search';
 
 interface StorePickerProps {
   /** Listed until the user types. */
@@ -26,7 +24,7 @@ function StorePicker({ suggestions, onSelect, onClose }: StorePickerProps) {
   const { t } = useTranslation('report');
   const [query, setQuery] = useState('');
   const search = useStoreSearch(query);
-  const stores = (query.trim() ? search.stores : suggestions).slice(0, MAX_RESULT_COUNT);
+  const stores = query.trim() ? search.stores : suggestions.slice(0, MAX_STORE_RESULT_COUNT);
 
   function suggestStore() {
     onClose();
@@ -42,12 +40,7 @@ function StorePicker({ suggestions, onSelect, onClose }: StorePickerProps) {
       {stores.length > 0 && (
         <RowGroup>
           {stores.map((store) => (
-            <StoreRow
-              key={store.id}
-              store={store}
-              trailing={null}
-              onPress={() => onSelect(store)}
-            />
+            <StoreOption key={store.id} store={store} onSelect={onSelect} />
           ))}
         </RowGroup>
       )}

@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { GapBadge } from '@/components/gap-badge';
 import { Panel } from '@/components/panel';
 import { ProductRow } from '@/components/products/product-row';
-import { RestockStatusPanel } from '@/components/restocks/store-restock-panel';
+import { RestockStatusPanel } from '@/components/restocks/restock-status-panel';
 import { RowGroup } from '@/components/row-group';
 import { SectionTitle } from '@/components/section-title';
 import { StoreRow } from '@/components/stores/store-row';
@@ -86,7 +86,11 @@ function StorePanel({ restock }: { restock: Restock }) {
 
   return (
     <Panel style={styles.storePanel}>
-      <StoreRow store={store} onPress={() => router.push(`/stores/${store.id}`)} />
+      {/* The header already has the distance. */}
+      <StoreRow
+        store={{ ...store, distanceKm: null }}
+        onPress={() => router.push(`/stores/${store.id}`)}
+      />
       {url ? (
         <Button
           variant="secondary"

@@ -9,18 +9,24 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import type { ProductType } from '@/api';
 import { Button } from '@/components/button';
 import { RecyclingList } from '@/components/recycling-list';
 import { RefreshControl } from '@/components/refresh-control';
 import { RestockCard } from '@/components/restocks/restock-card';
+import { transitions } from '@/constants/motion';
 import { applyOpacity, colors, opacities, radii, sizes, spacing } from '@/constants/theme';
 import { useNowSelector } from '@/hooks/use-now';
 import { getFeaturedProduct } from '@/services/restocks/restock-rules';
 
 import type { FeedRow } from './use-feed-rows';
+import { useInsertionSlide } from './use-insertion-slide';
 
 const HOLD_SCROLL_OFFSET = 80;
 const HIGHLIGHT_MAX_AGE_MS = 10_000;
@@ -30,15 +36,18 @@ const FADE_OUT_ANIMATION = {
   animationTimingFunction: 'ease-in',
 } as const;
 
-const FeedItem = memo(function FeedItem({
-  restock,
-  syncStatus,
-  productTypes,
-}: FeedRow & { productTypes: ProductType[] }) {
+interface FeedItemProps extends FeedRow {
+  productTypes: ProductType[];
+  slideOffset: SharedValue<number>;
+}
+
+const FeedItem = memo(function FeedItem(props: FeedItemProps) {
+  const { restock, syncStatus, productTypes, slideOffset } = props;
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: slideOffset.get() }] }));
   const isNew = useNowSelector((now) => now - Date.parse(restock.createdAt) < HIGHLIGHT_MAX_AGE_MS);
   const isMotionReduced = useReducedMotion();
   return (
-    <View style={styles.item}>
+    <Animated.View style={[styles.item, slideStyle]}>
       <RestockCard
         restock={restock}
         syncStatus={syncStatus}
@@ -47,7 +56,7 @@ const FeedItem = memo(function FeedItem({
       {isNew && !syncStatus && !isMotionReduced && (
         <Animated.View key={restock.id} style={[styles.highlight, FADE_OUT_ANIMATION]} />
       )}
-    </View>
+    </Animated.View>
   );
 });
 
@@ -76,6 +85,7 @@ export function FeedList({ rows, productTypes, emptyState, footer, ...props }: F
     [rows, holdTime],
   );
   const heldRowCount = rows.length - visibleRows.length;
+  const slideOffset = useInsertionSlide(listRef, visibleRows);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     if (nativeEvent.contentOffset.y <= 0) setHoldTime(null);
@@ -85,8 +95,10 @@ export function FeedList({ rows, productTypes, emptyState, footer, ...props }: F
   }
 
   const renderItem = useCallback(
-    ({ item }: { item: FeedRow }) => <FeedItem {...item} productTypes={productTypes} />,
-    [productTypes],
+    ({ item }: { item: FeedRow }) => (
+      <FeedItem {...item} productTypes={productTypes} slideOffset={slideOffset} />
+    ),
+    [productTypes, slideOffset],
   );
   const refreshControl = <RefreshControl onRefresh={props.onRefresh} />;
 
@@ -113,12 +125,14 @@ export function FeedList({ rows, productTypes, emptyState, footer, ...props }: F
         ListFooterComponent={footer}
       />
       {heldRowCount > 0 && (
-        <Button
-          icon="arrow-up"
-          label={t('feed.newRestocks', { count: heldRowCount })}
-          onPress={() => listRef.current?.scrollToTop({ animated: true })}
-          style={styles.newRowsButton}
-        />
+        <Animated.View entering={transitions.dropIn} style={styles.newRowsHost}>
+          <Button
+            icon="arrow-up"
+            label={t('feed.newRestocks', { count: heldRowCount })}
+            onPress={() => listRef.current?.scrollToTop({ animated: true })}
+            style={styles.newRowsButton}
+          />
+        </Animated.View>
       )}
     </View>
   );
@@ -137,10 +151,8 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     backgroundColor: applyOpacity('accent', opacities.fill),
   },
+  newRowsHost: { position: 'absolute', top: spacing.xxs, alignSelf: 'center' },
   newRowsButton: {
-    position: 'absolute',
-    top: spacing.xxs,
-    alignSelf: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,

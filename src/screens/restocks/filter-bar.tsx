@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProductType } from '@/api';
 import { Chip, ChipScroller } from '@/components/chip';
+import { useRestockOptions } from '@/components/restocks/use-restock-options';
 import {
   countActiveFilters,
   updateFilters,
   useRestockFilterStore,
 } from '@/stores/restock-filter-store';
 
-import { FilterSheet, PRODUCT_TYPES } from './filter-sheet';
+import { FilterSheet } from './filter-sheet';
 
 export function FilterBar() {
-  const { t } = useTranslation(['restocks', 'common']);
+  const { t } = useTranslation('restocks');
+  const options = useRestockOptions();
   const filters = useRestockFilterStore((state) => state.filters);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { productTypes } = filters;
@@ -41,11 +43,11 @@ export function FilterBar() {
           selected={productTypes.length === 0}
           onPress={() => updateFilters({ productTypes: [] })}
         />
-        {PRODUCT_TYPES.map((type) => (
+        {options.productTypes.map(({ value: type, label }) => (
           <Chip
             key={type}
             role="checkbox"
-            label={t(`common:productTypes.${type}`)}
+            label={label}
             selected={productTypes.includes(type)}
             onPress={() => toggleProductType(type)}
           />

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { zPurchaseMode } from '@/api/zod.gen';
 import { Button } from '@/components/button';
 import { ChipGroup } from '@/components/chip-group';
+import { useRestockOptions } from '@/components/restocks/use-restock-options';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
 import { MAX_RADIUS_KM } from '@/constants/alert-radius';
@@ -17,8 +18,6 @@ import {
   updateFilters,
   useRestockFilterStore,
 } from '@/stores/restock-filter-store';
-
-export const PRODUCT_TYPES = ['etb', 'display', 'booster', 'box', 'other'] as const;
 
 const CHANNELS = [null, 'in_store', 'online'] as const;
 const PHYSICAL_STORE_KINDS = ['specialist', 'supermarket', 'toy'] as const;
@@ -37,6 +36,7 @@ function FilterSection({ title, children }: { title: string; children: ReactNode
 
 function FilterFields() {
   const { t } = useTranslation(['restocks', 'common']);
+  const options = useRestockOptions();
   const { alertRadiusKm } = useCurrentUser();
   const filters = useRestockFilterStore((state) => state.filters);
   const radiusOptionsKm = [...new Set([...RADIUS_OPTIONS_KM, alertRadiusKm])].sort((a, b) => a - b);
@@ -47,10 +47,7 @@ function FilterFields() {
         <ChipGroup
           multiple
           accessibilityLabel={t('filters.productTypes')}
-          options={PRODUCT_TYPES.map((value) => ({
-            value,
-            label: t(`common:productTypes.${value}`),
-          }))}
+          options={options.productTypes}
           value={filters.productTypes}
           onChange={(productTypes) => updateFilters({ productTypes })}
         />
@@ -82,10 +79,7 @@ function FilterFields() {
         <ChipGroup
           multiple
           accessibilityLabel={t('filters.purchaseModes')}
-          options={zPurchaseMode.options.map((value) => ({
-            value,
-            label: t(`common:purchaseModes.${value}`),
-          }))}
+          options={options.purchaseModes}
           value={filters.purchaseModes}
           onChange={(purchaseModes) => updateFilters({ purchaseModes })}
         />
@@ -116,14 +110,16 @@ export function FilterSheet({ visible, onClose }: { visible: boolean; onClose: (
   return (
     <Sheet visible={visible} onClose={onClose} title={t('filters.title')}>
       <FilterFields />
-      <Row wrap>
-        <Button
-          variant="secondary"
-          label={t('filters.resetShort')}
-          onPress={() => updateFilters(DEFAULT_FILTERS)}
-        />
-        <Button grow label={t('filters.apply')} onPress={onClose} />
-      </Row>
+      <SheetFooter>
+        <Row>
+          <Button
+            variant="secondary"
+            label={t('filters.resetShort')}
+            onPress={() => updateFilters(DEFAULT_FILTERS)}
+          />
+          <Button grow label={t('filters.apply')} onPress={onClose} />
+        </Row>
+      </SheetFooter>
     </Sheet>
   );
 }

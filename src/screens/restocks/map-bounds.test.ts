@@ -4,7 +4,7 @@ import { computeDistanceKm, getBoundsAround, getBoundsWidthKm } from '@/lib/dist
 import { CELL_LATITUDE_DEGREES, isWithinBounds } from '@/lib/geo';
 import { buildRestock, buildStore, HOME } from '@/testing/restocks';
 
-import { getInitialBounds, getRequestBounds } from './map-bounds';
+import { getInitialBounds, getMapArea } from './map-bounds';
 
 const createDouble = (min, max) => fc.double({ min, max, noNaN: true });
 const positionArbitrary = fc.record({ lat: createDouble(42, 51), lng: createDouble(-5, 10) });
@@ -14,7 +14,7 @@ test('requested bounds contain the view and lie on the grid', () => {
     fc.property(positionArbitrary, createDouble(0.01, 900), (center, radiusKm) => {
       const view = getBoundsAround(center, radiusKm);
 
-      const bounds = getRequestBounds(view);
+      const bounds = getMapArea(view).requestBounds;
 
       const rowIndex = bounds.south / CELL_LATITUDE_DEGREES;
       expect(rowIndex).toBeCloseTo(Math.round(rowIndex));
@@ -22,6 +22,16 @@ test('requested bounds contain the view and lie on the grid', () => {
       expect(isWithinBounds({ lat: view.north, lng: view.east }, bounds)).toBe(true);
     }),
   );
+});
+
+test.each([
+  ['a short pan keeps', { ...HOME, lng: HOME.lng + 0.005 }, 3, true],
+  ['a long pan replaces', { ...HOME, lng: HOME.lng + 0.05 }, 3, false],
+  ['a zoom replaces', HOME, 1.5, false],
+])('%s the area', (_, center, radiusKm, isKept) => {
+  const area = getMapArea(getBoundsAround(HOME, 3));
+
+  expect(getMapArea(getBoundsAround(center, radiusKm), area) === area).toBe(isKept);
 });
 
 test('the edge of the bounds around a position is one radius away', () => {

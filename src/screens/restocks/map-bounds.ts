@@ -1,5 +1,5 @@
 import type { Restock } from '@/api';
-import { getBoundsAround } from '@/lib/distance';
+import { getBoundsAround, getBoundsWidthKm } from '@/lib/distance';
 import { expandBoundsToGrid, isWithinBounds, type Bounds, type Position } from '@/lib/geo';
 
 export const NEIGHBOURHOOD_RADIUS_KM = 3;
@@ -7,6 +7,13 @@ export const NEIGHBOURHOOD_RADIUS_KM = 3;
 const FRAMED_RESTOCK_COUNT = 4;
 const FRAME_MARGIN_RATIO = 1.15;
 const PREFETCH_MARGIN_RATIO = 0.15;
+const WIDTH_STEPS_PER_ZOOM_LEVEL = 4;
+
+/** What the pins depend on. Both fields are coarser than the view, so a short pan changes neither. */
+export interface MapArea {
+  requestBounds: Bounds;
+  widthKm: number;
+}
 
 /** Frames the nearest restocks, or the whole radius when there is none. */
 export function getInitialBounds(home: Position, radiusKm: number, restocks: Restock[]): Bounds {
@@ -23,7 +30,7 @@ function clamp(degrees: number, limit: number): number {
 }
 
 /** Adds a margin, so that a short pan already has its pins, and rounds outward to the grid. */
-export function getRequestBounds({ south, west, north, east }: Bounds): Bounds {
+function getRequestBounds({ south, west, north, east }: Bounds): Bounds {
   const latMargin = (north - south) * PREFETCH_MARGIN_RATIO;
   const lngMargin = (east - west) * PREFETCH_MARGIN_RATIO;
   return expandBoundsToGrid({
@@ -32,6 +39,17 @@ export function getRequestBounds({ south, west, north, east }: Bounds): Bounds {
     north: clamp(north + latMargin, 89),
     east: clamp(east + lngMargin, 179),
   });
+}
+
+/** Returns `previous` itself while it still covers `view` at the same zoom. */
+export function getMapArea(view: Bounds, previous?: MapArea): MapArea {
+  const step = Math.ceil(Math.log2(getBoundsWidthKm(view)) * WIDTH_STEPS_PER_ZOOM_LEVEL);
+  const widthKm = 2 ** (step / WIDTH_STEPS_PER_ZOOM_LEVEL);
+  const isCovered =
+    previous?.widthKm === widthKm &&
+    isWithinBounds({ lat: view.south, lng: view.west }, previous.requestBounds) &&
+    isWithinBounds({ lat: view.north, lng: view.east }, previous.requestBounds);
+  return isCovered ? previous : { requestBounds: getRequestBounds(view), widthKm };
 }
 
 /** `restocks` are sorted newest first. */

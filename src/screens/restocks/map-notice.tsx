@@ -2,6 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAdapters } from '@/adapters/adapters-context';
+import type { PositionResult } from '@/adapters/location';
 import type { MapViewport } from '@/api';
 import { Banner } from '@/components/banner';
 import { colors, radii } from '@/constants/theme';
@@ -12,25 +14,35 @@ import { setRestockView } from '@/stores/restock-filter-store';
 interface MapNoticeProps {
   query: UseQueryResult<MapViewport>;
   isOnlineOnly: boolean;
-  /** The last request for the device's position failed. */
-  isLocationMissing: boolean;
+  /** The outcome of the last request for the device's position. */
+  locationStatus: PositionResult['status'] | undefined;
   onDismissLocation: () => void;
 }
 
 /** Says why the map has no pins, old ones, or no current position. */
-export function MapNotice({ query, isOnlineOnly, ...props }: MapNoticeProps) {
+export function MapNotice({ query, isOnlineOnly, locationStatus, ...props }: MapNoticeProps) {
   const { t } = useTranslation(['restocks', 'common']);
   const isOnline = useIsOnline();
   const { home } = useCurrentUser();
+  const { systemSettings } = useAdapters();
+
+  function openSettings() {
+    props.onDismissLocation();
+    void systemSettings.open();
+  }
 
   function renderBanner() {
-    if (props.isLocationMissing) {
+    if (locationStatus && locationStatus !== 'granted') {
+      const action =
+        locationStatus === 'denied'
+          ? { label: t('common:actions.openSettings'), onPress: openSettings }
+          : { label: t('common:actions.close'), onPress: props.onDismissLocation };
       return (
         <Banner
           icon="locate-outline"
           title={t('map.locationTitle')}
           message={t('map.locationFallback', { areaName: home.name })}
-          action={{ label: t('common:actions.close'), onPress: props.onDismissLocation }}
+          action={action}
         />
       );
     }

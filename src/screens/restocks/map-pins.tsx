@@ -1,11 +1,14 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StoreKind } from '@/api';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { applyOpacity, colors, opacities, radii, sizes, spacing } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
 
-export const PIN_SIZE = 36;
+const PIN_SIZE = 36;
+export const MAX_PIN_SIZE = sizes.touchTarget;
 const HALO_SIZE = 52;
 const HALO_OPACITY = 0.18;
 
@@ -23,7 +26,7 @@ interface StorePinProps {
 }
 
 /** A restocked store is filled and has a halo, so that colour is not the only sign. */
-export function StorePin({ kind, hasRestock, isSelected }: StorePinProps) {
+export const StorePin = memo(function StorePin({ kind, hasRestock, isSelected }: StorePinProps) {
   const restingColor = isSelected ? 'textPrimary' : 'textMuted';
   return (
     <View style={[styles.frame, hasRestock && styles.halo]}>
@@ -32,20 +35,39 @@ export function StorePin({ kind, hasRestock, isSelected }: StorePinProps) {
       </View>
     </View>
   );
+});
+
+/** Restocked stores that are too close together for a pin each. */
+export function RestockGroupPin({ count, isSelected }: { count: number; isSelected: boolean }) {
+  return (
+    <View style={[styles.frame, styles.halo]}>
+      <View style={[styles.disc, styles.restocked, isSelected && styles.selected]}>
+        <Text variant="button" color="background" allowFontScaling={false}>
+          {count}
+        </Text>
+      </View>
+    </View>
+  );
 }
 
-export function ClusterPin({ label, hasRestock }: { label: string; hasRestock: boolean }) {
+interface ClusterPinProps {
+  count: number;
+  hasRestock: boolean;
+}
+
+export const ClusterPin = memo(function ClusterPin({ count, hasRestock }: ClusterPinProps) {
+  const { formatInteger } = useFormat();
   return (
     <View style={styles.frame}>
       <View style={[styles.disc, styles.cluster]}>
         <Text variant="captionStrong" color="accent" allowFontScaling={false}>
-          {label}
+          {formatInteger(count)}
         </Text>
         {hasRestock && <View style={styles.restockDot} />}
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {
@@ -68,8 +90,8 @@ const styles = StyleSheet.create({
   },
   restocked: { borderColor: colors.success, backgroundColor: colors.success },
   selected: {
-    minWidth: sizes.touchTarget,
-    height: sizes.touchTarget,
+    minWidth: MAX_PIN_SIZE,
+    height: MAX_PIN_SIZE,
     borderWidth: 3 * sizes.border,
     borderColor: colors.textPrimary,
   },

@@ -1,16 +1,27 @@
-import type { MapMarker } from '@/adapters/map';
 import { computeDistanceKm } from '@/lib/distance';
+import type { Position } from '@/lib/geo';
 
-/** Prominent markers join no cluster, so the others under them are omitted until a closer zoom. */
-export function omitCoveredMarkers(
-  markers: MapMarker[],
-  markerWidthKm: number,
-  selectedId: string | undefined,
-): MapMarker[] {
-  const prominentMarkers = markers.filter(({ isProminent }) => isProminent);
-  const isCovered = ({ position }: MapMarker) =>
-    prominentMarkers.some((other) => computeDistanceKm(position, other.position) < markerWidthKm);
-  return markers.filter(
-    (marker) => marker.isProminent || marker.id === selectedId || !isCovered(marker),
-  );
+/** Stores that share one pin, which is drawn at the position of the first. */
+export type PinGroup<Store> = [Store, ...Store[]];
+
+export function findCoveringGroup<Store extends Position>(
+  groups: PinGroup<Store>[],
+  position: Position,
+  pinWidthKm: number,
+): PinGroup<Store> | undefined {
+  return groups.find(([anchor]) => computeDistanceKm(anchor, position) < pinWidthKm);
+}
+
+/** Groups `stores` so that no two pins overlap. The result does not depend on their order. */
+export function groupOverlappingStores<Store extends Position & { id: string }>(
+  stores: Store[],
+  pinWidthKm: number,
+): PinGroup<Store>[] {
+  const groups: PinGroup<Store>[] = [];
+  for (const store of [...stores].sort((first, second) => (first.id < second.id ? -1 : 1))) {
+    const group = findCoveringGroup(groups, store, pinWidthKm);
+    if (group) group.push(store);
+    else groups.push([store]);
+  }
+  return groups;
 }

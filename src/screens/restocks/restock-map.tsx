@@ -1,12 +1,15 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { useAdapters } from '@/adapters/adapters-context';
+import type { PositionResult } from '@/adapters/location';
 import type { MapCircle, MapHandle } from '@/adapters/map';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { mapColors } from '@/constants/map-colors';
+import { transitions } from '@/constants/motion';
 import {
   applyOpacity,
   colors,
@@ -16,21 +19,27 @@ import {
   sizes,
   spacing,
 } from '@/constants/theme';
-import { getBoundsAround, getBoundsWidthKm } from '@/lib/distance';
+import { getBoundsAround } from '@/lib/distance';
 import type { Position } from '@/lib/geo';
 import { useRestockFeed } from '@/services/restocks/restock-queries';
 import { useCurrentUser } from '@/services/users/current-user';
 import type { RestockFilters } from '@/stores/restock-filter-store';
 
-import { getInitialBounds, getNewestStoreId, NEIGHBOURHOOD_RADIUS_KM } from './map-bounds';
+import {
+  getInitialBounds,
+  getMapArea,
+  getNewestStoreId,
+  NEIGHBOURHOOD_RADIUS_KM,
+} from './map-bounds';
 import { MapNotice } from './map-notice';
 import { MapStoreCard } from './map-store-card';
-import { getClusterId, useMapMarkers } from './use-map-markers';
+import { useMapMarkers } from './use-map-markers';
 import { useViewport } from './use-viewport';
 
 // The blurred position is an area, never a dot.
 const POSITION_RADIUS_KM = 0.4;
 const CLUSTER_ZOOM_FACTOR = 3;
+const STREET_RADIUS_KM = 0.15;
 
 function createCircles(home: Position, radiusKm: number, position: Position): MapCircle[] {
   return [
@@ -62,18 +71,17 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
   const [initialBounds] = useState(() =>
     getInitialBounds(home.position, radiusKm, feed.data ?? []),
   );
-  const [bounds, setBounds] = useState(initialBounds);
+  const [{ requestBounds, widthKm }, setArea] = useState(() => getMapArea(initialBounds));
   const [position, setPosition] = useState<Position | null>(null);
-  const [isLocationMissing, setIsLocationMissing] = useState(false);
-  const { query, viewport } = useViewport(bounds, filters, feed.data);
+  const [locationStatus, setLocationStatus] = useState<PositionResult['status']>();
+  const { query, viewport } = useViewport(requestBounds, filters, feed.data);
 
   // The map opens on its newest restock.
   const [selectedId, setSelectedId] = useState(() =>
     getNewestStoreId(feed.data ?? [], initialBounds),
   );
   const selectedStore = viewport.stores.find((store) => store.id === selectedId);
-  const widthKm = getBoundsWidthKm(bounds);
-  const { markers, describeCluster } = useMapMarkers(viewport, selectedId, widthKm);
+  const { markers, markersById, describeCluster } = useMapMarkers(viewport, selectedId, widthKm);
   const circles = useMemo(
     () => createCircles(home.position, radiusKm, position ?? home.position),
     [home.position, radiusKm, position],
@@ -81,17 +89,22 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
 
   const handleMarkerPress = useCallback(
     (id: string) => {
-      const cluster = viewport.clusters.find((candidate) => getClusterId(candidate) === id);
-      if (!cluster) return setSelectedId(id);
-      mapRef.current?.fitBounds(getBoundsAround(cluster, widthKm / 2 / CLUSTER_ZOOM_FACTOR));
+      const marker = markersById.get(id);
+      if (!marker) return;
+      // Each press selects the next store, because no zoom separates those of one building.
+      const { storeIds } = marker;
+      setSelectedId((currentId = '') => storeIds[storeIds.indexOf(currentId) + 1] ?? storeIds[0]);
+      if (storeIds.length === 1) return;
+      const zoomedRadiusKm = Math.max(STREET_RADIUS_KM, widthKm / 2 / CLUSTER_ZOOM_FACTOR);
+      mapRef.current?.fitBounds(getBoundsAround(marker.position, zoomedRadiusKm));
     },
-    [viewport.clusters, widthKm],
+    [markersById, widthKm],
   );
 
   async function centerMap() {
     const result = canUseGeolocation ? await location.requestPosition() : null;
     const center = result?.status === 'granted' ? result.position : null;
-    setIsLocationMissing(result !== null && center === null);
+    setLocationStatus(result?.status);
     setPosition(center);
     mapRef.current?.fitBounds(
       center ? getBoundsAround(center, NEIGHBOURHOOD_RADIUS_KM) : initialBounds,
@@ -108,8 +121,11 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
         circles={circles}
         describeCluster={describeCluster}
         onMarkerPress={handleMarkerPress}
-        onBackgroundPress={() => setSelectedId(undefined)}
-        onBoundsChange={setBounds}
+        onBackgroundPress={() => {
+          setSelectedId(undefined);
+          setLocationStatus(undefined);
+        }}
+        onBoundsChange={(view) => setArea((area) => getMapArea(view, area))}
       />
       <View style={styles.topOverlay}>
         <View style={styles.notices}>
@@ -119,8 +135,8 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
           <MapNotice
             query={query}
             isOnlineOnly={filters.channel === 'online'}
-            isLocationMissing={isLocationMissing}
-            onDismissLocation={() => setIsLocationMissing(false)}
+            locationStatus={locationStatus}
+            onDismissLocation={() => setLocationStatus(undefined)}
           />
         </View>
         <IconButton
@@ -130,9 +146,9 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
         />
       </View>
       {selectedStore && (
-        <View style={styles.card}>
+        <Animated.View entering={transitions.riseIn} style={styles.card}>
           <MapStoreCard store={selectedStore} productTypes={filters.productTypes} />
-        </View>
+        </Animated.View>
       )}
     </View>
   );

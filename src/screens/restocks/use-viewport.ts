@@ -5,8 +5,6 @@ import type { Bounds } from '@/lib/geo';
 import { useMapViewport } from '@/services/restocks/restock-queries';
 import type { RestockFilters } from '@/stores/restock-filter-store';
 
-import { getRequestBounds } from './map-bounds';
-
 function listRestockedStores(restocks: Restock[]): MapStore[] {
   const storesById = new Map<string, MapStore>();
   for (const { id: restockId, store, soldOut } of restocks) {
@@ -20,12 +18,7 @@ function listRestockedStores(restocks: Restock[]): MapStore[] {
 /** The stores in `bounds`; until they load, and offline, those of the cached feed. */
 export function useViewport(bounds: Bounds, filters: RestockFilters, feed: Restock[] | undefined) {
   const { productTypes, storeKinds, followedOnly } = filters;
-  const query = useMapViewport({
-    ...getRequestBounds(bounds),
-    productTypes,
-    storeKinds,
-    followedOnly,
-  });
+  const query = useMapViewport({ ...bounds, productTypes, storeKinds, followedOnly });
   const feedViewport = useMemo<MapViewport>(
     () => ({ stores: listRestockedStores(feed ?? []), clusters: [] }),
     [feed],

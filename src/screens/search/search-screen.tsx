@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CatalogueProduct } from '@/api';
 import { StackHeader } from '@/components/header';
 import { ProductResults } from '@/components/products/product-results';
 import { Screen } from '@/components/screen';
@@ -13,6 +14,10 @@ import { useStoreSearch } from '@/services/stores/store-search';
 import { StoreResults } from './store-results';
 
 type Scope = 'stores' | 'products';
+
+function openProduct({ id }: CatalogueProduct) {
+  router.push(`/products/${id}`);
+}
 
 export function SearchScreen() {
   const { t } = useTranslation('stores');
@@ -47,7 +52,7 @@ export function SearchScreen() {
       {scope === 'stores' ? (
         <StoreResults query={query} search={storeSearch} />
       ) : (
-        <ProductResults query={query} onSelect={({ id }) => router.push(`/products/${id}`)} />
+        <ProductResults query={query} onSelect={openProduct} />
       )}
     </Screen>
   );

@@ -9,20 +9,23 @@ import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row-group';
 import { ListSkeleton } from '@/components/skeleton';
 import { DataCredits } from '@/components/stores/data-credits';
-import { StoreRow } from '@/components/stores/store-row';
+import { StoreOption } from '@/components/stores/store-row';
 import { useFollowedStoresWithPending } from '@/services/stores/follow-write';
 import { useNearbyStores, useOnlineStores } from '@/services/stores/store-queries';
 import type { StoreSearch } from '@/services/stores/store-search';
 
 const MAX_NEARBY_COUNT = 12;
-const MAX_RESULT_COUNT = 30;
+
+function openStore({ id }: NearbyStore) {
+  router.push(`/stores/${id}`);
+}
 
 function StoreGroup({ title, stores }: { title?: string; stores: readonly NearbyStore[] }) {
   if (stores.length === 0) return null;
   return (
     <RowGroup title={title}>
       {stores.map((store) => (
-        <StoreRow key={store.id} store={store} onPress={() => router.push(`/stores/${store.id}`)} />
+        <StoreOption key={store.id} store={store} onSelect={openStore} />
       ))}
     </RowGroup>
   );
@@ -76,7 +79,7 @@ export function StoreResults({ query, search }: { query: string; search: StoreSe
         />
       ) : (
         <>
-          {query ? <StoreGroup stores={stores.slice(0, MAX_RESULT_COUNT)} /> : <DefaultStores />}
+          {query ? <StoreGroup stores={stores} /> : <DefaultStores />}
           <Button variant="text" {...suggestAction} />
           <DataCredits />
         </>

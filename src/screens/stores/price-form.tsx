@@ -11,6 +11,8 @@ import { Chip, CHIP_GAP } from '@/components/chip';
 import { FieldError } from '@/components/field-error';
 import { GapBadge } from '@/components/gap-badge';
 import { Row } from '@/components/row';
+import { useCloseConfirmation } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -67,6 +69,8 @@ export function PriceForm({ store, item, onSaved }: PriceFormProps) {
       onSaved();
     },
   });
+
+  useCloseConfirmation(entry !== '' && shortcutLabel === null && !saving.isSuccess);
 
   const priceCents = parseCents(entry) ?? 0;
   const lastCents =
@@ -140,12 +144,14 @@ export function PriceForm({ store, item, onSaved }: PriceFormProps) {
         )}
       </Row>
       <NumberPad onPressKey={pressKey} />
-      <Button
-        label={t('pad.submit')}
-        // It stays busy while the sheet closes, so that a double tap sends one price.
-        loading={saving.isPending || saving.isSuccess}
-        onPress={submitPrice}
-      />
+      <SheetFooter>
+        <Button
+          label={t('pad.submit')}
+          // It stays busy while the sheet closes, so that a double tap sends one price.
+          loading={saving.isPending || saving.isSuccess}
+          onPress={submitPrice}
+        />
+      </SheetFooter>
     </>
   );
 }

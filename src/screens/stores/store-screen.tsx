@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { StoreDetail } from '@/api';
 import { Button } from '@/components/button';
@@ -9,28 +8,28 @@ import { CorrectionButton } from '@/components/corrections/correction-button';
 import { StackHeader } from '@/components/header';
 import { QueryView } from '@/components/query-view';
 import { RestockCard } from '@/components/restocks/restock-card';
-import { StoreRestockPanel } from '@/components/restocks/store-restock-panel';
 import { Screen } from '@/components/screen';
 import { SectionTitle } from '@/components/section-title';
 import { DataCredits } from '@/components/stores/data-credits';
 import { useFormat } from '@/hooks/use-format';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useNow } from '@/hooks/use-now';
 import { createShelfPricesQuery } from '@/services/prices/price-queries';
+import { useQueuedRestocks } from '@/services/restocks/queued-restocks';
 import { useStoreRestocks } from '@/services/restocks/restock-queries';
 import { useStore } from '@/services/stores/store-queries';
 
 import { ShelfPrices } from './shelf-prices';
+import { StoreRestockPanel } from './store-restock-panel';
 import { StoreSummary } from './store-summary';
 
 const MAX_PAST_RESTOCK_COUNT = 5;
-// In a narrower header, the long name of the kind would push the distance out of view.
-const MIN_LONG_KIND_WIDTH = 380;
 
 function StoreHeader({ store }: { store: StoreDetail | undefined }) {
   const { t } = useTranslation(['stores', 'common']);
   const { formatDistance } = useFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const kindLabels = width / fontScale < MIN_LONG_KIND_WIDTH ? 'storeKinds' : 'storeKindsLong';
+  // In a narrow header, the long name of the kind would push the distance out of view.
+  const kindLabels = useIsNarrow() ? 'storeKinds' : 'storeKindsLong';
   if (!store) return <StackHeader title={t('store.title')} />;
   const overline = [
     t(`common:${kindLabels}.${store.kind}`),
@@ -52,6 +51,7 @@ export function StoreScreen() {
   const storeQuery = useStore(id);
   const pricesQuery = useQuery(createShelfPricesQuery(id));
   const restocksQuery = useStoreRestocks(id);
+  const queuedRestocks = useQueuedRestocks().filter(({ restock }) => restock.store.id === id);
 
   const restocks = restocksQuery.data ?? [];
   // A sold-out restock stays on top until it expires: that is news to someone about to set off.
@@ -79,6 +79,9 @@ export function StoreScreen() {
         {(store) => (
           <>
             <StoreSummary store={store} />
+            {queuedRestocks.map((queued) => (
+              <RestockCard key={queued.restock.id} hideStore {...queued} />
+            ))}
             {currentRestocks.map((restock) => (
               <StoreRestockPanel key={restock.id} restock={restock} />
             ))}

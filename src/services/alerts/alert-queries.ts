@@ -1,6 +1,7 @@
 import { infiniteQueryOptions, useInfiniteQuery, type QueryClient } from '@tanstack/react-query';
 
 import { listAlerts, type AlertInbox, type InboxAlert } from '@/api';
+import { flattenPages, sharePageItems } from '@/lib/page-items';
 
 export const inboxQuery = infiniteQueryOptions({
   queryKey: ['alerts', 'inbox'],
@@ -8,7 +9,12 @@ export const inboxQuery = infiniteQueryOptions({
   queryFn: async ({ pageParam, signal }) =>
     (await listAlerts({ query: { cursor: pageParam }, signal })).data,
   getNextPageParam: (page) => page.nextCursor,
+  structuralSharing: sharePageItems<InboxAlert>(({ restock }) => restock.id),
 });
+
+export function useInboxAlerts() {
+  return useInfiniteQuery({ ...inboxQuery, select: flattenPages<InboxAlert> });
+}
 
 export function useUnreadAlertCount(): number {
   const { data } = useInfiniteQuery({
@@ -19,7 +25,8 @@ export function useUnreadAlertCount(): number {
 }
 
 export function getCachedAlerts(queryClient: QueryClient): InboxAlert[] {
-  return queryClient.getQueryData(inboxQuery.queryKey)?.pages.flatMap((page) => page.items) ?? [];
+  const inbox = queryClient.getQueryData(inboxQuery.queryKey);
+  return inbox ? flattenPages(inbox) : [];
 }
 
 export function updateInboxPages(

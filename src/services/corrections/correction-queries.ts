@@ -1,6 +1,7 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
 
-import { listCorrections } from '@/api';
+import { listCorrections, type CorrectionSummary } from '@/api';
+import { flattenPages } from '@/lib/page-items';
 
 export const correctionsQuery = infiniteQueryOptions({
   queryKey: ['corrections'],
@@ -8,6 +9,6 @@ export const correctionsQuery = infiniteQueryOptions({
     (await listCorrections({ query: { cursor }, signal })).data,
   initialPageParam: null as string | null,
   getNextPageParam: (page) => page.nextCursor,
-  select: ({ pages }) => pages.flatMap(({ items }) => items),
+  select: flattenPages<CorrectionSummary>,
   staleTime: 0,
 });

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { flattenPages } from '@/lib/page-items';
 import { priceWrite } from '@/services/prices/price-write';
 import { followWrite } from '@/services/stores/follow-write';
 import { followedStoresQuery } from '@/services/stores/store-queries';
@@ -7,7 +8,6 @@ import { currentUserQuery } from '@/services/users/current-user';
 import { buildProduct, buildRestock, buildStore, createUuid, HOME } from '@/testing/restocks';
 
 import { applyFeedEvent } from './live-restocks';
-import { flattenPages } from './restock-cache';
 import { restockKeys } from './restock-keys';
 
 const FAR_STORE = buildStore({ lat: HOME.lat + 0.1 });
@@ -34,6 +34,8 @@ function createFeed({ query = {}, items = [], nextCursor = null } = {}) {
 test.each([
   [{}, {}, true],
   [{}, { store: FAR_STORE }, false],
+  [{}, { store: FAR_STORE, isOwn: true }, true],
+  [{ followedOnly: true }, { isOwn: true }, false],
   [{ radiusKm: 12 }, { store: FAR_STORE }, true],
   [{}, ONLINE_FIELDS, true],
   [{ productTypes: ['booster'] }, {}, false],

@@ -1,39 +1,12 @@
-import {
-  replaceEqualDeep,
-  type InfiniteData,
-  type Query,
-  type QueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { MapViewport, PageRestock, Restock } from '@/api';
+import { flattenPages } from '@/lib/page-items';
 
 import { restockKeys, type ListScope, type ViewportQuery } from './restock-keys';
 import { hasProductType, isInScope } from './restock-rules';
 
 type RestockPages = InfiniteData<PageRestock>;
-
-export function flattenPages({ pages }: RestockPages): Restock[] {
-  return pages.flatMap((page) => page.items);
-}
-
-/**
- * Keeps the object of each unchanged restock. The default structural sharing compares by index,
- * so one inserted row would re-render every row after it.
- */
-export function shareRestocks(previous: unknown, next: unknown): unknown {
-  // An array is the result of `flattenPages`, whose items are already shared.
-  if (previous === undefined || Array.isArray(next)) return next;
-  const previousById = new Map(
-    flattenPages(previous as RestockPages).map((item) => [item.id, item]),
-  );
-  const { pages, pageParams } = next as RestockPages;
-  const shareItem = (item: Restock) => replaceEqualDeep(previousById.get(item.id), item);
-  return {
-    pageParams,
-    pages: pages.map((page) => ({ ...page, items: page.items.map(shareItem) })),
-  };
-}
 
 /** `update` returns undefined to leave a query alone, so that its observers are not notified. */
 function updateQueries<Data>(

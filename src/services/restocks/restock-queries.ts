@@ -8,12 +8,13 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { getMapViewport, getRestock, listRestocks, listStoreRestocks } from '@/api';
+import { getMapViewport, getRestock, listRestocks, listStoreRestocks, type Restock } from '@/api';
 import { MINUTE_MS } from '@/lib/date-format';
+import { flattenPages, sharePageItems } from '@/lib/page-items';
 import { useCurrentUser } from '@/services/users/current-user';
 
 import { isStoreFollowed } from './live-restocks';
-import { findListedRestock, flattenPages, shareRestocks } from './restock-cache';
+import { findListedRestock } from './restock-cache';
 import { restockKeys, type FeedQuery, type ListScope, type ViewportQuery } from './restock-keys';
 import { isInScope } from './restock-rules';
 
@@ -37,8 +38,8 @@ function createListOptions(scope: ListScope) {
     },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-    structuralSharing: shareRestocks,
+    select: flattenPages<Restock>,
+    structuralSharing: sharePageItems<Restock>(({ id }) => id),
   });
 }
 

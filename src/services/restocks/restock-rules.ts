@@ -28,8 +28,9 @@ export function isInScope(restock: Restock, scope: ListScope, isFollowed: boolea
 
   const { query } = scope;
   const channel = getChannel(restock);
+  const isInRadius = (store.distanceKm ?? 0) <= query.radiusKm;
   return (
-    (isFollowed || (!query.followedOnly && (store.distanceKm ?? 0) <= query.radiusKm)) &&
+    (isFollowed || (!query.followedOnly && (isInRadius || restock.isOwn))) &&
     (query.channel ?? channel) === channel &&
     hasProductType(restock, query.productTypes) &&
     passesFilter(query.storeKinds, store.kind) &&

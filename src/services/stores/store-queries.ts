@@ -43,7 +43,10 @@ export const storeCountsQuery = queryOptions({
   staleTime: 0,
 });
 
-function measureFrom<Store extends NearbyStore>(origin: Position | null, store: Store): Store {
+export function measureFrom<Store extends NearbyStore>(
+  origin: Position | null,
+  store: Store,
+): Store {
   return origin ? { ...store, distanceKm: getStoreDistanceKm(store, origin) } : store;
 }
 

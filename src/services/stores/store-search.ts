@@ -1,11 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { searchStores, type NearbyStore } from '@/api';
 import { createFuzzySearch } from '@/lib/fuzzy-search';
 
 import { useOrigin } from './origin';
-import { useFollowedStores, useNearbyStores, useOnlineStores } from './store-queries';
+import { measureFrom, useFollowedStores, useNearbyStores, useOnlineStores } from './store-queries';
+
+export const MAX_STORE_RESULT_COUNT = 30;
 
 const DEBOUNCE_DELAY_MS = 200;
 const SEARCH_CACHE_TIME_MS = 5 * 60_000;
@@ -17,24 +19,21 @@ export interface StoreSearch {
   isPartial: boolean;
 }
 
-function useCachedStoreSearch() {
-  const nearby = useNearbyStores().data;
-  const followed = useFollowedStores().data;
-  const online = useOnlineStores().data;
-  return useMemo(() => {
-    const stores = [nearby ?? [], followed ?? [], online ?? []].flat();
-    const uniqueStores = stores.filter(
-      (store, index) => stores.findIndex(({ id }) => id === store.id) === index,
-    );
-    return createFuzzySearch(uniqueStores, ({ name, address }) => `${name} ${address}`);
-  }, [nearby, followed, online]);
+function omitDuplicates(stores: NearbyStore[]): NearbyStore[] {
+  return [...new Map(stores.map((store) => [store.id, store])).values()];
 }
 
-/** Answers each keystroke from the cached stores, then with the server's national search. */
+function createStoreSearch(stores: NearbyStore[]) {
+  return createFuzzySearch(omitDuplicates(stores), ({ name, address }) => `${name} ${address}`);
+}
+
+/**
+ * Answers each keystroke on the device, then with the server's national search. The device searches
+ * the previous response and the cached stores, so that a row that still matches stays in place.
+ */
 export function useStoreSearch(text: string): StoreSearch {
   const query = text.trim();
   const origin = useOrigin();
-  const searchCachedStores = useCachedStoreSearch();
   const remote = useQuery({
     queryKey: ['stores', 'search', query, origin],
     async queryFn({ signal }) {
@@ -43,13 +42,23 @@ export function useStoreSearch(text: string): StoreSearch {
       return (await searchStores({ query: { query, ...origin }, signal })).data;
     },
     enabled: query !== '',
+    placeholderData: keepPreviousData,
     gcTime: SEARCH_CACHE_TIME_MS,
     meta: { persist: false },
   });
+  const nearby = useNearbyStores().data;
+  const followed = useFollowedStores().data;
+  const online = useOnlineStores().data;
+  const searchKnownStores = useMemo(
+    () => createStoreSearch([nearby, followed, remote.data, online].flatMap((list) => list ?? [])),
+    [nearby, followed, remote.data, online],
+  );
 
-  if (remote.data) {
-    return { stores: remote.data, isSearching: false, isPartial: false };
-  }
-  const isPartial = query !== '' && (remote.isPaused || remote.isError);
-  return { stores: searchCachedStores(query), isSearching: query !== '' && !isPartial, isPartial };
+  const response = remote.isPlaceholderData ? undefined : remote.data;
+  const isAwaited = query !== '' && !response;
+  const isPartial = isAwaited && (remote.isPaused || remote.isError);
+  const stores = (response ?? searchKnownStores(query))
+    .slice(0, MAX_STORE_RESULT_COUNT)
+    .map((store) => measureFrom(origin, store));
+  return { stores, isSearching: isAwaited && !isPartial, isPartial };
 }

@@ -1,15 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Restock } from '@/api';
-import { Icon } from '@/components/icon';
 import { Panel } from '@/components/panel';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { getRestockStatus } from '@/services/restocks/restock-rules';
@@ -40,7 +35,7 @@ export function RestockStatusPanel({
         <Text variant="overline" color={isActive ? 'success' : availability.tone}>
           {label} · {isActive ? age : t('status.arrived', { age })}
         </Text>
-        {restock.confirmationCount > 0 && (
+        {isActive && restock.confirmationCount > 0 && (
           <Text variant="caption">
             {t('confirmationCount', { count: restock.confirmationCount })}
           </Text>
@@ -51,34 +46,3 @@ export function RestockStatusPanel({
     </Panel>
   );
 }
-
-/** A restock on the screen of its store. */
-export function StoreRestockPanel({ restock }: { restock: Restock }) {
-  const productNames = restock.products.map((product) => product.name).join(', ');
-  return (
-    <RestockStatusPanel restock={restock}>
-      <Touchable
-        role="link"
-        accessibilityLabel={productNames}
-        onPress={() => router.push(`/restocks/${restock.id}`)}
-        style={styles.link}
-      >
-        <Text variant="rowTitle" numberOfLines={3} style={styles.names}>
-          {productNames}
-        </Text>
-        <Icon name="chevron-forward" size="sm" color="textMuted" />
-      </Touchable>
-    </RestockStatusPanel>
-  );
-}
-
-const styles = StyleSheet.create({
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    marginVertical: -spacing.xs,
-    paddingVertical: spacing.xxs,
-  },
-  names: { flex: 1 },
-});
