@@ -13,6 +13,7 @@ import arrivage.imports.tasks
 import arrivage.models
 import arrivage.restocks.tasks
 import arrivage.scans.tasks  # noqa: F401
+from arrivage.core.garbage_collection import reduce_collection_pauses
 from arrivage.core.job_queue import create_celery
 from arrivage.core.jobs import JOBS, Job
 from arrivage.core.logs import configure_logging
@@ -36,3 +37,4 @@ def register_task(name: str, job: Job) -> None:
 
 for job_name, registered_job in JOBS.items():
     register_task(job_name, registered_job)
+reduce_collection_pauses()

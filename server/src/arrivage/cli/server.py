@@ -1,4 +1,3 @@
-import gc
 import json
 
 import typer
@@ -6,6 +5,7 @@ import uvicorn
 
 from arrivage.app import create_app
 from arrivage.core.database import API_STATEMENT_TIMEOUT
+from arrivage.core.garbage_collection import reduce_collection_pauses
 from arrivage.core.logs import configure_logging
 from arrivage.core.migrations import apply_migrations
 from arrivage.core.openapi import build_openapi_document
@@ -25,8 +25,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     settings.get_secret_key()
     configure_logging()
     api = create_app(create_resources(settings, API_STATEMENT_TIMEOUT))
-    # Keeps the objects of imported modules out of later collections, whose pauses delay requests.
-    gc.freeze()
+    reduce_collection_pauses()
     uvicorn.run(
         api,
         host=host,
