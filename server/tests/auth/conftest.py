@@ -5,15 +5,15 @@ from tests.factories.users import build_postcode
 
 @pytest.fixture
 def request_code(client, mailbox):
-    async def request(email="alex@example.com"):
+    async def _request_code(email="alex@example.com"):
         (await client.post("/auth/email/code", json={"email": email})).raise_for_status()
         return mailbox.messages[-1]["Subject"][:6]
 
-    return request
+    return _request_code
 
 
 @pytest.fixture
-async def register(client, save_rows):
+async def register_user(client, save_rows):
     await save_rows(build_postcode())
 
     async def send_registration(registration_token, **fields):

@@ -1,8 +1,11 @@
+from dataclasses import replace
+
 import jwt
 import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
 from sqlalchemy import select
 
+from arrivage.auth import service
 from arrivage.users.models import User
 from tests.support.apple import (
     CLIENT_ID,
@@ -44,16 +47,16 @@ async def sign_in(resources, client, apple_address):
     return send_sign_in
 
 
-async def test_account_is_keyed_on_subject(sign_in, register):
-    registered_user = (await register((await sign_in())["registrationToken"])).json()["user"]
+async def test_account_is_keyed_on_subject(sign_in, register_user):
+    registered_user = (await register_user((await sign_in())["registrationToken"])).json()["user"]
 
     result = await sign_in(email="changed@example.com", email_verified=True)
 
     assert result["user"]["id"] == registered_user["id"]
 
 
-async def test_refresh_token_is_stored_encrypted(sign_in, register, fetch_all):
-    await register((await sign_in())["registrationToken"])
+async def test_refresh_token_is_stored_encrypted(sign_in, register_user, fetch_all):
+    await register_user((await sign_in())["registrationToken"])
 
     [stored_token] = await fetch_all(select(User.encrypted_apple_refresh_token))
 
@@ -119,3 +122,10 @@ async def test_subject_deleted_while_suspended_cannot_register(sign_in, create_c
     await suspended_client.delete("/me")
 
     assert (await sign_in())["code"] == "registration_banned"
+
+
+async def test_refused_attempts_count_against_the_client_address(sign_in, monkeypatch):
+    monkeypatch.setattr(service, "APPLE_SIGN_IN_LIMIT", replace(service.APPLE_SIGN_IN_LIMIT, max_count=1))
+    await sign_in(aud="com.example.other")
+
+    assert (await sign_in())["code"] == "rate_limited"

@@ -12,11 +12,11 @@ EMAIL = "alex@example.com"
 
 @pytest.fixture
 def submit_code(client):
-    async def submit(code, email=EMAIL):
+    async def _submit_code(code, email=EMAIL):
         body = (await client.post("/auth/email", json={"email": email, "code": code})).json()
         return body.get("status") or body["code"]
 
-    return submit
+    return _submit_code
 
 
 def build_incorrect_code(code):
@@ -153,12 +153,12 @@ def request_code_during_outage(resources, client, monkeypatch):
     async def refuse_message(message):
         raise MailUnavailableError("Refused", retry_after_seconds=30)
 
-    async def request():
+    async def _request_code_during_outage():
         with monkeypatch.context() as patch:
             patch.setattr(resources, "send_mail", refuse_message)
             return await client.post("/auth/email/code", json={"email": EMAIL})
 
-    return request
+    return _request_code_during_outage
 
 
 async def test_unsent_codes_do_not_count_against_email(request_code_during_outage):

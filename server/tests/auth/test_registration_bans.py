@@ -19,11 +19,11 @@ def sign_in(client, request_code):
 
 @pytest.fixture
 def delete_account(create_client):
-    async def delete(suspended_at=START_TIME):
+    async def _delete_account(suspended_at=START_TIME):
         user_client = await create_client(email=EMAIL, suspended_at=suspended_at)
         (await user_client.delete("/me")).raise_for_status()
 
-    return delete
+    return _delete_account
 
 
 @pytest.mark.parametrize("email", [EMAIL, EMAIL.upper()])
@@ -39,11 +39,11 @@ async def test_address_deleted_while_not_suspended_can_register(delete_account, 
     assert (await sign_in())["status"] == "registration_required"
 
 
-async def test_registration_token_issued_before_ban_is_refused(delete_account, sign_in, register):
+async def test_registration_token_issued_before_ban_is_refused(delete_account, sign_in, register_user):
     token = (await sign_in())["registrationToken"]
     await delete_account()
 
-    assert (await register(token)).json()["code"] == "registration_banned"
+    assert (await register_user(token)).json()["code"] == "registration_banned"
 
 
 async def test_ban_expires(delete_account, sign_in, clock):

@@ -40,9 +40,9 @@ async def create_apple_nonce(work: Work, address: ClientAddress) -> AppleNonceRe
 
 @router.post("/auth/apple")
 async def sign_in_with_apple(
-    resources: AppResources, body: AppleSignInRequest
+    resources: AppResources, address: ClientAddress, body: AppleSignInRequest
 ) -> SignedIn | RegistrationRequired:
-    return await service.sign_in_with_apple(resources, body)
+    return await service.sign_in_with_apple(resources, body, address)
 
 
 @router.post("/auth/registration", status_code=201)

@@ -28,6 +28,8 @@ REGISTRATION_LIFETIME = timedelta(minutes=30)
 REGISTRATION_KEY_PURPOSE = "registration-token"
 NONCE_LIFETIME = timedelta(minutes=10)
 NONCE_LIMIT = RateLimit("Apple nonces per client address", 300, timedelta(hours=1))
+# Each attempt makes the server call Apple, even with an invalid token.
+APPLE_SIGN_IN_LIMIT = RateLimit("Apple sign-ins per client address", 300, timedelta(hours=1))
 
 
 class RegistrationExpiredError(InvalidRequestError):
@@ -55,8 +57,10 @@ async def create_apple_nonce(work: UnitOfWork, client_address: str) -> str:
 
 
 async def sign_in_with_apple(
-    resources: Resources, request: AppleSignInRequest
+    resources: Resources, request: AppleSignInRequest, client_address: str
 ) -> SignedIn | RegistrationRequired:
+    async with open_unit_of_work(resources) as work:
+        await consume_rate_limit(work, APPLE_SIGN_IN_LIMIT, client_address)
     claims = await apple.verify_identity_token(resources, request.identity_token)
     await _consume_apple_nonce(resources, claims.nonce)
     encrypted_refresh_token = await apple.exchange_authorization_code(resources, request.authorization_code)
