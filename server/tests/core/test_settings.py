@@ -1,3 +1,5 @@
+import re
+
 import pytest
 from pydantic import ValidationError
 
@@ -51,3 +53,9 @@ def test_incomplete_apple_settings_are_refused():
 def test_unreadable_apple_key_is_refused():
     with pytest.raises(ValidationError, match="PEM"):
         Settings(apple_private_key="AuthKey.p8")
+
+
+def test_env_example_lists_every_setting():
+    listed_names = re.findall(r"^# ([A-Z_]+)=", (ROOT_DIRECTORY / ".env.example").read_text(), re.MULTILINE)
+
+    assert {name.upper() for name in Settings.model_fields} - set(listed_names) == set()
