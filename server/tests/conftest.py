@@ -14,6 +14,8 @@ from arrivage.core.resources import create_resources
 from arrivage.core.settings import Settings
 from arrivage.core.unit_of_work import open_unit_of_work
 from arrivage.users.sessions import create_session_token
+from tests.factories.products import build_product
+from tests.factories.stores import build_store
 from tests.factories.users import build_user
 from tests.support.databases import create_temporary_database, delete_all_rows
 from tests.support.fakes import FakeClock, FakeMailbox, InProcessJobQueue
@@ -84,25 +86,25 @@ def job_queue(resources):
 def save_rows(resources):
     """Insert or update ORM rows in the given order, and return the first."""
 
-    async def save(*rows):
+    async def _save_rows(*rows):
         async with open_unit_of_work(resources) as work:
             for row in rows:
                 work.session.add(row)
                 await work.session.flush()
         return rows[0]
 
-    return save
+    return _save_rows
 
 
 @pytest.fixture
 def fetch_all(resources):
     """Return the first column of a statement's rows."""
 
-    async def fetch(statement):
+    async def _fetch_all(statement):
         async with open_unit_of_work(resources) as work:
             return list(await work.session.scalars(statement))
 
-    return fetch
+    return _fetch_all
 
 
 class ApiClient(httpx2.AsyncClient):
@@ -123,7 +125,7 @@ def client(app, resources):
 def create_client(app, resources):
     """Return a client signed in as `.user`: the given user, or one built from `fields`."""
 
-    async def create(user=None, **fields):
+    async def _create_client(user=None, **fields):
         async with open_unit_of_work(resources) as work:
             if user is None:
                 user = build_user(**fields)
@@ -131,13 +133,30 @@ def create_client(app, resources):
                 await work.session.flush()
             return ApiClient(app, user, create_session_token(work, user))
 
-    return create
+    return _create_client
 
 
 @pytest.fixture
 async def collector(create_client):
     """A client signed in as an adult who lives in Lyon."""
     return await create_client()
+
+
+@pytest.fixture
+async def moderator(create_client):
+    return await create_client(role="moderator", display_name="Inès")
+
+
+@pytest.fixture
+async def store(save_rows):
+    """An active toy store, 1 km from the collector's home."""
+    return await save_rows(build_store())
+
+
+@pytest.fixture
+async def product(save_rows):
+    """An ETB whose RRP is 50.00 EUR."""
+    return await save_rows(build_product())
 
 
 @pytest.fixture

@@ -57,11 +57,11 @@ async def call_route(api_client, route, settings):
 
 @pytest.fixture
 def create_caller(client, create_client):
-    async def create(caller):
+    async def _create_caller(caller):
         fields = USER_FIELDS_BY_CALLER[caller]
         return client if fields is None else await create_client(**fields)
 
-    return create
+    return _create_caller
 
 
 async def test_every_route_has_one_audience(app):

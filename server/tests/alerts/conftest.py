@@ -9,7 +9,7 @@ from tests.factories.stores import build_store
 def report_restock(create_client, save_rows, job_queue):
     """Report through the API, by default as a new user, with a new product, in a new store 1 km away."""
 
-    async def report(*products, store=None, reporter=None, dispatch=True, **fields):
+    async def _report_restock(*products, store=None, reporter=None, dispatch=True, **fields):
         store, products = store or build_store(), products or [build_product()]
         await save_rows(store, *products)
         response = await post_report(reporter or await create_client(), store, *products, **fields)
@@ -17,4 +17,4 @@ def report_restock(create_client, save_rows, job_queue):
             await job_queue.run_pending_jobs()
         return response.raise_for_status().json()["created"]
 
-    return report
+    return _report_restock

@@ -31,7 +31,9 @@ async def test_store_limit_holds_under_concurrent_workers(collector, report_rest
     store = build_store()
     reports = [await report_restock(store=store, dispatch=False) for _ in range(4)]
 
-    await asyncio.gather(*(job_queue.run_job("alerts.dispatch_report", report_id=r["id"]) for r in reports))
+    await asyncio.gather(
+        *(job_queue.run_job("alerts.dispatch_report", report_id=report["id"]) for report in reports)
+    )
 
     assert await count_alerts(collector) == 1
 

@@ -21,14 +21,20 @@ async def fetch_card(collector):
     return (await collector.get("/cards/sv01-1")).json()["card"]
 
 
-async def test_thumbnail_is_served_without_a_token_and_cached(resources, sources, collector, client):
+@pytest.fixture
+async def thumbnail_response(resources, sources, collector, client):
+    """The response to an anonymous request."""
     sources.files[FRENCH_IMAGE_PATH] = build_webp()
     await load_images(resources, None)
+    return await client.get((await fetch_card(collector))["thumbnailPath"])
 
-    response = await client.get((await fetch_card(collector))["thumbnailPath"])
 
-    assert Image.open(io.BytesIO(response.content)).width == 300
-    assert "max-age=31536000" in response.headers["Cache-Control"]
+async def test_thumbnail_is_300_pixels_wide(thumbnail_response):
+    assert Image.open(io.BytesIO(thumbnail_response.content)).width == 300
+
+
+async def test_thumbnail_is_cacheable_for_a_year(thumbnail_response):
+    assert "max-age=31536000" in thumbnail_response.headers["Cache-Control"]
 
 
 async def test_english_image_replaces_a_missing_french_one(resources, sources, collector, client):

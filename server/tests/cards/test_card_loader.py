@@ -10,7 +10,7 @@ from tests.support.card_sources import build_source_variant
 
 
 @pytest.fixture(params=["http", "directory"])
-def load(request, resources, sources, tmp_path):
+def run_loader(request, resources, sources, tmp_path):
     return lambda: load_cards(
         resources, sources.write_dumps(tmp_path) if request.param == "directory" else None
     )
@@ -21,53 +21,53 @@ async def read_version(resources):
         return await get_catalogue_version(work)
 
 
-async def test_card_has_both_names(load, sources, collector):
+async def test_card_has_both_names(run_loader, sources, collector):
     sources.add_card("sv01", "006")
 
-    await load()
+    await run_loader()
 
     card = (await collector.get("/cards/sv01-006")).json()["card"]
     assert (card["nameFr"], card["nameEn"], card["setNameFr"]) == ("Dracaufeu", "Charizard", "Set fr")
 
 
-async def test_card_of_one_language_uses_its_name_for_both(load, sources, fetch_all):
+async def test_card_of_one_language_uses_its_name_for_both(run_loader, sources, fetch_all):
     sources.add_card("sv01", "1", names={"fr": "Évoli"})
 
-    await load()
+    await run_loader()
 
     assert await fetch_all(select(Card.name_en)) == ["Évoli"]
 
 
-async def test_french_card_without_french_set_keeps_its_name(load, sources, fetch_all):
+async def test_french_card_without_french_set_keeps_its_name(run_loader, sources, fetch_all):
     sources.add_set("pl4", languages=["en"])
     sources.add_card("pl4", "AR1")
     sources.sets["fr"]["sv01"]["cards"].append({"id": "pl4-AR1"})
 
-    await load()
+    await run_loader()
 
     assert await fetch_all(select(Card.set_id + " " + Card.name_fr)) == ["pl4 Dracaufeu"]
 
 
-async def test_empty_and_digital_sets_are_left_out(load, sources, fetch_all):
+async def test_empty_and_digital_sets_are_left_out(run_loader, sources, fetch_all):
     sources.add_set("A1", series_id="tcgp")
     sources.add_card("A1", "001")
 
-    await load()
+    await run_loader()
 
     assert await fetch_all(select(CardSet.id)) == []
 
 
-async def test_cards_are_ordered_by_number(load, sources, collector):
+async def test_cards_are_ordered_by_number(run_loader, sources, collector):
     for number in ("TG01", "10", "9a", "9", "%3F"):
         sources.add_card("sv01", number)
 
-    await load()
+    await run_loader()
 
     cards = (await collector.get("/sets/sv01")).json()["cards"]
     assert [card["number"] for card in cards] == ["9", "9a", "10", "?", "TG01"]
 
 
-async def test_plain_print_is_the_default_variant(load, sources, collector):
+async def test_plain_print_is_the_default_variant(run_loader, sources, collector):
     variants = [
         build_source_variant("holo", stamp=["1st-edition"]),
         build_source_variant("reverse"),
@@ -76,29 +76,29 @@ async def test_plain_print_is_the_default_variant(load, sources, collector):
     ]
     sources.add_card("sv01", "1", variants)
 
-    await load()
+    await run_loader()
 
     card = (await collector.get("/cards/sv01-1")).json()["card"]
     assert [variant["key"] for variant in card["variants"]] == ["holo", "reverse", "holo+1st-edition"]
 
 
-async def test_second_load_changes_nothing(load, sources, resources):
+async def test_second_load_changes_nothing(run_loader, sources, resources):
     sources.add_card("sv01", "1")
-    await load()
+    await run_loader()
     version = await read_version(resources)
 
-    summary = await load()
+    summary = await run_loader()
 
     assert summary.endswith(" 0 rows changed")
     assert await read_version(resources) == version
 
 
-async def test_card_added_to_a_loaded_set_is_loaded(load, sources, fetch_all):
+async def test_card_added_to_a_loaded_set_is_loaded(run_loader, sources, fetch_all):
     sources.add_card("sv01", "1")
-    await load()
+    await run_loader()
     sources.add_card("sv01", "2")
 
-    await load()
+    await run_loader()
 
     assert await fetch_all(select(CardSet.card_count)) == [2]
 

@@ -15,7 +15,7 @@ OTHER_PRICES = {product_id: {"trend": 1} for product_id in (101, 102, 103)}
 def load_values(resources, sources, collector):
     """Load the card sv01-1 and three others, then return its values by variant key."""
 
-    async def load(variants, prices_by_product, **fields):
+    async def _load_values(variants, prices_by_product, **fields):
         sources.add_card("sv01", "1", variants, **fields)
         for product_id in OTHER_PRICES:
             sources.add_card("sv01", str(product_id), [variant("normal", product_id)])
@@ -24,7 +24,7 @@ def load_values(resources, sources, collector):
         await load_prices(resources, None)
         return {item["key"]: item["valueEur"] for item in await fetch_variants(collector)}
 
-    return load
+    return _load_values
 
 
 async def fetch_variants(collector):

@@ -17,7 +17,7 @@ class Result(BaseModel):
 def send_write(resources, collector):
     call_numbers = count(1)
 
-    async def send(path="POST /a", user_id=collector.user.id, error=None):
+    async def _send_write(path="POST /a", user_id=collector.user.id, error=None):
         async def run_operation():
             if error:
                 raise error
@@ -27,7 +27,7 @@ def send_write(resources, collector):
             result = await IdempotentRequest(work, user_id, "key", path).run_once(Result, run_operation)
         return result.call_number
 
-    return send
+    return _send_write
 
 
 async def test_concurrent_replays_run_operation_once(send_write):
@@ -52,3 +52,13 @@ async def test_key_reused_on_other_path_is_refused(send_write):
 
     with pytest.raises(IdempotencyKeyReusedError):
         await send_write(path="POST /b")
+
+
+@pytest.mark.parametrize(("days", "expected_call_number"), [(180, 1), (181, 2)])
+async def test_key_is_kept_for_180_days(send_write, clock, job_queue, days, expected_call_number):
+    await send_write()
+    clock.advance(days=days)
+
+    await job_queue.run_job("core.delete_expired_records")
+
+    assert await send_write() == expected_call_number

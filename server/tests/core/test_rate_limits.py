@@ -2,9 +2,10 @@ import asyncio
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
 from arrivage.core.errors import RateLimitedError
-from arrivage.core.rate_limits import RateLimit, consume_rate_limit
+from arrivage.core.rate_limits import RateLimit, RateLimitUsage, consume_rate_limit
 from arrivage.core.unit_of_work import open_unit_of_work
 
 LIMIT = RateLimit("actions", 2, timedelta(hours=1))
@@ -44,3 +45,11 @@ async def test_limit_holds_under_concurrent_requests(resources):
     results = await asyncio.gather(*(try_action(resources) for _ in range(20)))
 
     assert results.count("allowed") == 2
+
+
+async def test_only_expired_uses_are_deleted(exhausted_limit, clock, job_queue, fetch_all):
+    clock.advance(minutes=50)
+
+    await job_queue.run_job("core.delete_expired_records")
+
+    assert len(await fetch_all(select(RateLimitUsage))) == 1

@@ -34,18 +34,18 @@ async def targets(save_rows):
 
 @pytest.fixture
 def submit_correction(collector, targets):
-    async def submit(target_type="store", field="name", value="Jouets Carnot"):
+    async def _submit_correction(target_type="store", field="name", value="Jouets Carnot"):
         body = {"targetType": target_type, "targetId": str(targets[target_type].id), "field": field}
         return (await collector.post("/corrections", json=body | {"proposedValue": value})).json()
 
-    return submit
+    return _submit_correction
 
 
 @pytest.fixture
 def decide_correction(resources):
     """Approve, or reject when there is a reason."""
 
-    async def decide(correction, reason=None):
+    async def _decide_correction(correction, reason=None):
         async with open_unit_of_work(resources) as work:
             correction_id = UUID(correction["id"])
             await (
@@ -54,7 +54,7 @@ def decide_correction(resources):
                 else apply_correction(work, correction_id)
             )
 
-    return decide
+    return _decide_correction
 
 
 async def list_names(client, path):
@@ -162,19 +162,27 @@ async def test_corrections_are_paged_newest_first(submit_correction, collector, 
     assert [item["proposedValue"] for item in first["items"] + second["items"]] == list("CBA")
 
 
-@pytest.mark.usefixtures("targets")
-@pytest.mark.parametrize(
+parametrize_suggestions = pytest.mark.parametrize(
     ("path", "body", "list_path"),
     [
         ("/corrections/stores", NEW_STORE, "/stores/nearby"),
         ("/corrections/products", NEW_PRODUCT, "/products"),
     ],
 )
-async def test_suggestion_is_listed_only_after_approval(collector, decide_correction, path, body, list_path):
-    correction = (await collector.post(path, json=body)).json()
+
+
+@pytest.mark.usefixtures("targets")
+@parametrize_suggestions
+async def test_pending_suggestion_is_not_listed(collector, path, body, list_path):
+    (await collector.post(path, json=body)).raise_for_status()
+
     assert body["name"] not in await list_names(collector, list_path)
 
-    await decide_correction(correction)
+
+@pytest.mark.usefixtures("targets")
+@parametrize_suggestions
+async def test_approved_suggestion_is_listed(collector, decide_correction, path, body, list_path):
+    await decide_correction((await collector.post(path, json=body)).json())
 
     assert body["name"] in await list_names(collector, list_path)
 

@@ -1,24 +1,13 @@
 import pytest
 
-from tests.factories.products import build_product
 from tests.factories.stores import build_store
 from tests.factories.trades import create_trade
 from tests.factories.users import build_postcode
 
 
 @pytest.fixture
-async def moderator(create_client):
-    return await create_client(role="moderator", display_name="Inès")
-
-
-@pytest.fixture
 async def store(save_rows):
     return await save_rows(build_store(), build_postcode())
-
-
-@pytest.fixture
-async def product(save_rows):
-    return await save_rows(build_product())
 
 
 @pytest.fixture

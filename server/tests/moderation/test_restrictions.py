@@ -1,7 +1,7 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from arrivage.core.unit_of_work import open_unit_of_work
 from arrivage.moderation.restrictions import set_restriction
@@ -10,10 +10,7 @@ from arrivage.trades.models import Offer
 from tests.factories.moderation import add_restriction, list_log, remove_restriction, report_abuse
 from tests.factories.prices import build_sighting
 from tests.factories.restocks import post_report
-
-SELECT_WAITING_PROCESSES = text(
-    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+from tests.support.locks import wait_until_blocked
 
 
 @pytest.fixture
@@ -145,8 +142,7 @@ async def test_offer_that_races_with_suspension_is_not_left_open(moderator, trad
     async with open_unit_of_work(resources) as work:
         await set_restriction(work, moderator.user, RestrictionType.ACCOUNT, trade.alex.user.id, "Spam")
         proposal = asyncio.create_task(trade.propose())
-        while not (proposal.done() or await fetch_all(SELECT_WAITING_PROCESSES)):
-            pass
+        await wait_until_blocked(work)
     await proposal
 
     assert await fetch_all(select(Offer.status)) == ["cancelled"]

@@ -49,7 +49,9 @@ async def list_place_names(client, country, postcode):
         ("LU", "l-1111", ["Luxembourg"]),
     ],
 )
-async def test_postcode_lookup(resources, client, source_directory, country, postcode, expected_names):
+async def test_postcode_is_found_in_any_notation(
+    resources, client, source_directory, country, postcode, expected_names
+):
     await load_postcodes(resources, source_directory)
 
     assert await list_place_names(client, country, postcode) == expected_names

@@ -14,11 +14,11 @@ from tests.support.fakes import START_TIME
 
 @pytest.fixture
 def report_price(collector, store, product):
-    def report(price="60", headers=None, **fields):
+    def _report_price(price="60", headers=None, **fields):
         body = {"storeId": str(store.id), "productId": str(product.id), "priceEur": price} | fields
         return collector.post("/prices", json=body, headers=headers)
 
-    return report
+    return _report_price
 
 
 async def test_price_of_60_against_an_rrp_of_50_has_a_gap_of_20(report_price):

@@ -12,19 +12,19 @@ from tests.support.fakes import START_TIME
 
 @pytest.fixture
 def get_shelf_price(collector, store):
-    async def get():
+    async def _get_shelf_price():
         (price,) = (await collector.get(f"/stores/{store.id}/prices")).json()
         return price
 
-    return get
+    return _get_shelf_price
 
 
 @pytest.fixture
 def get_detail(collector, product):
-    async def get():
+    async def _get_detail():
         return (await collector.get(f"/products/{product.id}")).json()
 
-    return get
+    return _get_detail
 
 
 @pytest.mark.parametrize(

@@ -16,7 +16,7 @@ PRODUCTS = select(Product).order_by(Product.name)
 
 @pytest.fixture
 def load_csv(resources, tmp_path, fetch_all):
-    async def load(text, encoding="utf-8", subtype_prices=None):
+    async def _load_csv(text, encoding="utf-8", subtype_prices=None):
         directory = tmp_path / "sealed"
         directory.mkdir(exist_ok=True)
         (directory / "products.csv").write_bytes(text.encode(encoding))
@@ -25,7 +25,7 @@ def load_csv(resources, tmp_path, fetch_all):
         await load_products(resources, tmp_path)
         return await fetch_all(PRODUCTS)
 
-    return load
+    return _load_csv
 
 
 async def test_second_load_of_the_shipped_list_changes_nothing(resources, fetch_all):

@@ -48,7 +48,7 @@ def list_collection_operations(document):
 def count_queries(resources, create_client, save_rows, job_queue):
     job_queue.is_eager = True
 
-    async def count(scenario, size):
+    async def _count_queries(scenario, size):
         await delete_all_rows(resources.engine)
         context = Context(size, await create_client(role="moderator"), create_client, save_rows)
         request = await scenario.prepare_request(context, scenario.operation)
@@ -65,7 +65,7 @@ def count_queries(resources, create_client, save_rows, job_queue):
         assert response.is_success, response.text
         return QueryCounts(len(row_counts), sum(row_counts))
 
-    return count
+    return _count_queries
 
 
 async def test_every_operation_with_a_collection_has_a_scenario(app):

@@ -2,12 +2,7 @@ import pytest
 
 from tests.factories.products import build_product
 from tests.factories.restocks import build_report_rows
-from tests.factories.stores import build_online_store, build_store
-
-
-@pytest.fixture
-async def store(save_rows):
-    return await save_rows(build_store())
+from tests.factories.stores import build_online_store
 
 
 @pytest.fixture
@@ -35,9 +30,9 @@ def save_report(save_rows, etb):
 
 @pytest.fixture
 def get_feed(collector):
-    async def get(**parameters):
+    async def _get_feed(**parameters):
         response = await collector.get("/restocks", params=parameters)
         assert response.status_code == 200, response.text
         return response.json()["items"]
 
-    return get
+    return _get_feed

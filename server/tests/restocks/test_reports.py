@@ -12,13 +12,18 @@ from tests.factories.restocks import post_report
 from tests.factories.stores import build_store
 
 
-async def test_report_appears_in_feed_with_price_gap_and_distance(collector, store, etb, get_feed):
+async def test_feed_item_has_price_and_gap(collector, store, etb, get_feed):
     await post_report(collector, store, etb, price="60")
 
-    [restock] = await get_feed()
+    [product] = (await get_feed())[0]["products"]
 
-    assert (restock["products"][0]["priceEur"], restock["products"][0]["gapPercent"]) == ("60.00", 20)
-    assert restock["store"]["distanceKm"] == pytest.approx(1)
+    assert (product["priceEur"], product["gapPercent"]) == ("60.00", 20)
+
+
+async def test_feed_item_has_distance_from_home(collector, store, etb, get_feed):
+    await post_report(collector, store, etb)
+
+    assert (await get_feed())[0]["store"]["distanceKm"] == pytest.approx(1)
 
 
 async def test_report_keeps_product_order(collector, store, etb, booster):

@@ -14,19 +14,19 @@ FRANCE_BOUNDS = {"south": 41.3, "west": -5.2, "north": 51.6, "east": 10.5}
 
 @pytest.fixture
 def get_viewport(collector):
-    async def get(bounds=LYON_BOUNDS, **filters):
+    async def _get_viewport(bounds=LYON_BOUNDS, **filters):
         return (await collector.get("/map", params=bounds | filters)).json()
 
-    return get
+    return _get_viewport
 
 
 @pytest.fixture
 def save_stores(resources):
-    async def save(stores):
+    async def _save_stores(stores):
         async with open_unit_of_work(resources) as work:
             work.session.add_all(stores)
 
-    return save
+    return _save_stores
 
 
 async def test_viewport_lists_active_stores_inside_bounds(save_rows, store, online_store, get_viewport):

@@ -17,11 +17,11 @@ async def report(save_report, store, collector):
 def cast_vote(create_client, report):
     """Vote as `client`, or as a new user, and return the response body."""
 
-    async def cast(kind, client=None, **fields):
+    async def _cast_vote(kind, client=None, **fields):
         client = client or await create_client()
         return (await client.post(f"/restocks/{report.id}/votes", json={"kind": kind, **fields})).json()
 
-    return cast
+    return _cast_vote
 
 
 @pytest.mark.parametrize(("vote_count", "lifetime_hours"), [(1, 8), (9, 24), (10, 24)])

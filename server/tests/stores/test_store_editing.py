@@ -12,12 +12,12 @@ from tests.factories.users import LYON, build_postcode
 
 @pytest.fixture
 def edit_store(resources, save_rows):
-    async def edit(store, **changes):
+    async def _edit_store(store, **changes):
         await save_rows(store, build_postcode())
         async with open_unit_of_work(resources) as work:
             return await update_store(work, store.id, StoreChanges(**changes))
 
-    return edit
+    return _edit_store
 
 
 async def test_changed_url_loses_its_verification(edit_store):
@@ -46,7 +46,7 @@ async def test_edited_position_is_no_longer_approximate(edit_store, collector):
 
 @pytest.fixture
 def create_store(resources, save_rows):
-    async def create(position):
+    async def _create_store(position):
         await save_rows(build_postcode())
         new_store = NewStore(
             name="Pioche", kind="toy", country="FR", street="1 rue Neuve", postcode="69003", position=position
@@ -55,7 +55,7 @@ def create_store(resources, save_rows):
             store = await create_pending_store(work, new_store)
             return await update_store(work, store.id, StoreChanges(status="active"))
 
-    return create
+    return _create_store
 
 
 async def test_new_store_keeps_its_given_position(create_store, collector):

@@ -31,7 +31,7 @@ def build_feature(name):
 def load_file(resources, tmp_path, fetch_all):
     """Load a directory that holds only this file, and return the physical stores."""
 
-    async def load(file_name, content):
+    async def _load_file(file_name, content):
         directory = tmp_path / file_name / "stores"
         directory.mkdir(parents=True, exist_ok=True)
         (directory / file_name).write_bytes(
@@ -40,7 +40,7 @@ def load_file(resources, tmp_path, fetch_all):
         await load_stores(resources, directory.parent)
         return await fetch_all(PHYSICAL_STORES)
 
-    return load
+    return _load_file
 
 
 @pytest.fixture
@@ -52,11 +52,11 @@ def load_elements(load_file):
 
 @pytest.fixture
 def edit_store(resources):
-    async def edit(store, **changes):
+    async def _edit_store(store, **changes):
         async with open_unit_of_work(resources) as work:
             await update_store(work, store.id, StoreChanges(**changes))
 
-    return edit
+    return _edit_store
 
 
 async def test_shop_types_are_classified(load_elements):

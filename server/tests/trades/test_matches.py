@@ -23,7 +23,7 @@ async def cards(save_rows, collector):
 
 @pytest.fixture
 def save_collector(save_rows):
-    async def save(name="Camille", km_north=1.5, offered=(), wanted=(), **fields):
+    async def _save_collector(name="Camille", km_north=1.5, offered=(), wanted=(), **fields):
         user = build_user(build_home(km_north), display_name=name, **fields)
         return await save_rows(
             user,
@@ -31,7 +31,7 @@ def save_collector(save_rows):
             *(build_want_item(user, card) for card in wanted),
         )
 
-    return save
+    return _save_collector
 
 
 async def list_matches(client, **parameters):

@@ -18,11 +18,6 @@ async def store(save_rows):
     return await save_rows(build_store(1, kind="supermarket", name="Hyper Gerland"))
 
 
-@pytest.fixture
-async def moderator(create_client):
-    return await create_client(role="moderator")
-
-
 async def test_candidates_are_unreviewed_stores_nearby(collector, store, save_rows):
     await save_rows(
         build_store(verified_public=True), build_store(status="closed"), build_store(31), build_online_store()

@@ -180,12 +180,12 @@ async def test_meeting_is_flagged_when_its_store_closes(trade, save_rows):
 
 @pytest.fixture
 def read_binder(fetch_all):
-    async def read(client):
+    async def _read_binder(client):
         items = await fetch_all(select(BinderItem).filter_by(user_id=client.user.id))
         wanted_ids = await fetch_all(select(WantItem.card_id).filter_by(user_id=client.user.id))
         return {item.card_id: (item.quantity, item.trade_quantity) for item in items}, wanted_ids
 
-    return read
+    return _read_binder
 
 
 async def test_binder_update_applies_once_to_the_caller_only(trade, read_binder):

@@ -10,13 +10,13 @@ from tests.factories.trades import build_line
 def propose_copies(trade, create_client):
     """Alex, who has two copies for trade, offers `quantity` of them to a new collector."""
 
-    async def propose(quantity):
+    async def _propose_copies(quantity):
         other_trade = replace(trade, camille=await create_client())
         give = [build_line(trade.alex_card, quantity)]
         (await other_trade.propose(give=give, receive=[])).raise_for_status()
         return other_trade
 
-    return propose
+    return _propose_copies
 
 
 def accept_offer(trade):

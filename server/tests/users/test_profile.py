@@ -11,11 +11,11 @@ from tests.factories.users import LYON, build_postcode
 async def move_home(collector, save_rows):
     await save_rows(build_postcode())
 
-    async def move(north_km):
+    async def _move_home(north_km):
         position = offset_position(LYON, north_km=north_km, east_km=0)
         return await collector.put("/me/home", json={"position": position.model_dump()})
 
-    return move
+    return _move_home
 
 
 async def test_display_name_whitespace_is_collapsed(collector):

@@ -1,3 +1,9 @@
+import pytest
+from sqlalchemy import select
+
+from arrivage.users.models import UserSession
+
+
 async def test_missing_token_is_refused(client):
     assert (await client.get("/me")).status_code == 401
 
@@ -24,3 +30,12 @@ async def test_suspended_user_reads_reason(create_client, clock):
     suspended = await create_client(suspended_at=clock.now, suspension_reason="Spam")
 
     assert (await suspended.get("/me")).json()["suspension"]["reason"] == "Spam"
+
+
+@pytest.mark.parametrize(("days", "expected_count"), [(179, 1), (180, 0)])
+async def test_session_is_deleted_once_expired(collector, clock, job_queue, fetch_all, days, expected_count):
+    clock.advance(days=days)
+
+    await job_queue.run_job("auth.delete_expired_credentials")
+
+    assert len(await fetch_all(select(UserSession))) == expected_count

@@ -41,11 +41,8 @@ async def handle_error(request: Request, error: Exception) -> JSONResponse:
         case HTTPException(status_code=PayloadTooLargeError.status_code):
             return build_body_limit_response(request.scope)
         case HTTPException():
-            code = (
-                NotFoundError.code
-                if error.status_code == NotFoundError.status_code
-                else InvalidRequestError.code
-            )
-            body = ErrorResponse(code=code, message=error.detail)
+            is_not_found = error.status_code == NotFoundError.status_code
+            error_class = NotFoundError if is_not_found else InvalidRequestError
+            body = ErrorResponse(code=error_class.code, message=error.detail)
             return JSONResponse(body.model_dump(), error.status_code, error.headers)
     raise error
