@@ -2,9 +2,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from arrivage.core.geo import Position, snap_to_grid
+from arrivage.core.geo import Bounds, Position, expand_bounds_to_grid, snap_to_grid
 from arrivage.core.unit_of_work import open_unit_of_work
-from arrivage.restocks.bounds import Bounds, expand_bounds_to_grid
 from arrivage.restocks.viewport import MAX_CLUSTERS_PER_AXIS, MAX_LISTED_STORES
 from tests.factories.stores import build_store
 

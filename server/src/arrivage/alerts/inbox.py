@@ -1,19 +1,16 @@
-from datetime import datetime, timedelta
-from uuid import UUID
+from datetime import timedelta
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import delete, func, select, tuple_, update
 
 from arrivage.alerts.models import Alert
 from arrivage.alerts.schemas import AlertInbox, AlertReadRequest, InboxAlert
-from arrivage.core.pagination import decode_cursor, split_page
+from arrivage.core.pagination import TIME_AND_ID_ADAPTER, decode_cursor, split_page
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.restocks.items import get_restocks
 from arrivage.restocks.models import RestockReport
 from arrivage.users.models import User
 
 ALERT_RETENTION = timedelta(days=14)
-SORT_KEY_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])
 
 SELECT_VISIBLE_ALERTS = select(Alert).join(RestockReport).where(RestockReport.hidden_at.is_(None))
 
@@ -26,7 +23,7 @@ async def list_alerts(work: UnitOfWork, user: User, *, limit: int, cursor: str |
     )
     if cursor is not None:
         statement = statement.where(
-            tuple_(Alert.created_at, Alert.report_id) < decode_cursor(cursor, SORT_KEY_ADAPTER)
+            tuple_(Alert.created_at, Alert.report_id) < decode_cursor(cursor, TIME_AND_ID_ADAPTER)
         )
     rows = (await work.session.scalars(statement)).all()
     alerts, next_cursor = split_page(rows, limit, lambda alert: (alert.created_at, alert.report_id))

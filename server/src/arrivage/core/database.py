@@ -1,11 +1,11 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Double, Enum, MetaData, Numeric, Text
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy import DateTime, Double, Enum, Executable, MetaData, Numeric, Text
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from arrivage.core.settings import Settings
@@ -54,5 +54,16 @@ def create_engine(settings: Settings, statement_timeout: str = "0") -> AsyncEngi
         connect_args={"dsn": settings.database_url, "timeout": 5, "server_settings": server_settings},
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # The latest connection has its statements prepared and their plans cached.
+        pool_use_lifo=True,
         hide_parameters=True,
     )
+
+
+async def fetch_dicts(
+    session: AsyncSession, statement: Executable, parameters: dict[str, Any]
+) -> list[dict[str, Any]]:
+    """Pydantic reads a dict several times faster than a `Row` or a `RowMapping`."""
+    result = await session.execute(statement, parameters)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]

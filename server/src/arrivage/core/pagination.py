@@ -1,15 +1,17 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
 
 from fastapi import Query
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, TypeAdapter
 from pydantic_core import to_json
 
 from arrivage.core.errors import InvalidRequestError
 from arrivage.core.schemas import ApiModel
 
 MAX_PAGE_SIZE = 100
+TIME_AND_ID_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 ItemT = TypeVar("ItemT")
 KeyT = TypeVar("KeyT")

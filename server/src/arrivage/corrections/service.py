@@ -1,11 +1,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import select, tuple_
 
 from arrivage.core.errors import ConflictError, InvalidRequestError, NotFoundError
-from arrivage.core.pagination import Page, decode_cursor, split_page
+from arrivage.core.pagination import TIME_AND_ID_ADAPTER, Page, decode_cursor, split_page
 from arrivage.core.rate_limits import RateLimit, consume_rate_limit
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.corrections import targets
@@ -19,7 +18,6 @@ from arrivage.stores.models import Store
 from arrivage.stores.schemas import NewStore
 
 CORRECTION_RATE_LIMIT = RateLimit("corrections", 20, timedelta(hours=1))
-CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 class CorrectionUnchangedError(InvalidRequestError):
@@ -78,7 +76,7 @@ async def list_corrections(
     )
     if cursor is not None:
         statement = statement.where(
-            tuple_(Correction.created_at, Correction.id) < decode_cursor(cursor, CURSOR_ADAPTER)
+            tuple_(Correction.created_at, Correction.id) < decode_cursor(cursor, TIME_AND_ID_ADAPTER)
         )
     rows, next_cursor = split_page(
         (await work.session.scalars(statement)).all(), limit, lambda row: (row.created_at, row.id)

@@ -2,12 +2,11 @@ from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import and_, exists, false, func, or_, select, tuple_, update
 from sqlalchemy.orm import aliased
 
-from arrivage.core.pagination import Page, decode_cursor, split_page
+from arrivage.core.pagination import TIME_AND_ID_ADAPTER, Page, decode_cursor, split_page
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.moderation.models import AuditAction, AuditEntry, AuditSubject, HiddenDisplayName
 from arrivage.moderation.schemas import AuditLogEntry, ChangedField, FieldChange, Restriction
@@ -15,8 +14,6 @@ from arrivage.prices.models import PriceSighting
 from arrivage.restocks.models import RestockReport
 from arrivage.trades.models import Message
 from arrivage.users.models import User
-
-CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 Moderator = aliased(User)
 
@@ -90,7 +87,7 @@ async def list_entries(
         statement = statement.where(IS_IN_EFFECT)
     if cursor is not None:
         statement = statement.where(
-            tuple_(AuditEntry.created_at, AuditEntry.id) < decode_cursor(cursor, CURSOR_ADAPTER)
+            tuple_(AuditEntry.created_at, AuditEntry.id) < decode_cursor(cursor, TIME_AND_ID_ADAPTER)
         )
     rows, next_cursor = split_page(
         (await work.session.execute(statement)).all(), limit, lambda row: (row[0].created_at, row[0].id)

@@ -7,10 +7,9 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Subquery, and_, func, literal, or_, select, tuple_, union_all
 
-from arrivage.core.pagination import decode_cursor, split_page
+from arrivage.core.pagination import TIME_AND_ID_ADAPTER, decode_cursor, split_page
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.corrections.models import Correction, CorrectionField, CorrectionStatus, CorrectionTarget
-from arrivage.moderation.audit import CURSOR_ADAPTER
 from arrivage.moderation.queue_context import fetch_context
 from arrivage.moderation.queue_items import build_item
 from arrivage.moderation.schemas import QueueCounts, QueueItemKind, QueuePage, QueueSection
@@ -121,7 +120,7 @@ async def list_items(
     sort_key = (queue.c.queued_at, queue.c.id)
     statement = select(queue).filter_by(section=section.value).order_by(*sort_key).limit(limit + 1)
     if cursor is not None:
-        statement = statement.where(tuple_(*sort_key) > decode_cursor(cursor, CURSOR_ADAPTER))
+        statement = statement.where(tuple_(*sort_key) > decode_cursor(cursor, TIME_AND_ID_ADAPTER))
     rows, next_cursor = split_page(
         (await work.session.execute(statement)).all(), limit, lambda row: (row.queued_at, row.id)
     )

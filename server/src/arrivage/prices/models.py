@@ -12,8 +12,8 @@ from arrivage.products.money import MAX_PRICE_EUR, MIN_PRICE_EUR
 class PriceSighting(Base):
     __tablename__ = "price_sightings"
     __table_args__ = (
-        Index(None, "store_id", "product_id", "created_at"),
-        Index(None, "product_id", "created_at"),
+        Index(None, "store_id", "product_id", "created_at", postgresql_include=["price_eur", "hidden_at"]),
+        Index(None, "product_id", "created_at", postgresql_include=["price_eur", "hidden_at"]),
         CheckConstraint(f"price_eur BETWEEN {MIN_PRICE_EUR} AND {MAX_PRICE_EUR}", name="price"),
     )
 

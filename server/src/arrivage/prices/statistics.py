@@ -4,40 +4,40 @@ from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import (
     ColumnElement,
     Date,
     DateTime,
     Numeric,
-    Row,
     Select,
+    Uuid,
     bindparam,
     desc,
     func,
-    literal,
     select,
     true,
 )
 
-from arrivage.core.geo import Position, build_radius_condition
+from arrivage.core.clock import PARIS
+from arrivage.core.database import fetch_dicts
+from arrivage.core.geo import Position
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.prices.models import PriceSighting
 from arrivage.prices.schemas import DailyPrice, ProductDetail, ShelfPrice, StorePrice
 from arrivage.products.models import Product
 from arrivage.products.money import compute_gap_percent
-from arrivage.products.schemas import CatalogueProduct, ProductSummary
+from arrivage.products.schemas import CatalogueProduct
 from arrivage.products.service import PRODUCT_SUMMARY_COLUMNS, get_product
 from arrivage.stores.models import Store, StoreKind
-from arrivage.stores.schemas import NearbyStore
-from arrivage.stores.service import IS_ACTIVE, get_store, select_stores_from
+from arrivage.stores.proximity import IS_IN_RADIUS, ORIGIN_DISTANCE_KM, build_radius_parameters
+from arrivage.stores.service import IS_ACTIVE, STORE_SUMMARY_COLUMNS, get_store
 
 MEDIAN_WINDOW = timedelta(days=14)
 HISTORY_DAYS = 30
 MAX_STORES_PER_LIST = 50
-TIME_ZONE = ZoneInfo("Europe/Paris")
 
+PRODUCT_ID = bindparam("product_id", type_=Uuid)
 IS_VISIBLE = PriceSighting.hidden_at.is_(None)
 # Selects the upper of two middle values, from the same sort as the lower one.
 UPPER_MIDDLE_FRACTION = 0.5 + 1e-9
@@ -82,20 +82,55 @@ def add_statistics(
     return statement.join(latest, true()).join(recent, true()).add_columns(*latest.c, *recent.c)
 
 
-# Built once: building this statement takes longer than running it.
-SHELF_PRICES_STATEMENT = add_statistics(
+def select_store_prices(store_condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    """The stores that priced `product_id` since `history_start`, cheapest first."""
+    stores = select(*STORE_SUMMARY_COLUMNS, ORIGIN_DISTANCE_KM.label("distance_km")).select_from(Store)
+    statement = add_statistics(stores, Store.id.expression, PRODUCT_ID)
+    columns = statement.selected_columns
+    return (
+        statement.where(IS_ACTIVE, store_condition, columns.latest_seen_at >= bindparam("history_start"))
+        .order_by(func.coalesce(columns.median_price_eur, columns.latest_price_eur), "distance_km", Store.id)
+        .limit(MAX_STORES_PER_LIST)
+    )
+
+
+def select_daily_prices() -> Select[*tuple[Any, ...]]:
+    """One index range per day, which avoids converting and sorting the time of every sighting."""
+    one_day = timedelta(days=1)
+    last_midnight = bindparam("last_midnight", type_=DateTime)
+    midnights = func.generate_series(last_midnight - (HISTORY_DAYS - 1) * one_day, last_midnight, one_day)
+    days = select(midnights.label("midnight")).subquery()
+    prices = (
+        select(MEDIAN_PRICE, SIGHTING_COUNT)
+        .where(
+            PriceSighting.product_id == PRODUCT_ID,
+            PriceSighting.created_at >= func.timezone(PARIS.key, days.c.midnight),
+            PriceSighting.created_at < func.timezone(PARIS.key, days.c.midnight + one_day),
+            IS_VISIBLE,
+        )
+        .lateral()
+    )
+    return (
+        select(days.c.midnight.cast(Date).label("day"), *prices.c)
+        .join_from(days, prices, prices.c.sighting_count > 0)
+        .order_by("day")
+    )
+
+
+# Built once: building these statements takes as long as running them.
+SELECT_SHELF_PRICES = add_statistics(
     select(*PRODUCT_SUMMARY_COLUMNS).select_from(Product), bindparam("store_id"), Product.id.expression
 ).order_by(desc("latest_seen_at"), Product.id)
+SELECT_SHELF_PRICE = SELECT_SHELF_PRICES.where(Product.id == PRODUCT_ID)
+SELECT_NEARBY_PRICES = select_store_prices(IS_IN_RADIUS)
+SELECT_ONLINE_PRICES = select_store_prices(Store.kind == StoreKind.ONLINE)
+SELECT_DAILY_PRICES = select_daily_prices()
 
 
-def build_statistics(row: Row[*tuple[Any, ...]], rrp_eur: Decimal | None) -> dict[str, Any]:
+def compute_gaps(row: dict[str, Any], rrp_eur: Decimal | None) -> dict[str, int | None]:
     return {
-        "latest_price_eur": row.latest_price_eur,
-        "latest_gap_percent": compute_gap_percent(row.latest_price_eur, rrp_eur),
-        "latest_seen_at": row.latest_seen_at,
-        "median_price_eur": row.median_price_eur,
-        "median_gap_percent": compute_gap_percent(row.median_price_eur, rrp_eur),
-        "sighting_count": row.sighting_count,
+        "latest_gap_percent": compute_gap_percent(row["latest_price_eur"], rrp_eur),
+        "median_gap_percent": compute_gap_percent(row["median_price_eur"], rrp_eur),
     }
 
 
@@ -103,65 +138,23 @@ async def list_shelf_prices(
     work: UnitOfWork, store_id: UUID, product_id: UUID | None = None
 ) -> list[ShelfPrice]:
     """The most recently priced product first."""
-    statement = (
-        SHELF_PRICES_STATEMENT.where(Product.id == product_id) if product_id else SHELF_PRICES_STATEMENT
+    rows = await fetch_dicts(
+        work.session,
+        SELECT_SHELF_PRICE if product_id else SELECT_SHELF_PRICES,
+        {"store_id": store_id, "product_id": product_id, "window_start": work.now - MEDIAN_WINDOW},
     )
-    rows = await work.session.execute(
-        statement, {"store_id": store_id, "window_start": work.now - MEDIAN_WINDOW}
-    )
-    prices = [
-        ShelfPrice(product=ProductSummary.model_validate(row), **build_statistics(row, row.rrp_eur))
-        for row in rows
-    ]
-    if not prices:
+    if not rows:
         # Only an empty result can stand for an unknown store.
         await get_store(work, store_id)
-    return prices
-
-
-async def list_store_prices(
-    work: UnitOfWork, product: Product, origin: Position, store_condition: ColumnElement[bool]
-) -> list[StorePrice]:
-    """The stores that priced `product` in the last 30 days, cheapest first."""
-    statement = add_statistics(
-        select_stores_from(origin).select_from(Store), Store.id.expression, literal(product.id)
-    )
-    columns = statement.selected_columns
-    rows = await work.session.execute(
-        statement.where(
-            IS_ACTIVE, store_condition, columns.latest_seen_at >= work.now - timedelta(days=HISTORY_DAYS)
-        )
-        .order_by(func.coalesce(columns.median_price_eur, columns.latest_price_eur), "distance_km", Store.id)
-        .limit(MAX_STORES_PER_LIST),
-        {"window_start": work.now - MEDIAN_WINDOW},
-    )
     return [
-        StorePrice(store=NearbyStore.model_validate(row), **build_statistics(row, product.rrp_eur))
+        ShelfPrice.model_validate({**row, **compute_gaps(row, row["rrp_eur"]), "product": row})
         for row in rows
     ]
 
 
 async def list_daily_prices(work: UnitOfWork, product_id: UUID, last_day: date) -> list[DailyPrice]:
-    """One index range per day, which avoids converting and sorting the time of every sighting."""
-    one_day = timedelta(days=1)
-    last_midnight = literal(datetime.combine(last_day, time()), DateTime)
-    midnights = func.generate_series(last_midnight - (HISTORY_DAYS - 1) * one_day, last_midnight, one_day)
-    days = select(midnights.label("midnight")).subquery()
-    prices = (
-        select(MEDIAN_PRICE, SIGHTING_COUNT)
-        .where(
-            PriceSighting.product_id == product_id,
-            PriceSighting.created_at >= func.timezone(TIME_ZONE.key, days.c.midnight),
-            PriceSighting.created_at < func.timezone(TIME_ZONE.key, days.c.midnight + one_day),
-            IS_VISIBLE,
-        )
-        .lateral()
-    )
-    rows = await work.session.execute(
-        select(days.c.midnight.cast(Date).label("day"), *prices.c)
-        .join_from(days, prices, prices.c.sighting_count > 0)
-        .order_by("day")
-    )
+    parameters = {"product_id": product_id, "last_midnight": datetime.combine(last_day, time())}
+    rows = await fetch_dicts(work.session, SELECT_DAILY_PRICES, parameters)
     return [DailyPrice.model_validate(row) for row in rows]
 
 
@@ -169,11 +162,23 @@ async def get_product_detail(
     work: UnitOfWork, product_id: UUID, origin: Position, radius_km: int
 ) -> ProductDetail:
     product = await get_product(work, product_id)
-    is_nearby = build_radius_condition(Store.lat, Store.lng, origin, radius_km)
+    parameters = {
+        "product_id": product_id,
+        "window_start": work.now - MEDIAN_WINDOW,
+        "history_start": work.now - timedelta(days=HISTORY_DAYS),
+        **build_radius_parameters(origin, radius_km),
+    }
+
+    async def list_store_prices(statement: Select[*tuple[Any, ...]]) -> list[StorePrice]:
+        return [
+            StorePrice.model_validate({**row, **compute_gaps(row, product.rrp_eur), "store": row})
+            for row in await fetch_dicts(work.session, statement, parameters)
+        ]
+
     return ProductDetail(
         product=CatalogueProduct.model_validate(product),
         radius_km=radius_km,
-        nearby_prices=await list_store_prices(work, product, origin, is_nearby),
-        online_prices=await list_store_prices(work, product, origin, Store.kind == StoreKind.ONLINE),
-        history=await list_daily_prices(work, product_id, work.now.astimezone(TIME_ZONE).date()),
+        nearby_prices=await list_store_prices(SELECT_NEARBY_PRICES),
+        online_prices=await list_store_prices(SELECT_ONLINE_PRICES),
+        history=await list_daily_prices(work, product_id, work.now.astimezone(PARIS).date()),
     )

@@ -1,47 +1,70 @@
-"""The conditions that the feed and the map share."""
+"""The filters of the feed and the map, by the name of their query field, whose value they bind.
 
-from typing import NamedTuple, Self
+A statement depends only on which filters are set, so each combination is built once.
+"""
 
-from sqlalchemy import ColumnElement, any_, bindparam, exists, func, select
+from typing import Any
+from uuid import UUID
 
-from arrivage.products.models import Product, ProductType
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Text,
+    any_,
+    bindparam,
+    func,
+    select,
+)
+
+from arrivage.products.models import Product
 from arrivage.restocks.items import VIEWER_ID
 from arrivage.restocks.models import RestockProduct, RestockReport
-from arrivage.restocks.schemas import RestockFilters
+from arrivage.restocks.schemas import Channel, RestockFilters
 from arrivage.stores.models import Store, StoreFollow, StoreKind
 
-IS_IN_BOUNDS = Store.lat.between(bindparam("south"), bindparam("north")) & Store.lng.between(
-    bindparam("west"), bindparam("east")
-)
+Condition = ColumnElement[bool]
+
+
+def _match_any(column: SQLColumnExpression[Any], parameter_name: str) -> Condition:
+    return column == any_(bindparam(parameter_name, type_=ARRAY(Text)))
+
+
+def build_lookup_condition(statement: Select[UUID]) -> Condition:
+    """EXISTS as one index lookup per row. Without OFFSET, PostgreSQL may hash the whole table instead."""
+    return statement.offset(0).exists()
+
+
+PRODUCTS_OF_REPORT = select(RestockProduct.product_id).where(RestockProduct.report_id == RestockReport.id)
 FOLLOWED_STORE_IDS = select(StoreFollow.store_id).where(StoreFollow.user_id == VIEWER_ID)
+# An array makes the planner start from these few stores.
+IS_FOLLOWED = Store.id == any_(func.array(FOLLOWED_STORE_IDS.scalar_subquery()))
+PRODUCT_IDS_OF_TYPES = select(Product.id).where(_match_any(Product.type, "product_types"))
 
-
-class FilterKey(NamedTuple):
-    """A hashable `RestockFilters`, so that the statements built from it can be cached."""
-
-    product_types: frozenset[ProductType]
-    store_kinds: frozenset[StoreKind]
-    followed_only: bool
-
-    @classmethod
-    def from_filters(cls, filters: RestockFilters) -> Self:
-        return cls(frozenset(filters.product_types), frozenset(filters.store_kinds), filters.followed_only)
-
-
-def build_report_conditions(filters: FilterKey) -> list[ColumnElement[bool]]:
-    if not filters.product_types:
-        return []
-    product_ids = select(Product.id).where(Product.type.in_(filters.product_types))
+STORE_FILTERS: dict[str, Condition] = {
+    "store_kinds": _match_any(Store.kind, "store_kinds"),
+    "followed_only": IS_FOLLOWED,
+    "channel": (Store.kind == StoreKind.ONLINE) == (bindparam("channel", type_=Text) == Channel.ONLINE),
+}
+REPORT_FILTERS: dict[str, Condition] = {
+    "purchase_modes": _match_any(RestockReport.purchase_mode, "purchase_modes"),
     # IS TRUE keeps this a hashed subplan; as a join, it reads the products once per report.
-    has_type = RestockProduct.product_id.in_(product_ids).is_(True)
-    return [exists().where(RestockProduct.report_id == RestockReport.id, has_type)]
+    "product_types": build_lookup_condition(
+        PRODUCTS_OF_REPORT.where(RestockProduct.product_id.in_(PRODUCT_IDS_OF_TYPES).is_(True))
+    ),
+    "product_id": build_lookup_condition(
+        PRODUCTS_OF_REPORT.where(RestockProduct.product_id == bindparam("product_id"))
+    ),
+}
 
 
-def build_store_conditions(filters: FilterKey) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = []
-    if filters.store_kinds:
-        conditions.append(Store.kind.in_(filters.store_kinds))
-    if filters.followed_only:
-        # An array makes the planner start from these few stores.
-        conditions.append(Store.id == any_(func.array(FOLLOWED_STORE_IDS.scalar_subquery())))
-    return conditions
+def get_filter_values(query: RestockFilters) -> dict[str, Any]:
+    """The bind parameters of the filters that `query` sets."""
+    return {
+        name: value for name, value in query if value and (name in STORE_FILTERS or name in REPORT_FILTERS)
+    }
+
+
+def select_conditions(filters: dict[str, Condition], filter_names: frozenset[str]) -> list[Condition]:
+    return [condition for name, condition in filters.items() if name in filter_names]

@@ -5,8 +5,9 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Double, RowMapping, Select, Uuid, and_, any_, bindparam, case, func, select
+from sqlalchemy import ARRAY, Select, Uuid, and_, any_, bindparam, case, func, select
 
+from arrivage.core.database import fetch_dicts
 from arrivage.core.errors import NotFoundError
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.prices.models import PriceSighting
@@ -17,6 +18,7 @@ from arrivage.restocks.models import MERGE_WINDOW, RestockProduct, RestockReport
 from arrivage.restocks.schemas import Restock, VoteKind
 from arrivage.restocks.urls import get_visible_url
 from arrivage.stores.models import Store
+from arrivage.stores.proximity import ORIGIN_DISTANCE_KM, build_origin_parameters
 from arrivage.stores.schemas import NearbyStore
 from arrivage.stores.service import STORE_SUMMARY_COLUMNS
 from arrivage.users.models import User
@@ -28,13 +30,6 @@ class ReportNotFoundError(NotFoundError):
 
 # The statements are built once: on the feed, building them would cost more than running them.
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
-HOME_DISTANCE_KM = func.distance_km(
-    Store.lat,
-    Store.lng,
-    bindparam("home_lat", type_=Double),
-    bindparam("home_lng", type_=Double),
-    type_=Double,
-)
 REPORT_IDS = any_(bindparam("report_ids", type_=ARRAY(Uuid)))
 
 OWN_VOTE = (
@@ -63,7 +58,7 @@ SELECT_VISIBLE_REPORTS = (
         func.coalesce(RestockReport.reporter_id == VIEWER_ID, False).label("is_own"),
         OWN_VOTE.label("own_vote"),
         Store.url.label("store_link"),
-        HOME_DISTANCE_KM.label("store_distance_km"),
+        ORIGIN_DISTANCE_KM.label("store_distance_km"),
         *(column.label(f"store_{column.key}") for column in STORE_SUMMARY_COLUMNS),
     )
     .join_from(RestockReport, Store)
@@ -93,7 +88,7 @@ SELECT_PRODUCTS = (
     .order_by(RestockProduct.sort_index)
 )
 
-IS_ACTIVE = and_(
+IS_REPORT_ACTIVE = and_(
     ~RestockReport.expired, RestockReport.expires_at > bindparam("now"), RestockReport.hidden_at.is_(None)
 )
 
@@ -104,11 +99,9 @@ async def fetch_restocks(
     """Run `statement`, which narrows `SELECT_VISIBLE_REPORTS`, with its bind `parameters`."""
     viewer_parameters = {
         "viewer_id": viewer and viewer.id,
-        "home_lat": viewer and viewer.home_lat,
-        "home_lng": viewer and viewer.home_lng,
+        **build_origin_parameters(viewer.home if viewer else None),
     }
-    result = await work.session.execute(statement, viewer_parameters | parameters)
-    rows = result.mappings().all()
+    rows = await fetch_dicts(work.session, statement, viewer_parameters | parameters)
     if not rows:
         return []
     products_by_report_id = await _fetch_products(work, [row["id"] for row in rows])
@@ -132,13 +125,13 @@ async def get_restock(work: UnitOfWork, report_id: UUID, viewer: User | None = N
 
 async def _fetch_products(work: UnitOfWork, report_ids: Sequence[UUID]) -> dict[UUID, list[dict[str, Any]]]:
     products_by_report_id = defaultdict(list)
-    for row in (await work.session.execute(SELECT_PRODUCTS, {"report_ids": report_ids})).mappings():
-        gap_percent = compute_gap_percent(row["price_eur"], row["rrp_eur"])
-        products_by_report_id[row["report_id"]].append({**row, "gap_percent": gap_percent})
+    for row in await fetch_dicts(work.session, SELECT_PRODUCTS, {"report_ids": report_ids}):
+        row["gap_percent"] = compute_gap_percent(row["price_eur"], row["rrp_eur"])
+        products_by_report_id[row["report_id"]].append(row)
     return products_by_report_id
 
 
-def _build_restock(row: RowMapping, products: list[dict[str, Any]]) -> Restock:
+def _build_restock(row: dict[str, Any], products: list[dict[str, Any]]) -> Restock:
     url = get_visible_url(
         row["url"], row["url_status"], row["store_link"], store_url_verified=row["store_url_verified"]
     )

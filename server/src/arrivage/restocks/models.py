@@ -37,6 +37,7 @@ class RestockReport(Base):
     __tablename__ = "restock_reports"
     __table_args__ = (
         Index(None, "store_id", "created_at"),
+        Index("restock_reports_feed_idx", "created_at", "id", postgresql_where=text("NOT expired")),
         Index("restock_reports_unexpired_idx", "store_id", postgresql_where=text("NOT expired")),
         Index(
             "restock_reports_undispatched_idx",

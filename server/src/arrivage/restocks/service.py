@@ -9,7 +9,7 @@ from arrivage.core.rate_limits import RateLimit, consume_rate_limit
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.prices.service import record_sightings
 from arrivage.products.service import get_products
-from arrivage.restocks.items import IS_ACTIVE, get_restock, get_restocks
+from arrivage.restocks.items import IS_REPORT_ACTIVE, get_restock, get_restocks
 from arrivage.restocks.models import (
     MERGE_WINDOW,
     REPORT_LIFETIME,
@@ -63,7 +63,11 @@ async def submit_report(work: UnitOfWork, user: User, body: NewReport) -> Report
         work,
         reporter_id=user.id,
         store_id=store.id,
-        prices_by_product_id={p.product_id: p.price_eur for p in body.products if p.price_eur is not None},
+        prices_by_product_id={
+            product.product_id: product.price_eur
+            for product in body.products
+            if product.price_eur is not None
+        },
         created_at=created_at,
     )
 
@@ -130,7 +134,7 @@ async def _lock_duplicates(
         select(RestockProduct.product_id, RestockReport)
         .join(RestockReport)
         .where(
-            IS_ACTIVE,
+            IS_REPORT_ACTIVE,
             ~RestockReport.sold_out,
             RestockReport.store_id == body.store_id,
             RestockReport.purchase_mode.is_not_distinct_from(body.purchase_mode),

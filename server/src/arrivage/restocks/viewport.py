@@ -1,18 +1,21 @@
 import math
-from functools import lru_cache
+from collections.abc import Hashable
+from functools import cache, lru_cache
 from typing import Any, NamedTuple
 
-from sqlalchemy import Double, Select, bindparam, func, select
+from sqlalchemy import ColumnElement, Double, Select, bindparam, func, select, true
 
+from arrivage.core.database import fetch_dicts
 from arrivage.core.errors import InvalidRequestError
-from arrivage.core.geo import CELL_LATITUDE_DEGREES, CELL_LONGITUDE_DEGREES
+from arrivage.core.geo import CELL_LATITUDE_DEGREES, CELL_LONGITUDE_DEGREES, Bounds, expand_bounds_to_grid
 from arrivage.core.unit_of_work import UnitOfWork
-from arrivage.restocks.bounds import Bounds, expand_bounds_to_grid
-from arrivage.restocks.filters import IS_IN_BOUNDS, FilterKey, build_report_conditions, build_store_conditions
-from arrivage.restocks.items import IS_ACTIVE
+from arrivage.restocks.filters import REPORT_FILTERS, STORE_FILTERS, get_filter_values, select_conditions
+from arrivage.restocks.items import IS_REPORT_ACTIVE
 from arrivage.restocks.models import RestockReport
 from arrivage.restocks.schemas import MapViewport, ViewportQuery
-from arrivage.stores.models import Store, StoreStatus
+from arrivage.stores.models import Store
+from arrivage.stores.proximity import IS_IN_BOUNDS
+from arrivage.stores.service import IS_ACTIVE
 from arrivage.users.models import User
 
 MAX_LISTED_STORES = 150
@@ -21,7 +24,6 @@ MAX_CLUSTERS_PER_AXIS = 14
 MAX_CITY_SPAN_DEGREES = 0.4
 MIN_SHARED_STEP_DEGREES = 0.25
 SHARED_CLUSTER_LIFETIME_SECONDS = 15
-WORLD_BOUNDS = Bounds(south=-90, west=-180, north=90, east=180)
 
 Statement = Select[*tuple[Any, ...]]
 Rows = list[dict[str, Any]]
@@ -32,7 +34,7 @@ class ViewportStatements(NamedTuple):
     stores: Statement
     restocked_stores: Statement
     clusters: Statement
-    clusters_without_restocks: Statement
+    shared_clusters: Statement
 
 
 async def get_viewport(work: UnitOfWork, viewer: User, query: ViewportQuery) -> MapViewport:
@@ -40,57 +42,52 @@ async def get_viewport(work: UnitOfWork, viewer: User, query: ViewportQuery) -> 
     if query.south > query.north or query.west > query.east:
         raise InvalidRequestError("south must not exceed north, nor west east", field="query.south")
     bounds = expand_bounds_to_grid(Bounds(query.south, query.west, query.north, query.east))
-    filters = FilterKey.from_filters(query)
-    statements = _build_statements(filters)
-    parameters: dict[str, Any] = {
-        "now": work.now,
-        "viewer_id": viewer.id,
-        "lat_step": _get_cluster_step(bounds.north - bounds.south, CELL_LATITUDE_DEGREES),
-        "lng_step": _get_cluster_step(bounds.east - bounds.west, CELL_LONGITUDE_DEGREES),
-        **bounds._asdict(),
-    }
+    filter_values = get_filter_values(query)
+    statements = _build_statements(frozenset(filter_values))
+    lat_step = _get_cluster_step(bounds.north - bounds.south, CELL_LATITUDE_DEGREES)
+    lng_step = _get_cluster_step(bounds.east - bounds.west, CELL_LONGITUDE_DEGREES)
+    parameters = {"now": work.now, "viewer_id": viewer.id, "lat_step": lat_step, "lng_step": lng_step}
+    parameters |= filter_values | bounds._asdict()
 
-    store_count = (await work.session.execute(statements.store_count, parameters)).scalar_one()
-    if store_count <= MAX_LISTED_STORES:
-        stores = await _fetch_rows(work, statements.stores, parameters)
-        return MapViewport.model_validate({"stores": stores, "clusters": []})
+    if (await work.session.execute(statements.store_count, parameters)).scalar_one() <= MAX_LISTED_STORES:
+        return _build_viewport(await fetch_dicts(work.session, statements.stores, parameters), [])
 
-    if bounds.east - bounds.west <= MAX_CITY_SPAN_DEGREES:
-        stores = await _fetch_rows(work, statements.restocked_stores, parameters)
-        if len(stores) <= MAX_LISTED_STORES:
-            clusters = await _fetch_rows(work, statements.clusters_without_restocks, parameters)
-            return MapViewport.model_validate({"stores": stores, "clusters": clusters})
+    if min(lat_step, lng_step) >= MIN_SHARED_STEP_DEGREES and not query.followed_only:
+        # A wide view reads most stores and is the same for all users, so its clusters are cached.
+        cluster_cache = _get_cluster_cache(work.now.timestamp() // SHARED_CLUSTER_LIFETIME_SECONDS)
+        key = (frozenset(query.product_types), frozenset(query.store_kinds), lat_step, lng_step)
+        if key not in cluster_cache:
+            cluster_cache[key] = await fetch_dicts(work.session, statements.shared_clusters, parameters)
+        return _build_viewport([], [row for row in cluster_cache[key] if _is_in_bounds(row, bounds)])
 
-    is_wide = min(parameters["lat_step"], parameters["lng_step"]) >= MIN_SHARED_STEP_DEGREES
-    if is_wide and not filters.followed_only:
-        clusters = [
-            cluster
-            for cluster in await _get_shared_clusters(work, filters, parameters)
-            if bounds.south <= cluster["lat"] <= bounds.north and bounds.west <= cluster["lng"] <= bounds.east
-        ]
-    else:
-        clusters = await _fetch_rows(work, statements.clusters, parameters)
-    return MapViewport.model_validate({"stores": [], "clusters": clusters})
+    clusters = await fetch_dicts(work.session, statements.clusters, parameters)
+    is_city = bounds.east - bounds.west <= MAX_CITY_SPAN_DEGREES
+    if is_city and sum(cluster["restocked_store_count"] for cluster in clusters) <= MAX_LISTED_STORES:
+        stores = await fetch_dicts(work.session, statements.restocked_stores, parameters)
+        return _build_viewport(stores, _exclude_restocked_stores(clusters))
+    return _build_viewport([], clusters)
 
 
-async def _fetch_rows(work: UnitOfWork, statement: Statement, parameters: dict[str, Any]) -> Rows:
-    result = await work.session.execute(statement, parameters)
-    names = list(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result]
+def _build_viewport(stores: Rows, clusters: Rows) -> MapViewport:
+    return MapViewport.model_validate({"stores": stores, "clusters": clusters})
 
 
-async def _get_shared_clusters(work: UnitOfWork, filters: FilterKey, parameters: dict[str, Any]) -> Rows:
-    """Every store's cluster. A wide view reads most stores and is the same for all users, so it is cached."""
-    cache = _get_cluster_cache(work.now.timestamp() // SHARED_CLUSTER_LIFETIME_SECONDS)
-    key = (filters, parameters["lat_step"], parameters["lng_step"])
-    if key not in cache:
-        statement = _build_statements(filters).clusters
-        cache[key] = await _fetch_rows(work, statement, parameters | WORLD_BOUNDS._asdict())
-    return cache[key]
+def _is_in_bounds(cluster: dict[str, Any], bounds: Bounds) -> bool:
+    return bool(
+        bounds.south <= cluster["lat"] <= bounds.north and bounds.west <= cluster["lng"] <= bounds.east
+    )
+
+
+def _exclude_restocked_stores(clusters: Rows) -> Rows:
+    return [
+        {"lat": cluster["other_lat"], "lng": cluster["other_lng"], "store_count": store_count}
+        for cluster in clusters
+        if (store_count := cluster["store_count"] - cluster["restocked_store_count"])
+    ]
 
 
 @lru_cache(maxsize=1)
-def _get_cluster_cache(_period_index: float) -> dict[tuple[FilterKey, float, float], Rows]:
+def _get_cluster_cache(_period_index: float) -> dict[Hashable, Rows]:
     """Each period gets an empty cache, which evicts the previous one."""
     return {}
 
@@ -101,33 +98,48 @@ def _get_cluster_step(span_degrees: float, cell_degrees: float) -> float:
     return math.ldexp(cell_degrees, math.ceil(math.log2(cell_count)))
 
 
-@lru_cache
-def _build_statements(filters: FilterKey) -> ViewportStatements:
-    in_stock_conditions = (IS_ACTIVE, ~RestockReport.sold_out, *build_report_conditions(filters))
-    own_reports = select(RestockReport.id).where(RestockReport.store_id == Store.id, *in_stock_conditions)
-    restock_id = own_reports.order_by(RestockReport.created_at.desc()).limit(1).scalar_subquery()
-    is_restocked = Store.id.in_(select(RestockReport.store_id).where(*in_stock_conditions))
-
-    visible_stores = select(Store.id).where(
-        IS_IN_BOUNDS, Store.status == StoreStatus.ACTIVE, *build_store_conditions(filters)
+@cache
+def _build_statements(filter_names: frozenset[str]) -> ViewportStatements:
+    reports = select(RestockReport.id).where(
+        RestockReport.store_id == Store.id,
+        IS_REPORT_ACTIVE,
+        ~RestockReport.sold_out,
+        *select_conditions(REPORT_FILTERS, filter_names),
     )
-    listed_stores = visible_stores.limit(MAX_LISTED_STORES + 1)
-    stores = listed_stores.add_columns(
-        Store.name, Store.kind, Store.lat, Store.lng, restock_id.label("restock_id")
-    )
-    clusters = visible_stores.with_only_columns(
-        # Faster than avg, which also accumulates the variance.
-        (func.sum(Store.lat) / func.count()).label("lat"),
-        (func.sum(Store.lng) / func.count()).label("lng"),
-        func.count().label("store_count"),
-    ).group_by(
-        func.floor(Store.lat / bindparam("lat_step", type_=Double)),
-        func.floor(Store.lng / bindparam("lng_step", type_=Double)),
+    restock_id = reports.order_by(RestockReport.created_at.desc()).limit(1).scalar_subquery()
+    stores = select(Store.lat, Store.lng).where(IS_ACTIVE, *select_conditions(STORE_FILTERS, filter_names))
+    # IS TRUE hides the bounds from their index, because the followed stores are fewer.
+    is_in_bounds = IS_IN_BOUNDS.is_(True) if "followed_only" in filter_names else IS_IN_BOUNDS
+    visible_stores = stores.where(is_in_bounds).limit(MAX_LISTED_STORES + 1)
+    pins = visible_stores.add_columns(Store.id, Store.name, Store.kind, restock_id.label("restock_id"))
+    points = stores.add_columns(
+        reports.exists().label("is_restocked"),
+        func.floor(Store.lat / bindparam("lat_step", type_=Double)).label("row_index"),
+        func.floor(Store.lng / bindparam("lng_step", type_=Double)).label("column_index"),
     )
     return ViewportStatements(
-        store_count=select(func.count()).select_from(listed_stores.subquery()),
-        stores=stores,
-        restocked_stores=stores.where(own_reports.exists()),
-        clusters=clusters.add_columns(func.count().filter(is_restocked).label("restocked_store_count")),
-        clusters_without_restocks=clusters.where(~own_reports.exists()),
+        store_count=select(func.count()).select_from(visible_stores.subquery()),
+        stores=pins,
+        restocked_stores=pins.where(reports.exists()),
+        clusters=_select_clusters(points.where(is_in_bounds)),
+        shared_clusters=_select_clusters(points.where(Store.lat.is_not(None))),
     )
+
+
+def _select_clusters(points: Statement) -> Statement:
+    """`other_lat` and `other_lng` are the centre of the stores that have no restock."""
+    # Inlined, the subquery would repeat `is_restocked` in each aggregate, and be sorted instead of hashed.
+    point = points.offset(0).subquery().c
+    return select(
+        _build_mean(point.lat, true()).label("lat"),
+        _build_mean(point.lng, true()).label("lng"),
+        _build_mean(point.lat, ~point.is_restocked).label("other_lat"),
+        _build_mean(point.lng, ~point.is_restocked).label("other_lng"),
+        func.count().label("store_count"),
+        func.count().filter(point.is_restocked).label("restocked_store_count"),
+    ).group_by(point.row_index, point.column_index)
+
+
+def _build_mean(column: ColumnElement[float], condition: ColumnElement[bool]) -> ColumnElement[Any]:
+    """Faster than avg, which also accumulates the variance. Null when no row meets `condition`."""
+    return func.sum(column).filter(condition) / func.count().filter(condition)

@@ -1,19 +1,16 @@
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import delete, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
 from arrivage.core.errors import NotFoundError
-from arrivage.core.pagination import Page, decode_cursor, split_page
+from arrivage.core.pagination import TIME_AND_ID_ADAPTER, Page, decode_cursor, split_page
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.safety.schemas import BlockedUser
 from arrivage.trades.collectors import lock_users
 from arrivage.trades.models import Block
 from arrivage.trades.withdrawal import cancel_open_offers
 from arrivage.users.models import User
-
-CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 async def ensure_other_user_exists(work: UnitOfWork, user: User, other_user_id: UUID) -> None:
@@ -47,7 +44,9 @@ async def list_blocked_users(
         .limit(limit + 1)
     )
     if cursor is not None:
-        statement = statement.where(tuple_(Block.created_at, User.id) < decode_cursor(cursor, CURSOR_ADAPTER))
+        statement = statement.where(
+            tuple_(Block.created_at, User.id) < decode_cursor(cursor, TIME_AND_ID_ADAPTER)
+        )
     rows = (await work.session.execute(statement)).all()
     page_rows, next_cursor = split_page(rows, limit, lambda row: (row.blocked_at, row.id))
     return Page(items=[BlockedUser.model_validate(row) for row in page_rows], next_cursor=next_cursor)

@@ -26,7 +26,7 @@ class StoreStatus(StrEnum):
 class Store(EditableRow, Base):
     __tablename__ = "stores"
     __table_args__ = (
-        Index(None, "lat", "lng"),
+        Index(None, "lat", "lng", postgresql_include=["id", "kind", "status"]),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
         CheckConstraint("num_nulls(lat, lng) = CASE WHEN kind = 'online' THEN 2 ELSE 0 END", name="position"),
         CheckConstraint("url IS NOT NULL OR NOT url_verified", name="verified_url"),

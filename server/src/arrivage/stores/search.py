@@ -3,7 +3,7 @@ from typing import NamedTuple
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA, LCSseq
-from sqlalchemy import ColumnElement, case, false, func, literal, select
+from sqlalchemy import ColumnElement, case, false, func, literal, select, true
 
 from arrivage.core.geo import Position
 from arrivage.core.text import normalize_text
@@ -67,7 +67,11 @@ def find_close_spellings(word: str, vocabulary: Collection[str]) -> dict[str, in
 def build_fuzzy_match(word: str, vocabulary: Collection[str]) -> FuzzyMatch:
     spellings = find_close_spellings(word, vocabulary)
     is_exact = build_exact_condition(word)
-    has_one_typo = build_any_word_condition(other for other, count in spellings.items() if count == 1)
+    one_typo_words = [other for other, count in spellings.items() if count == 1]
+    # Saves a regular expression per store, unless the spellings differ in their number of typos.
+    has_one_typo = (
+        true() if len(one_typo_words) == len(spellings) else build_any_word_condition(one_typo_words)
+    )
     return FuzzyMatch(
         is_exact | build_any_word_condition(spellings), case((is_exact, 0), (has_one_typo, 1), else_=2)
     )

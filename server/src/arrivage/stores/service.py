@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Integer, Select, func, select
 
+from arrivage.core.database import fetch_dicts
 from arrivage.core.errors import ConflictError, NotFoundError
 from arrivage.core.geo import Position, build_distance_km, build_radius_condition
 from arrivage.core.text import normalize_text
@@ -41,7 +42,7 @@ def select_stores_from(origin: Position) -> Select[*tuple[Any, ...]]:
 
 
 async def fetch_stores(work: UnitOfWork, statement: Select[*tuple[Any, ...]]) -> list[NearbyStore]:
-    return [NearbyStore.model_validate(row) for row in await work.session.execute(statement)]
+    return [NearbyStore.model_validate(row) for row in await fetch_dicts(work.session, statement, {})]
 
 
 async def get_store(work: UnitOfWork, store_id: UUID) -> Store:

@@ -61,13 +61,12 @@ async def list_matches(work: UnitOfWork, user: User, cursor: str | None, limit: 
     ranked_matches, next_cursor = split_page(ranking.matches, limit, lambda match: match.sort_key)
     user_ids = [match.sort_key.user_id for match in ranked_matches]
     collectors = await get_collectors(work, user, user_ids)
-    give_previews = await _fetch_previews(work, user, user_ids, Direction.GIVE)
-    receive_previews = await _fetch_previews(work, user, user_ids, Direction.RECEIVE)
+    previews = await _fetch_previews(work, user, user_ids)
     matches = [
         Match(
             collector=collectors[user_id],
-            give=MatchSide(card_count=match.give_count, preview=give_previews[user_id]),
-            receive=MatchSide(card_count=match.receive_count, preview=receive_previews[user_id]),
+            give=MatchSide(card_count=match.give_count, preview=previews[user_id, Direction.GIVE]),
+            receive=MatchSide(card_count=match.receive_count, preview=previews[user_id, Direction.RECEIVE]),
         )
         for user_id, match in zip(user_ids, ranked_matches, strict=True)
         if user_id in collectors
@@ -150,14 +149,16 @@ def _select_previews(direction: Direction) -> Select[*tuple[Any, ...]]:
 
 
 async def _fetch_previews(
-    work: UnitOfWork, user: User, collector_ids: list[UUID], direction: Direction
-) -> dict[UUID, list[TradeCopy]]:
-    result = await work.session.execute(
-        _select_previews(direction), {"user_ids": [user.id], "collector_ids": collector_ids}
-    )
-    rows = result.all()
-    cards = await get_cards(work, rows)
+    work: UnitOfWork, user: User, collector_ids: list[UUID]
+) -> dict[tuple[UUID, Direction], list[TradeCopy]]:
+    parameters = {"user_ids": [user.id], "collector_ids": collector_ids}
+    rows = [
+        (direction, row)
+        for direction in Direction
+        for row in await work.session.execute(_select_previews(direction), parameters)
+    ]
+    cards = await get_cards(work, (row for _, row in rows))
     previews = defaultdict(list)
-    for row in rows:
-        previews[row.collector_id].append(build_trade_copy(row, cards))
+    for direction, row in rows:
+        previews[row.collector_id, direction].append(build_trade_copy(row, cards))
     return previews

@@ -21,7 +21,12 @@ class Role(StrEnum):
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (
-        Index(None, "home_lat", "home_lng"),
+        Index(
+            None,
+            "home_lat",
+            "home_lng",
+            postgresql_include=["id", "birth_year", "birthday_confirmed_year", "suspended_at"],
+        ),
         CheckConstraint("email = lower(email)", name="email_lowercase"),
         CheckConstraint("email IS NOT NULL OR apple_subject IS NOT NULL", name="identity"),
         CheckConstraint(f"alert_radius_km BETWEEN 1 AND {MAX_ALERT_RADIUS_KM}", name="alert_radius"),

@@ -1,6 +1,7 @@
 """A session token is a JWT that names a session row, so deleting the row revokes it at once."""
 
 from datetime import timedelta
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
@@ -30,8 +31,12 @@ class SessionClaims(NamedTuple):
     session_id: UUID
 
 
+# Loading validates the key, which takes as long as verifying a token.
+_load_key = lru_cache(maxsize=1)(jwt.Key.load)
+
+
 def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(derive_key(settings, KEY_PURPOSE), TOKEN_ALGORITHM)
+    return _load_key(derive_key(settings, KEY_PURPOSE), TOKEN_ALGORITHM)
 
 
 def encode_token(settings: Settings, claims: SessionClaims) -> str:
