@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from arrivage.imports import service
 from arrivage.imports.models import ImportedFile
+from arrivage.imports.schemas import MAX_FILE_BYTES
 from tests.support.import_files import GENERIC_HEADER
 
 FILES = {"file": f"{GENERIC_HEADER}\n151;025/165;Pikachu;1".encode()}
@@ -38,3 +39,10 @@ async def test_unexpected_failure_in_worker_is_answered_at_once(queued_import, m
         await run_job()
 
     assert (await request).json()["code"] == "internal_error"
+
+
+async def test_oversized_file_is_refused_before_the_queue(collector, job_queue):
+    response = await collector.post("/imports", files={"file": b" " * (MAX_FILE_BYTES + 1)})
+
+    assert response.json()["code"] == "import_file_too_large"
+    assert job_queue.pending_jobs == []

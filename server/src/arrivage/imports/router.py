@@ -8,6 +8,7 @@ from arrivage.core.dependencies import Work
 from arrivage.core.rate_limits import RateLimit, consume_rate_limit
 from arrivage.core.upload_jobs import UploadQueue, run_upload_job
 from arrivage.imports import export
+from arrivage.imports.reading.table import validate_file_size
 from arrivage.imports.schemas import MAX_FILE_BYTES, CsvFile, ImportOptions, ImportPreview, ImportResult
 from arrivage.users.dependencies import CurrentUser, IdempotencyKey
 from arrivage.users.sessions import SessionClaims
@@ -24,6 +25,11 @@ UploaderSession = Annotated[SessionClaims, Depends(UploadAuthorizer(FILE_RATE_LI
 router = APIRouter(tags=["imports"], route_class=UploadRoute)
 
 
+async def read_file(file: UploadFile) -> bytes:
+    validate_file_size(file.size or 0)
+    return await file.read()
+
+
 @router.post("/imports/preview", response_model=ImportPreview, max_body_size=MAX_BODY_BYTES)
 async def preview_import(
     request: Request, claims: UploaderSession, file: UploadFile, options: Options = None
@@ -33,7 +39,7 @@ async def preview_import(
         request,
         IMPORT_QUEUE,
         "imports.preview_file",
-        await file.read(),
+        await read_file(file),
         user_id=str(claims.user_id),
         options_json=(options or ImportOptions()).model_dump_json(),
     )
@@ -52,7 +58,7 @@ async def create_import(
         request,
         IMPORT_QUEUE,
         "imports.import_file",
-        await file.read(),
+        await read_file(file),
         user_id=str(claims.user_id),
         session_id=str(claims.session_id),
         options_json=(options or ImportOptions()).model_dump_json(),

@@ -54,9 +54,13 @@ class Table(NamedTuple):
     next_lines: list[Line]
 
 
-def decode_content(content: bytes) -> str:
-    if len(content) > MAX_FILE_BYTES:
+def validate_file_size(byte_count: int) -> None:
+    if byte_count > MAX_FILE_BYTES:
         raise FileTooLargeError(f"The file exceeds {MAX_FILE_MEGABYTES} MB", max_megabytes=MAX_FILE_MEGABYTES)
+
+
+def decode_content(content: bytes) -> str:
+    validate_file_size(len(content))
     if content.startswith(WORKBOOK_SIGNATURES):
         raise WorkbookError("The file is a workbook or an archive; save or extract it as CSV")
     matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
