@@ -11,6 +11,25 @@ const executablePath =
   which.sync('chromium-browser', { nothrow: true }) ||
   undefined;
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Desktop Chromium preloads its address bar's popups for every context, which costs seconds of CPU.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's own, so these are repeated from its list.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 const screenWidth = Number(process.env.SCREEN_WIDTH || 390);
 // A narrow phone is also a short one.
 const screenHeight = screenWidth < 360 ? 640 : 844;
@@ -30,7 +49,10 @@ export default defineConfig({
     hasTouch: true,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath },
+    launchOptions: {
+      executablePath,
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },

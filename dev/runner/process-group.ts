@@ -99,11 +99,11 @@ export class ProcessGroup {
   }
 }
 
-/** Runs `start`, then stays in the foreground until Ctrl-C or until a service exits. */
+/** Runs `start`, then stays in the foreground until Ctrl-C or until a service or the parent exits. */
 export async function runInForeground(start: (group: ProcessGroup) => Promise<void>) {
   const group = new ProcessGroup((name, line) => console.log(`[${name}] ${line}`));
   const interruption = new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+    for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'disconnect']) process.on(event, resolve);
   });
   try {
     await Promise.race([interruption, start(group).then(() => group.waitForExit())]);
