@@ -1,10 +1,10 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
-import type { Action } from './banner';
 import { Divider } from './divider';
 import type { IconName } from './icon';
 import { ListRow } from './list-row';
+import type { Action } from './notice';
 import { Sheet } from './sheet';
 
 interface ActionSheetProps {

@@ -1,15 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { applyOpacity, opacities, type Tone } from '@/constants/theme';
 
-import { applyOpacity, opacities, radii, sizes, spacing, type Tone } from '@/constants/theme';
-
-import { Button } from './button';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { Notice, type Action } from './notice';
 import { Text } from './text';
-
-export interface Action {
-  label: string;
-  onPress: () => void;
-}
 
 interface BannerProps {
   title: string;
@@ -31,36 +24,22 @@ export function Banner({
     borderColor: applyOpacity(tone, opacities.badgeBorder),
   };
   return (
-    <View
+    <Notice
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, toneStyle]}
+      icon={icon}
+      tone={tone}
+      action={action}
+      style={toneStyle}
     >
-      <Icon name={icon} color={tone} />
-      <View style={styles.text}>
-        <Text variant="chip" color={tone}>
-          {title}
+      <Text variant="chip" color={tone}>
+        {title}
+      </Text>
+      {message ? (
+        <Text variant="caption" color="textSecondary">
+          {message}
         </Text>
-        {message ? (
-          <Text variant="caption" color="textSecondary">
-            {message}
-          </Text>
-        ) : null}
-      </View>
-      {action && <Button variant="text" {...action} style={styles.action} />}
-    </View>
+      ) : null}
+    </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.panelGap,
-    paddingHorizontal: spacing.panelPadding,
-    borderRadius: radii.panel,
-    borderWidth: sizes.border,
-  },
-  text: { flex: 1, paddingVertical: spacing.sm },
-  action: { maxWidth: '40%', paddingHorizontal: 0 },
-});

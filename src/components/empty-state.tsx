@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
 import { Illustration, type IllustrationName } from './artwork/illustration';
-import type { Action } from './banner';
 import { Button } from './button';
 import type { IconName } from './icon';
+import type { Action } from './notice';
 import { Text } from './text';
 
 interface EmptyStateProps {
@@ -18,6 +18,10 @@ interface EmptyStateProps {
   compact?: boolean;
 }
 
+// A page that does not scroll must fit the message and its buttons first.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 520;
+const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 700;
+
 export function EmptyState({
   illustration,
   title,
@@ -26,9 +30,14 @@ export function EmptyState({
   secondaryAction,
   compact = false,
 }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const scaledHeight = height / fontScale;
+  const isLarge = !compact && scaledHeight >= MIN_HEIGHT_FOR_LARGE_ILLUSTRATION;
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} height={compact ? 108 : 172} />
+      {scaledHeight >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+        <Illustration name={illustration} height={isLarge ? 172 : 108} />
+      )}
       <Text variant={compact ? 'price' : 'sectionTitle'} role="heading" align="center">
         {title}
       </Text>

@@ -27,6 +27,8 @@ function HeaderTitle({
   overline,
   variant,
 }: HeaderProps & { variant: 'screenTitle' | 'sectionTitle' }) {
+  // A tab's title is one word, which must shrink instead of breaking.
+  const isTabTitle = variant === 'screenTitle';
   return (
     <View style={styles.title}>
       {overline ? (
@@ -34,7 +36,12 @@ function HeaderTitle({
           {overline}
         </Text>
       ) : null}
-      <Text variant={variant} role="heading" numberOfLines={2}>
+      <Text
+        variant={variant}
+        role="heading"
+        numberOfLines={isTabTitle ? 1 : 2}
+        adjustsFontSizeToFit={isTabTitle}
+      >
         {title}
       </Text>
     </View>

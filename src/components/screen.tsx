@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
+import { useToastClearance } from '@/hooks/use-toast-clearance';
 
 import { PageGlow } from './artwork/page-glow';
 import { RefreshControl } from './refresh-control';
@@ -35,6 +36,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isInTabs = useContext(IsInTabsContext);
+  const footerLayout = useToastClearance(Boolean(footer));
   const bottomInset = isInTabs ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
   const contentStyle = [styles.content, padded && styles.gutters];
@@ -65,7 +67,10 @@ export function Screen({
         </View>
       )}
       {footer ? (
-        <View style={[styles.footer, styles.gutters, { paddingBottom: bottomInset + spacing.sm }]}>
+        <View
+          onLayout={footerLayout.onLayout}
+          style={[styles.footer, styles.gutters, { marginBottom: bottomInset }]}
+        >
           {footer}
         </View>
       ) : null}
@@ -79,5 +84,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.panelGap, paddingBottom: spacing.panelGap },
   content: { flexGrow: 1, gap: spacing.panelGap },
   fixedContent: { flex: 1 },
-  footer: { gap: spacing.xs, paddingTop: spacing.panelGap },
+  footer: { gap: spacing.xs, paddingTop: spacing.panelGap, paddingBottom: spacing.sm },
 });

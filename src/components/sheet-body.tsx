@@ -1,10 +1,11 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useLayoutEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+import { useToastClearance } from '@/hooks/use-toast-clearance';
 
 const SetFooterContext = createContext<((footer: ReactNode) => void) | null>(null);
 
@@ -28,14 +29,15 @@ export function SheetBody({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const [footer, setFooter] = useState<ReactNode>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const footerLayout = useToastClearance(Boolean(footer));
 
   // The library sizes a sheet by its scrolling content, so the footer overlaps a padding there.
-  const reservedHeight = insets.bottom + (footer ? footerHeight : 0);
-  // With the keyboard open it overlaps nothing, so that the focused field scrolls clear of it.
-  const overlapStyle = !isKeyboardOpen && {
-    marginTop: -reservedHeight,
-    paddingBottom: insets.bottom,
+  const reservedHeight = insets.bottom + footerLayout.height;
+  const placement = {
+    // With the keyboard open it overlaps nothing, so that the focused field scrolls clear of it.
+    marginTop: isKeyboardOpen ? 0 : -reservedHeight,
+    // The library raises a sheet by the keyboard's height, which on Android excludes this inset.
+    paddingBottom: isKeyboardOpen && Platform.OS === 'ios' ? 0 : insets.bottom,
   };
 
   return (
@@ -46,11 +48,8 @@ export function SheetBody({ children }: { children: ReactNode }) {
         </View>
       </BottomSheetScrollView>
       {footer ? (
-        <View style={[styles.footerBackground, overlapStyle]}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footer}
-          >
+        <View testID="sheet-footer" style={[styles.footerBackground, placement]}>
+          <View onLayout={footerLayout.onLayout} style={styles.footer}>
             {footer}
           </View>
         </View>

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { durationsMs } from '@/constants/motion';
 import { colors, radii, sizes } from '@/constants/theme';
 
 import { ListRow } from './list-row';
@@ -12,8 +14,15 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
+const THUMB_TRAVEL = 18;
+
 /** The whole row is the switch, so that its text is part of the touch target. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durationsMs.short }) },
+    ],
+  }));
   return (
     <ListRow
       {...rowProps}
@@ -22,7 +31,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.checkedTrack]}>
-          <View style={[styles.thumb, value && styles.checkedThumb]} />
+          <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbPosition]} />
         </View>
       }
     />
@@ -40,5 +49,5 @@ const styles = StyleSheet.create({
   },
   checkedTrack: { borderColor: colors.accent, backgroundColor: colors.accent },
   thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: colors.textMuted },
-  checkedThumb: { alignSelf: 'flex-end', backgroundColor: colors.background },
+  checkedThumb: { backgroundColor: colors.background },
 });

@@ -16,7 +16,8 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
 // Display sizes are already large, and the tab bar has a fixed width.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   totalValue: 1.3,
-  screenTitle: 1.3,
+  screenTitle: 1.15,
+  sectionTitle: 1.5,
   tabLabel: 1.15,
 };
 

@@ -1,20 +1,20 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { applyOpacity, colors, opacities, radii, sizes, spacing } from '@/constants/theme';
+import { transitions } from '@/constants/motion';
+import { applyOpacity, colors, opacities, spacing } from '@/constants/theme';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { hideToast, useToastStore } from '@/stores/toast-store';
 
-import { Button } from './button';
-import { Icon } from './icon';
+import { Notice } from './notice';
 import { Text } from './text';
 
 const SHORT_DURATION_MS = 4_000;
 const LONG_DURATION_MS = 8_000;
-// Clears the tab bar with its raised button, and a pinned footer.
-const BOTTOM_OFFSET = 88;
+// With its raised button.
+const TAB_BAR_HEIGHT = 80;
 
 const ICONS = { success: 'checkmark-circle', warning: 'time', danger: 'alert-circle' } as const;
 
@@ -23,6 +23,9 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const toast = useToastStore((state) => state.toast);
+  const clearance = useToastStore(({ footers }) =>
+    Math.max(TAB_BAR_HEIGHT, ...footers.map(({ height }) => height)),
+  );
 
   useEffect(() => {
     if (!toast) return;
@@ -34,24 +37,26 @@ export function ToastHost() {
 
   if (!toast) return null;
   const { message, tone = 'success', action } = toast;
-  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
+  const bottom = Math.max(insets.bottom, keyboardHeight) + clearance + spacing.xs;
   const borderColor = applyOpacity(tone, opacities.selectedBorder);
+  const closingAction = action && {
+    label: action.label,
+    onPress() {
+      hideToast();
+      action.onPress();
+    },
+  };
   return (
-    <Animated.View entering={FadeIn} style={[styles.host, { bottom }]}>
-      <View role="status" style={[styles.toast, { borderColor }, !action && styles.passive]}>
-        <Icon name={ICONS[tone]} color={tone} />
-        <Text style={styles.message}>{message}</Text>
-        {action && (
-          <Button
-            variant="text"
-            label={action.label}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
+    <Animated.View testID="toast" entering={transitions.fadeIn} style={[styles.host, { bottom }]}>
+      <Notice
+        role="status"
+        icon={ICONS[tone]}
+        tone={tone}
+        action={closingAction}
+        style={[styles.toast, { borderColor }, !action && styles.passive]}
+      >
+        <Text>{message}</Text>
+      </Notice>
     </Animated.View>
   );
 }
@@ -63,15 +68,6 @@ const styles = StyleSheet.create({
     right: spacing.gutter,
     pointerEvents: 'box-none',
   },
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.panelGap,
-    paddingHorizontal: spacing.panelPadding,
-    borderRadius: radii.panel,
-    borderWidth: sizes.border,
-    backgroundColor: colors.surfaceRaised,
-  },
+  toast: { backgroundColor: colors.surfaceRaised },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.panelPadding },
 });

@@ -6,7 +6,23 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The mounted pinned footers, which a toast must not cover. */
+  footers: { height: number }[];
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, footers: [] }));
+
+/** Returns the function that unregisters the footer. */
+export function registerFooter(height: number): () => void {
+  const footer = { height };
+  useToastStore.setState(({ footers }) => ({ footers: [...footers, footer] }));
+  return () =>
+    useToastStore.setState(({ footers }) => ({
+      footers: footers.filter((other) => other !== footer),
+    }));
+}
 
 /** Shows `toast` in place of the current one. */
 export function showToast(toast: Toast): void {

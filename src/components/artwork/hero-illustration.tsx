@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 
@@ -7,7 +8,7 @@ import { Illustration, type IllustrationName } from './illustration';
 
 interface HeroIllustrationProps {
   name: IllustrationName;
-  /** The height that the rest of the screen needs, in points. */
+  /** The height that the rest of the screen needs at the default text size, in points. */
   reservedHeight: number;
   /** Positioned over the illustration. */
   children?: ReactNode;
@@ -18,7 +19,10 @@ const MAX_HEIGHT = 272;
 
 /** Fills the spare height at the top of a screen, and gives way to the keyboard or a small phone. */
 export function HeroIllustration({ name, reservedHeight, children }: HeroIllustrationProps) {
-  const spareHeight = useWindowDimensions().height - useKeyboardHeight() - reservedHeight;
+  const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const coveredHeight = insets.top + Math.max(insets.bottom, useKeyboardHeight());
+  const spareHeight = height - coveredHeight - reservedHeight * fontScale;
   if (spareHeight < MIN_HEIGHT) return null;
   return (
     <View aria-hidden style={styles.hero}>
