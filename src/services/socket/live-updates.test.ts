@@ -24,3 +24,14 @@ test('a catch-up that outlives its account ends silently', async () => {
 test('any other failure of a catch-up is not hidden', async () => {
   await expect(runCatchUp(() => Promise.reject(new Error('defect')))).rejects.toThrow('defect');
 });
+
+test('a pushed event of an unknown type is ignored', async () => {
+  const onReceive = jest.fn();
+  const handleEvent = jest.fn();
+  const adapters = createTestAdapters({ pushGateway: { onReceive } });
+  startLiveUpdates(await openTestAccount([], { adapters }), [{ handleEvent }]);
+
+  onReceive.mock.lastCall[0]({ type: 'from:newer-server' });
+
+  expect(handleEvent).not.toHaveBeenCalled();
+});

@@ -25,9 +25,11 @@ export function startLiveUpdates(account: Account, features: Feature[]): () => v
     features.forEach((feature) => runHandler(() => feature.handleEvent?.(event, account)));
   }
 
-  const stopPush = adapters.pushGateway.onReceive((event) =>
-    dispatchEvent(zServerEvent.parse(event)),
-  );
+  const stopPush = adapters.pushGateway.onReceive((payload) => {
+    // A newer server can send event types that this version does not know.
+    const { data: event } = zServerEvent.safeParse(payload);
+    if (event) dispatchEvent(event);
+  });
   const stopSocket = startLiveSocket({
     createWebSocket: () => new WebSocket(resolveApiUrl('/socket').replace(/^http/, 'ws')),
     token,
