@@ -17,7 +17,7 @@ test('the name, area and language are saved on the server', async ({ createUser,
   await clickButton(page, 'Enregistrer');
   await expect(page.getByRole('dialog')).toBeHidden();
   await clickButton(page, 'Langue, Français');
-  await clickButton(page, 'English');
+  await page.getByRole('radio', { name: 'English' }).click();
 
   await expect(page.getByText('Around Lille')).toBeVisible();
   await expect

@@ -138,9 +138,6 @@ export function HomePicker({ canUseGeolocation, value, onChange }: HomePickerPro
           }}
         />
       )}
-      {value && (
-        <Banner tone="success" icon="location" title={value.name} message={t('home.blurred')} />
-      )}
       {places.length > 1 && (
         <ChipGroup
           accessibilityLabel={t('home.place')}

@@ -21,7 +21,7 @@ export function NotificationsStep({ isMinor, onNext, onBack }: NotificationsStep
     <StepLayout
       step="notifications"
       onBack={onBack}
-      illustration={<HeroIllustration name="inbox" reservedHeight={isMinor ? 630 : 540} />}
+      illustration={<HeroIllustration name="inbox" reservedHeight={isMinor ? 580 : 490} />}
       footer={
         <>
           <Button

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { LanguageButton } from '@/components/language-button';
@@ -19,6 +19,7 @@ interface StepLayoutProps {
   children: ReactNode;
   footer: ReactNode;
   onBack?: () => void;
+  scrollRef?: Ref<ScrollView>;
 }
 
 export function StepLayout({
@@ -28,6 +29,7 @@ export function StepLayout({
   children,
   footer,
   onBack,
+  scrollRef,
 }: StepLayoutProps) {
   const { t } = useTranslation(['onboarding', 'common']);
   const stepIndex = STEPS.indexOf(step);
@@ -58,7 +60,7 @@ export function StepLayout({
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
       {illustration}
       <PageIntro overline={t(`${step}.overline`)} title={t(`${step}.title`)} message={message} />
       {children}

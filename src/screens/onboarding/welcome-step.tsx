@@ -23,12 +23,31 @@ export function WelcomeStep({ onNext, onSkip }: { onNext: () => void; onSkip: ()
     <StepLayout
       step="welcome"
       illustration={
-        <HeroIllustration name="restocks" reservedHeight={590}>
+        <HeroIllustration name="restocks" reservedHeight={560}>
           <Badge tone="success" icon="location" label={t('welcome.example')} style={styles.badge} />
         </HeroIllustration>
       }
       footer={
         <>
+          <View style={styles.consent}>
+            <Text variant="caption" align="center">
+              {t('welcome.consent')}
+            </Text>
+            <Row gap="md" justify="center">
+              {LEGAL_DOCUMENTS.map((document) => (
+                <Touchable
+                  key={document}
+                  accessibilityLabel={t(`legal.${document}.title`)}
+                  onPress={() => setOpenDocument(document)}
+                  style={styles.link}
+                >
+                  <Text variant="caption" color="textSecondary" style={styles.linkText}>
+                    {t(`legal.${document}.title`)}
+                  </Text>
+                </Touchable>
+              ))}
+            </Row>
+          </View>
           <Button label={t('welcome.start')} onPress={onNext} />
           <Button variant="text" label={t('welcome.skip')} onPress={onSkip} />
         </>
@@ -37,25 +56,6 @@ export function WelcomeStep({ onNext, onSkip }: { onNext: () => void; onSkip: ()
       <BenefitRow icon="notifications-outline" text={t('welcome.alerts')} />
       <BenefitRow icon="shield-checkmark-outline" text={t('welcome.privacy')} />
       <BenefitRow icon="people-outline" text={t('welcome.independence')} />
-      <View style={styles.consent}>
-        <Text variant="caption" align="center">
-          {t('welcome.consent')}
-        </Text>
-        <Row gap="md" justify="center">
-          {LEGAL_DOCUMENTS.map((document) => (
-            <Touchable
-              key={document}
-              accessibilityLabel={t(`legal.${document}.title`)}
-              onPress={() => setOpenDocument(document)}
-              style={styles.link}
-            >
-              <Text variant="caption" color="textSecondary" style={styles.linkText}>
-                {t(`legal.${document}.title`)}
-              </Text>
-            </Touchable>
-          ))}
-        </Row>
-      </View>
       <LegalSheet document={openDocument} onClose={() => setOpenDocument(null)} />
     </StepLayout>
   );
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  consent: { marginTop: 'auto', marginBottom: -spacing.sm, paddingTop: spacing.xs },
+  consent: { marginBottom: -spacing.xxs },
   link: { flexShrink: 1, justifyContent: 'center' },
   linkText: { textDecorationLine: 'underline' },
 });

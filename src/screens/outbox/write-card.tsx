@@ -66,7 +66,7 @@ export function WriteCard({ write }: { write: StoredWrite }) {
       {write.failure && (
         <>
           <Text color="danger">{getErrorMessage(write.failure)}</Text>
-          <Row>
+          <Row wrap>
             <Button grow variant="secondary" label={t('discard.action')} onPress={discardWrite} />
             <Button grow label={t('common:actions.retry')} onPress={() => outbox.retry(write.id)} />
           </Row>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
 import { HomePicker, type HomeChoice } from '@/components/home/home-picker';
+import { HomeSummary } from '@/components/home/home-summary';
 import { SheetFooter } from '@/components/sheet-body';
 import { Text } from '@/components/text';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -24,6 +25,7 @@ export function HomeForm({ canUseGeolocation, onSaved }: HomeFormProps) {
       <Text color="textSecondary">{t('home.message')}</Text>
       <HomePicker canUseGeolocation={canUseGeolocation} value={choice} onChange={setChoice} />
       <SheetFooter>
+        <HomeSummary choice={choice} />
         <FieldError message={mutation.error && getErrorMessage(mutation.error)} />
         <Button
           label={t('common:actions.save')}

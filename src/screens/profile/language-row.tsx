@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Language } from '@/api';
 import { zLanguage } from '@/api/zod.gen';
-import { ActionSheet } from '@/components/action-sheet';
+import { CheckMark } from '@/components/checkbox';
 import { ListRow } from '@/components/list-row';
+import { RowGroup } from '@/components/row-group';
+import { Sheet } from '@/components/sheet';
 import { useAccount } from '@/services/account/account-context';
 import { languageWrite } from '@/services/profile/profile-feature';
 import { setLanguage, useLanguageStore } from '@/stores/language-store';
@@ -14,8 +16,10 @@ export function LanguageRow() {
   const { outbox } = useAccount();
   const currentLanguage = useLanguageStore((state) => state.language);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const closeSheet = () => setIsMenuVisible(false);
 
   function selectLanguage(language: Language) {
+    closeSheet();
     setLanguage(language);
     void outbox.enqueue(languageWrite, { language });
   }
@@ -28,16 +32,20 @@ export function LanguageRow() {
         value={t(`common:languages.${currentLanguage}`)}
         onPress={() => setIsMenuVisible(true)}
       />
-      <ActionSheet
-        visible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
-        title={t('rows.language')}
-        actions={zLanguage.options.map((language) => ({
-          icon: language === currentLanguage ? 'radio-button-on' : 'radio-button-off',
-          label: t(`common:languages.${language}`),
-          onPress: () => selectLanguage(language),
-        }))}
-      />
+      <Sheet visible={isMenuVisible} onClose={closeSheet} title={t('rows.language')}>
+        <RowGroup>
+          {zLanguage.options.map((language) => (
+            <ListRow
+              key={language}
+              role="radio"
+              aria-checked={language === currentLanguage}
+              title={t(`common:languages.${language}`)}
+              trailing={<CheckMark checked={language === currentLanguage} />}
+              onPress={() => selectLanguage(language)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
     </>
   );
 }

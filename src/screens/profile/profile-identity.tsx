@@ -26,7 +26,7 @@ export function ProfileIdentity({ user }: { user: Profile }) {
         onPress={() => setEditedField('name')}
         style={styles.nameButton}
       >
-        <Text variant="screenTitle" align="center" numberOfLines={2} style={styles.name}>
+        <Text variant="screenTitle" align="center" style={styles.name}>
           {user.displayName}
         </Text>
         <Icon name="create-outline" size="sm" color="accent" />

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Panel } from '@/components/panel';
 import { Text } from '@/components/text';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import {
   useCodeRequest,
@@ -106,5 +106,6 @@ export function CodeStep({ email, onResolved, onBack }: CodeStepProps) {
 }
 
 const styles = StyleSheet.create({
-  countdown: { paddingVertical: spacing.sm },
+  // As tall as the button that replaces it.
+  countdown: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
 });

@@ -64,7 +64,10 @@ export function EmailStep({ initialEmail, notice, onCodeSent, onResolved }: Emai
               autoCorrect={false}
               returnKeyType="send"
               value={field.state.value}
-              onChangeText={field.handleChange}
+              onChangeText={(text) => {
+                field.handleChange(text);
+                if (isAddressRefused) codeRequest.reset();
+              }}
               onSubmitEditing={submitForm}
               error={isAddressRefused ? t('email.invalid') : field.state.meta.errors[0]}
             />

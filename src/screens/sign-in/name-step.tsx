@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Panel } from '@/components/panel';
 import { TextField } from '@/components/text-field';
+import { useErrorMessage } from '@/hooks/use-error-message';
 import { isValidDisplayName, MAX_DISPLAY_NAME_LENGTH } from '@/lib/display-name';
 import { useRegistration, type PendingRegistration } from '@/services/auth/auth-mutations';
 import type { OnboardingAnswers } from '@/stores/onboarding-store';
@@ -30,7 +31,9 @@ const ANSWER_ERROR_CODES = [
 
 export function NameStep({ registration, answers, onRestart, onAnswersRefused }: NameStepProps) {
   const { t } = useTranslation('signIn');
+  const getErrorMessage = useErrorMessage();
   const mutation = useRegistration();
+  const isNameRefused = isRefusal(mutation.error) && mutation.error.code === 'objectionable_text';
   const { registrationToken, suggestedName } = registration;
   const form = useForm({
     defaultValues: { displayName: suggestedName },
@@ -58,7 +61,7 @@ export function NameStep({ registration, answers, onRestart, onAnswersRefused }:
       message={t('name.message')}
       onBack={() => onRestart(null)}
     >
-      <RequestError error={mutation.error} onRetry={submitForm} />
+      {!isNameRefused && <RequestError error={mutation.error} onRetry={submitForm} />}
       <Panel tone="accent">
         <form.Field
           name="displayName"
@@ -76,9 +79,12 @@ export function NameStep({ registration, answers, onRestart, onAnswersRefused }:
               returnKeyType="done"
               maxLength={MAX_DISPLAY_NAME_LENGTH}
               value={field.state.value}
-              onChangeText={field.handleChange}
+              onChangeText={(text) => {
+                field.handleChange(text);
+                if (isNameRefused) mutation.reset();
+              }}
               onSubmitEditing={submitForm}
-              error={field.state.meta.errors[0]}
+              error={isNameRefused ? getErrorMessage(mutation.error) : field.state.meta.errors[0]}
             />
           )}
         </form.Field>

@@ -40,7 +40,7 @@ export function SignInLayout({
   );
   return (
     <Screen header={header}>
-      <HeroIllustration name={illustration} reservedHeight={630} />
+      <HeroIllustration name={illustration} reservedHeight={580} />
       <PageIntro overline={t('appName')} title={title} message={message} />
       {children}
       <Text variant="caption" align="center" style={styles.footnote}>
