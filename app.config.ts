@@ -61,6 +61,8 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
+      // Android tints a themed icon from the alpha channel.
+      monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
     intentFilters: [
@@ -75,6 +77,9 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_WIFI_STATE',
+      // expo-secure-store links androidx.biometric, which the session's entry does not use.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [

@@ -10,6 +10,16 @@ import { ProcessGroup, ROOT_DIRECTORY } from './process-group';
 
 const PLATFORMS = ['ios', 'android'];
 const RELEASE_ENV = { API_URL: 'https://api.example.com', EXPO_OFFLINE: '1', CI: '1' };
+// Gradle adds those of the libraries' own manifests, such as CAMERA and POST_NOTIFICATIONS.
+const ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+const IOS_PERMISSIONS = ['NSCamera', 'NSLocationWhenInUse', 'NSPhotoLibrary'];
 
 const group = new ProcessGroup((name, line) => console.log(`[${name}] ${line}`));
 
@@ -51,18 +61,30 @@ async function checkNativeProjects(directory: string): Promise<void> {
   assert.match(manifest, /android\.intent\.action\.SEND"/);
   assert.match(manifest, /android:mimeType="text\/csv"/);
   assert.match(manifest, /android:scheme="content"/);
-  assert.doesNotMatch(manifest, /ACCESS_BACKGROUND_LOCATION|RECORD_AUDIO"\/>/);
+  assert.match(manifest, /android:scheme="arrivage"/);
+  assert.match(manifest, /default_notification_icon/);
+  const permissions = [...manifest.matchAll(/permission\.(\w+)"(?! tools:node="remove")/g)];
+  assert.deepEqual(
+    permissions.map(([, name]) => name),
+    ANDROID_PERMISSIONS,
+  );
   assert.match(readText('ios/expo-sharing-extension/Info.plist'), /SupportsFileWithMaxCount/);
   const infoPlist = readText('ios/Arrivage/Info.plist');
   assert.match(infoPlist, /public\.comma-separated-values-text/);
-  assert.doesNotMatch(infoPlist, /NSMicrophone|NSLocationAlways/);
+  assert.match(infoPlist, /<string>arrivage<\/string>/);
+  const translations = ['fr', 'en'].map((language) =>
+    readText(`ios/Arrivage/Supporting/${language}.lproj/InfoPlist.strings`),
+  );
+  for (const text of [infoPlist, ...translations]) {
+    assert.deepEqual(text.match(/NS\w+(?=UsageDescription)/g)?.sort(), IOS_PERMISSIONS);
+  }
 }
 
 async function checkRelease(): Promise<void> {
   await checkBundles(path.join(ROOT_DIRECTORY, 'dist'));
   const directory = mkdtempSync(path.join(tmpdir(), 'arrivage-prebuild-'));
   await checkNativeProjects(directory).finally(() => rmSync(directory, { recursive: true }));
-  console.log('The bundles hold no development code, and both platforms accept shared CSV files.');
+  console.log('The bundles hold no development code, and the native projects are as expected.');
 }
 
 void checkRelease();
