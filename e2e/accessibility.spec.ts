@@ -2,9 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { findAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { GENERIC_HEADER, KNOWN_LINES, pickFile, UNKNOWN_SET_LINE } from './support/import-files';
 import { getRestockCards } from './support/restocks';
+import { scanPhoto, SINGLE_PHOTO } from './support/scan';
 
-test.use({ viewport: { width: 320, height: 640 } });
+test.use({ viewport: { width: 320, height: 640 }, fontScale: 1.3 });
 
 /** `loadedText` appears only with the screen's data, so that a skeleton cannot pass. */
 async function expectAccessibleScreen(page: Page, loadedText: string | RegExp) {
@@ -52,7 +54,7 @@ test('alert and store screens are accessible at 320 points', async ({ getTestLog
 
   await clickControl(page, 'Retour');
   await visitScreen(page, /un magasin ou un produit$/, 'Magasins suivis');
-  await visitScreen(page, /^Jouets Bellecour/, /^Dernier relevé/);
+  await visitScreen(page, /^Jouets Bellecour/, /\d\srelevé/);
   await visitScreen(page, /^ETB Évolutions Prismatiques, Conseillé/, 'Envoyer le prix');
 });
 
@@ -80,6 +82,26 @@ test('trade and profile screens are accessible at 320 points', async ({
   await visitScreenAndReturn(page, /^Offre avec Camille/, 'Échange terminé');
   await visitScreen(page, 'Profil', 'Se déconnecter');
   await visitScreen(page, /^Mes alertes/, 'Heures calmes');
+});
+
+test('scan results and the import preview are accessible at 320 points', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser(), '/scan');
+  await scanPhoto(page, SINGLE_PHOTO);
+  await expectAccessibleScreen(page, /cartes? trouvées?/);
+
+  await page.goto('/import');
+  await pickFile(page, [GENERIC_HEADER, UNKNOWN_SET_LINE, ...KNOWN_LINES]);
+  await expectAccessibleScreen(page, /^Importer \d/);
+});
+
+test('moderation screens are accessible at 320 points', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('moderator'), '/moderation');
+  await visitScreen(page, /^Corrections/, 'Refuser');
+  await visitScreen(page, /^Abus/, 'Sanctionner');
+  await visitScreen(page, 'Sanctionner', 'Appliquer la sanction');
 });
 
 test('onboarding and sign-in are accessible at 320 points', async ({ openApp }) => {

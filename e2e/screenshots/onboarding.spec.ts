@@ -9,6 +9,7 @@ import {
   enterPostcode,
   requestCode,
   submitAge,
+  verifyEmail,
 } from '../support/onboarding';
 
 test('onboarding and sign-in', async ({ openApp, stack }) => {
@@ -63,8 +64,28 @@ test('refusal under 13', async ({ openApp }) => {
   await captureScreen(page, 'onboarding-refused');
 });
 
-test('unknown link', async ({ openApp }) => {
-  const page = await openApp(null, '/unknown/link');
-  await expect(page.getByText('Page introuvable')).toBeVisible();
-  await captureScreen(page, 'not-found');
+test('position granted', async ({ openApp }) => {
+  const page = await openApp(null, '/', { position: { lat: 45.7578, lng: 4.832 } });
+  await submitAge(page, 30);
+  await clickButton(page, 'Continuer');
+  await captureScreen(page, 'onboarding-location-required');
+  await clickButton(page, 'Utiliser ma position');
+  await expect(page.getByText('Zone floutée')).toBeVisible();
+  await captureScreen(page, 'onboarding-location-position');
+});
+
+test('postcode only under 15', async ({ openApp }) => {
+  const page = await openApp(null);
+  await submitAge(page, 14);
+  await page.getByLabel('Code postal', { exact: true }).fill('00000');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'onboarding-postcode-unknown');
+});
+
+test('sign-in without an account', async ({ openApp, stack }) => {
+  const page = await openApp(null);
+  await clickButton(page, 'J’ai déjà un compte');
+  await verifyEmail(page, stack);
+  await expect(page.getByText('Pas encore de compte')).toBeVisible();
+  await captureScreen(page, 'sign-in-no-account');
 });

@@ -14,13 +14,13 @@ import { ROOT_DIRECTORY } from '../../dev/runner/process-group';
 import { findAccessibilityViolations } from './accessibility';
 
 const OFFLINE_KEY = 'dev.offline';
-const DEFAULT_FONT_SCALE = Number(process.env.FONT_SCALE || 1);
+export const DEFAULT_FONT_SCALE = Number(process.env.FONT_SCALE || 1);
 
 export interface DeviceOptions {
   notificationPermission?: 'granted' | 'denied' | 'undetermined';
   pushAvailability?: 'available' | 'unavailable';
   cameraPermission?: 'granted' | 'denied';
-  /** The system's text size. Defaults to `FONT_SCALE`, or 1. */
+  /** The system's text size. */
   fontScale?: number;
   /** Grants the location permission, at this position. */
   position?: { lat: number; lng: number };
@@ -38,7 +38,7 @@ export async function prepareDevice(
     [NOTIFICATION_PERMISSION_KEY]: options.notificationPermission ?? 'granted',
     [PUSH_AVAILABILITY_KEY]: options.pushAvailability ?? 'available',
     [CAMERA_PERMISSION_KEY]: options.cameraPermission ?? 'granted',
-    [FONT_SCALE_KEY]: String(options.fontScale ?? DEFAULT_FONT_SCALE),
+    [FONT_SCALE_KEY]: String(options.fontScale ?? 1),
     ...options.storage,
   });
   await context.addInitScript(

@@ -2,7 +2,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 
 import { SESSION_STORAGE_KEY } from '../../dev/browser-controls';
 
-import { prepareDevice, type DeviceOptions } from './device';
+import { DEFAULT_FONT_SCALE, prepareDevice, type DeviceOptions } from './device';
 import type { Stack, TestLogin } from './stack';
 import { createApi, registerUser, type Api, type Credentials, type NewUser } from './users';
 
@@ -12,6 +12,8 @@ export interface TestUser extends Credentials {
 
 interface Fixtures {
   stack: Stack;
+  /** The system's text size on every device of the test. */
+  fontScale: number;
   /** Registers a user through the API. */
   createUser(overrides?: NewUser): Promise<TestUser>;
   /** A user of the sample data. Every test shares it, so change nothing that it owns. */
@@ -28,13 +30,15 @@ export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
   stack: ({}, provide) => provide(JSON.parse(process.env.E2E_STACK ?? '')),
 
+  fontScale: [DEFAULT_FONT_SCALE, { option: true }],
+
   createUser: ({ stack }, provide) =>
     provide(async (overrides = {}) => attachApi(stack, await registerUser(stack, overrides))),
 
   getTestLogin: ({ stack }, provide) =>
     provide((login) => attachApi(stack, stack.testLogins[login])),
 
-  openApp: async ({ browser, stack }, provide) => {
+  openApp: async ({ browser, stack, fontScale }, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: string[] = [];
 
@@ -51,7 +55,7 @@ export const test = base.extend<Fixtures>({
           userId: user.profile.id,
         });
       }
-      await prepareDevice(context, stack.apiUrl, { ...options, storage });
+      await prepareDevice(context, stack.apiUrl, { fontScale, ...options, storage });
       const page = await context.newPage();
       await page.goto(path);
       return page;
