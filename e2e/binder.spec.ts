@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { ItemChange } from '@/api/types.gen';
 
-import { setOffline } from './support/device';
+import { answerConfirmation, setOffline } from './support/device';
 import { expect, test, type TestUser } from './support/fixtures';
 
 const PHOENIX = { id: 'demo1-001', name: 'Phénix de l’aube' };
@@ -85,7 +85,7 @@ test('a set offers its duplicates and wants its missing cards', async ({ createU
   await addCopies(user, PHOENIX.id, 3);
   const page = await openApp(user, '/sets/demo1');
 
-  await pressButton(page, 'Proposer mes 2 doubles à l’échange');
+  await pressButton(page, 'Proposer mes 2 doubles');
   await pressButton(page, 'Ajouter 39 manquantes aux recherchées');
 
   await expect(async () => {
@@ -95,6 +95,27 @@ test('a set offers its duplicates and wants its missing cards', async ({ createU
       { quantity: 3, tradeQuantity: 2 },
     ]);
   }).toPass();
+});
+
+test('a set is completed from its checklist, which clears its wants', async ({
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser(IN_GENEVA);
+  await user.api.applyBinderChanges({ body: { wants: [{ cardId: CRYSTAL.id, terms: {} }] } });
+  const page = await openApp(user, '/sets/demo1');
+
+  await pressButton(page, 'Cocher mes cartes');
+  await page.getByRole('checkbox', { name: 'Toutes' }).click();
+  await page.getByRole('checkbox', { name: `${PHOENIX.name}, 001` }).click();
+  await pressButton(page, 'Ajouter 39 cartes');
+  await page.getByRole('tab', { name: 'Manquantes' }).click();
+  await pressButton(page, `Ajouter ${PHOENIX.name}`);
+
+  await expect(page.getByRole('heading', { name: 'Série complète' })).toBeVisible();
+  await expect
+    .poll(async () => (await user.api.getBinderPage()).entries)
+    .toMatchObject(Array(40).fill({ items: [{ quantity: 1 }], want: null }));
 });
 
 test('a set that was opened can be added from and searched offline', async ({
@@ -112,6 +133,22 @@ test('a set that was opened can be added from and searched offline', async ({
   await page.getByRole('searchbox').fill('papilon lagon');
 
   await expect(page.getByRole('button', { name: `Ajouter ${BUTTERFLY.name}` })).toBeVisible();
+});
+
+test('a typed grade is not dropped without a question', async ({ createUser, openApp }) => {
+  const user = await createUser();
+  const page = await openApp(user, `/cards/${PHOENIX.id}`);
+  await pressButton(page, 'Ajouter un exemplaire');
+  await page.getByRole('textbox', { name: /^Gradation/ }).fill('PSA 10');
+
+  const question = answerConfirmation(page, false);
+  await pressButton(page, 'Fermer');
+  await question;
+  await pressButton(page, 'Ajouter au classeur');
+
+  await expect
+    .poll(async () => (await user.api.getBinderPage()).entries)
+    .toMatchObject([{ items: [{ grade: 'PSA 10' }] }]);
 });
 
 test('a want keeps its maximum price, after an invalid one is refused', async ({

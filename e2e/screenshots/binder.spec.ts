@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/onboarding';
 
 async function closeSheet(page: Page) {
   await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
@@ -86,4 +87,55 @@ test('new binder', async ({ createUser, openApp }) => {
   await page.goto('/binder');
   await expect(page.getByText('Valeur indicative')).toBeVisible();
   await captureScreen(page, 'binder-offline');
+});
+
+test('set completion', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/sets/demo1');
+  await expect(page.getByText('0 carte sur 40')).toBeVisible();
+  await captureScreen(page, 'set-not-started');
+
+  await clickButton(page, 'Cocher mes cartes');
+  await page.getByRole('checkbox', { name: /^Commune/ }).click();
+  await captureScreen(page, 'set-checklist');
+  await page.getByRole('button', { name: /^Ajouter en/ }).click();
+  await captureScreen(page, 'add-defaults');
+  await closeSheet(page);
+
+  await page.getByRole('checkbox', { name: 'Toutes' }).click();
+  await clickButton(page, 'Ajouter 40 cartes');
+  await expect(page.getByText('Série complète')).toBeVisible();
+  await captureScreen(page, 'set-complete');
+});
+
+test('binder failures', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/cards/unknown');
+  await expect(page.getByText('Page introuvable')).toBeVisible();
+  await captureScreen(page, 'card-not-found');
+
+  await page.route(
+    '**/sets/*',
+    (route) => route.request().isNavigationRequest() && route.fallback(),
+  );
+  await page.goto('/sets/demo2');
+  await expect(page.getByRole('heading', { name: 'Série' })).toBeVisible();
+  await captureScreen(page, 'set-loading');
+
+  const refusal = { code: 'binder_card_unknown', message: '', details: {} };
+  await page.route('**/binder/changes', (route) => route.fulfill({ status: 422, json: refusal }));
+  await page.goto('/cards/add');
+  await page.getByRole('searchbox').fill('zzzz');
+  await expect(page.getByText('Aucune carte trouvée')).toBeVisible();
+  await captureScreen(page, 'add-no-results');
+  await page.getByRole('searchbox').fill('phenix aube horizons');
+  await clickButton(page, 'Ajouter Phénix de l’aube');
+  await expect(page.getByText('1 modification refusée')).toBeVisible();
+  await captureScreen(page, 'add-refused');
+
+  await setOffline(page, true);
+  await page.getByRole('searchbox').fill('carpe');
+  await expect(page.getByText('Recherche limitée')).toBeVisible();
+  await captureScreen(page, 'add-offline');
+  await page.goto('/binder?view=sets');
+  await expect(page.getByText('Vous êtes hors ligne')).toBeVisible();
+  await captureScreen(page, 'binder-sets-offline');
 });

@@ -1,4 +1,4 @@
-import type { CardSummary, OwnedItem, VariantSummary } from '@/api';
+import type { CardSummary, OwnedItem, SetSummary, VariantSummary } from '@/api';
 
 export function buildVariant(
   key: string,
@@ -28,6 +28,21 @@ export function buildCard(fields: Partial<CardSummary> = {}): CardSummary {
     thumbnailPath: null,
     variants: [buildVariant('normal', '0.18'), buildVariant('reverse', '1.04')],
     ...fields,
+  };
+}
+
+export function buildSet(): SetSummary {
+  return {
+    id: 'sv03.5',
+    nameFr: '151',
+    nameEn: '151',
+    seriesId: 'sv',
+    seriesNameFr: 'Écarlate et Violet',
+    seriesNameEn: 'Scarlet & Violet',
+    abbreviation: 'MEW',
+    officialCardCount: 165,
+    cardCount: 207,
+    releaseDate: '2023-09-22',
   };
 }
 

@@ -11,6 +11,7 @@ import { Text } from '../text';
 
 import { CardRow } from './card-row';
 import { CardSearchResults } from './card-search-results';
+import { memoizeRow } from './memoize-row';
 
 interface CardPickerProps {
   onSelect: (card: CardSummary) => void;
@@ -19,18 +20,26 @@ interface CardPickerProps {
   suggestions?: readonly CardSummary[];
 }
 
-function CardPicker({ onSelect, initialQuery = '', suggestions = [] }: CardPickerProps) {
-  const { t } = useTranslation('binder');
+const PickerRow = memoizeRow(function PickerRow({
+  card,
+  onSelect,
+}: { card: CardSummary } & Pick<CardPickerProps, 'onSelect'>) {
   const { formatMoney } = useFormat();
-  const [query, setQuery] = useState(initialQuery);
-
-  const renderCard = (card: CardSummary) => (
+  return (
     <CardRow
-      key={card.id}
       card={card}
       onPress={() => onSelect(card)}
       trailing={<Text variant="price">{formatMoney(getDefaultVariant(card).valueEur)}</Text>}
     />
+  );
+});
+
+function CardPicker({ onSelect, initialQuery = '', suggestions = [] }: CardPickerProps) {
+  const { t } = useTranslation('binder');
+  const [query, setQuery] = useState(initialQuery);
+
+  const renderCard = (card: CardSummary) => (
+    <PickerRow key={card.id} card={card} onSelect={onSelect} />
   );
 
   return (

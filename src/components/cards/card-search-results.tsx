@@ -1,8 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CardSummary } from '@/api';
+import { opacities } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useCardSearch } from '@/services/cards/card-queries';
@@ -21,7 +22,7 @@ interface CardSearchResultsProps {
 export function CardSearchResults({ query, renderCard }: CardSearchResultsProps) {
   const { t } = useTranslation(['binder', 'common']);
   const isOnline = useIsOnline();
-  const { cards, isLocal, refetch } = useCardSearch(useDebouncedValue(query.trim()));
+  const { cards, isLocal, isOutdated, refetch } = useCardSearch(useDebouncedValue(query.trim()));
 
   if (query.trim() === '') {
     return (
@@ -33,7 +34,7 @@ export function CardSearchResults({ query, renderCard }: CardSearchResultsProps)
       />
     );
   }
-  if (!cards) return <ListSkeleton />;
+  if (!cards || (isOutdated && cards.length === 0)) return <ListSkeleton />;
 
   const retryAction = { label: t('common:actions.retry'), onPress: () => void refetch() };
   return (
@@ -54,7 +55,7 @@ export function CardSearchResults({ query, renderCard }: CardSearchResultsProps)
           message={t('search.emptyMessage')}
         />
       ) : (
-        <View>
+        <View aria-busy={isOutdated} style={isOutdated && styles.outdated}>
           {cards.map((card, index) => (
             <Fragment key={card.id}>
               {index > 0 && <Divider />}
@@ -66,3 +67,7 @@ export function CardSearchResults({ query, renderCard }: CardSearchResultsProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  outdated: { opacity: opacities.disabled },
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CardSummary } from '@/api';
 import { CardRow } from '@/components/cards/card-row';
 import { Sheet } from '@/components/sheet';
-import { getDefaultAttributes } from '@/services/binder/binder-edits';
+import { buildItemEdit, getDefaultAttributes } from '@/services/binder/binder-edits';
 
 import { CopyForm } from './copy-form';
 import { useBinderActions } from './use-binder-actions';
@@ -36,7 +36,7 @@ export function AddCopySheet({ card, onClose, children }: AddCopySheetProps) {
           submitLabel={t('add.submit')}
           onSubmit={(attributes, count) => {
             onClose();
-            addCopies(card, attributes, count);
+            void addCopies([buildItemEdit(card, attributes, count)]);
           }}
         />
       )}

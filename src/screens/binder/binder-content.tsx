@@ -73,6 +73,7 @@ export function BinderContent({ binder, view, ...listProps }: BinderContentProps
     [lines],
   );
   const totalName = view === 'wants' && lines.wants.length > 0 ? 'wants' : 'owned';
+  const hasGradedValue = lines[totalName].some(({ item, value }) => item?.grade && value);
 
   const options = BINDER_VIEWS.map((value) => {
     const label = t(`views.${value}`);
@@ -85,7 +86,11 @@ export function BinderContent({ binder, view, ...listProps }: BinderContentProps
       <SyncBanner />
       {listProps.query === null && totals[totalName].cardCount > 0 && (
         <>
-          <TotalValuePanel title={t(`value.${totalName}`)} total={totals[totalName]} />
+          <TotalValuePanel
+            title={t(`value.${totalName}`)}
+            total={totals[totalName]}
+            note={hasGradedValue ? t('value.ungradedTotal') : undefined}
+          />
           <AddButtons view={view} />
         </>
       )}

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { ActionSheet } from '@/components/action-sheet';
 import { TabHeader } from '@/components/header';
@@ -11,6 +11,7 @@ import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { CardGridSkeleton } from '@/components/skeleton';
+import { colors, sizes } from '@/constants/theme';
 import { useBinder } from '@/services/binder/binder-hooks';
 import { countFilters, NO_FILTERS, type SortOrder } from '@/services/binder/binder-lines';
 import { useExportBinder } from '@/services/imports/use-export-binder';
@@ -71,7 +72,14 @@ export function BinderScreen() {
                 onPress={() => setQuery(query === null ? '' : null)}
               />
             )}
-            {hasCards && (
+            {exportBinder.isPending && (
+              <ActivityIndicator
+                aria-label={t('actions.export')}
+                color={colors.accent}
+                style={styles.exportIndicator}
+              />
+            )}
+            {hasCards && !exportBinder.isPending && (
               <IconButton
                 icon="ellipsis-horizontal"
                 accessibilityLabel={t('common:actions.more')}
@@ -136,5 +144,6 @@ export function BinderScreen() {
 }
 
 const styles = StyleSheet.create({
+  exportIndicator: { width: sizes.touchTarget },
   searchField: { flex: 1 },
 });

@@ -13,8 +13,8 @@ interface CardGridProps<Item> {
   renderItem: (item: Item, width: number) => ReactNode;
   /** Scrolls with the items. */
   header: ReactNode;
-  emptyState: ReactElement;
-  onRefresh: () => Promise<unknown>;
+  emptyState?: ReactElement;
+  onRefresh?: () => Promise<unknown>;
   columnCount?: number;
 }
 
@@ -40,7 +40,7 @@ export function CardGrid<Item>({
       ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
       // By default the list follows a visible item to its new index after a sort or a search.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<RefreshControl onRefresh={onRefresh} />}
+      refreshControl={onRefresh && <RefreshControl onRefresh={onRefresh} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       indicatorStyle="white"

@@ -1,9 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CardSummary } from '@/api';
 import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
 import { CardImage } from '@/components/cards/card-image';
 import { useCardText } from '@/components/cards/use-card-text';
 import { StackHeader } from '@/components/header';
@@ -20,8 +22,9 @@ import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useBinder } from '@/services/binder/binder-hooks';
 import { useCard } from '@/services/cards/card-queries';
-import { formatCardNumber } from '@/services/cards/card-text';
+import { formatCardNumber, getRarity } from '@/services/cards/card-text';
 
+import { AddCopySheet } from './add-copy-sheet';
 import { CardValuePanel } from './card-value-panel';
 import { CopiesPanel } from './copies-panel';
 import { SyncBanner } from './sync-banner';
@@ -39,7 +42,7 @@ function CardHero({ card, illustrator, isPending }: CardHeroProps) {
   const { t } = useTranslation('binder');
   const { language } = useFormat();
   const isOnline = useIsOnline();
-  const rarity = language === 'fr' ? card.rarityFr : card.rarityEn;
+  const rarity = getRarity(card, language);
   return (
     <View style={styles.hero}>
       <CardImage card={card} width={IMAGE_WIDTH} />
@@ -64,6 +67,7 @@ export function CardScreen() {
   const cardQuery = useCard(id);
   const held = useBinder().data?.get(id);
   const { data: loadedCard, detail } = cardQuery;
+  const [isAdding, setIsAdding] = useState(false);
   const items = held?.items ?? [];
   const header = (
     <StackHeader
@@ -71,9 +75,17 @@ export function CardScreen() {
       title={loadedCard ? getName(loadedCard) : t('card.title')}
     />
   );
+  const footer = loadedCard && (
+    <Button
+      variant={items.length === 0 ? 'primary' : 'secondary'}
+      icon="add"
+      label={t('card.addCopy')}
+      onPress={() => setIsAdding(true)}
+    />
+  );
 
   return (
-    <Screen header={header} onRefresh={cardQuery.refetch}>
+    <Screen header={header} footer={footer} onRefresh={cardQuery.refetch}>
       <QueryView hideStaleBanner query={cardQuery}>
         {(card) => (
           <>
@@ -97,6 +109,7 @@ export function CardScreen() {
                 }
               />
             </RowGroup>
+            <AddCopySheet card={isAdding ? card : null} onClose={() => setIsAdding(false)} />
           </>
         )}
       </QueryView>

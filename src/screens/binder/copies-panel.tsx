@@ -19,7 +19,6 @@ import { useEditBinder } from '@/services/binder/binder-hooks';
 import { getCardValue } from '@/services/cards/card-values';
 import { useCurrentUser } from '@/services/users/current-user';
 
-import { AddCopySheet } from './add-copy-sheet';
 import { CopyForm } from './copy-form';
 import { StepperRow } from './stepper-row';
 import { useBinderActions } from './use-binder-actions';
@@ -88,7 +87,6 @@ export function CopiesPanel({ card, items }: { card: CardSummary; items: OwnedIt
   const { t } = useTranslation(['binder', 'common']);
   const editBinder = useEditBinder();
   const { removeCopies } = useBinderActions();
-  const [isAdding, setIsAdding] = useState(false);
   const [editedKey, setEditedKey] = useState<string | null>(null);
   const editedItem = items.find((item) => getAttributesKey(item) === editedKey);
   const closeEditor = () => setEditedKey(null);
@@ -106,14 +104,6 @@ export function CopiesPanel({ card, items }: { card: CardSummary; items: OwnedIt
           />
         </Fragment>
       ))}
-      <Button
-        variant={items.length === 0 ? 'primary' : 'secondary'}
-        icon="add"
-        label={t('card.addCopy')}
-        onPress={() => setIsAdding(true)}
-      />
-
-      <AddCopySheet card={isAdding ? card : null} onClose={() => setIsAdding(false)} />
       <Sheet visible={editedItem !== undefined} onClose={closeEditor} title={t('card.editCopy')}>
         {editedItem && (
           <Fragment key={editedKey}>

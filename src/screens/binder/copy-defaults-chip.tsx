@@ -6,6 +6,7 @@ import { ConditionField, LanguageField } from '@/components/cards/copy-attribute
 import { useCardText } from '@/components/cards/use-card-text';
 import { Chip } from '@/components/chip';
 import { Sheet } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { useCopyDefaultsStore } from '@/stores/copy-defaults-store';
 
 /** Shows and changes the condition and language of the copies that are added in one tap. */
@@ -31,7 +32,9 @@ export function CopyDefaultsChip() {
           value={defaults.language}
           onChange={(language) => useCopyDefaultsStore.setState({ language })}
         />
-        <Button label={t('common:actions.confirm')} onPress={closeSheet} />
+        <SheetFooter>
+          <Button label={t('common:actions.confirm')} onPress={closeSheet} />
+        </SheetFooter>
       </Sheet>
     </>
   );

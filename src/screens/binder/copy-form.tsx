@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { CardSummary } from '@/api';
 import { Button } from '@/components/button';
 import { CopyAttributesEditor } from '@/components/cards/copy-attributes-editor';
+import { useCloseConfirmation } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { TextField } from '@/components/text-field';
 import type { CopyAttributes } from '@/services/binder/binder';
 
@@ -34,6 +36,7 @@ export function CopyForm({
   const [chosenCount, setChosenCount] = useState(maxCount ?? 1);
   // Another device can remove copies while this form is open.
   const count = Math.min(chosenCount, maxCount ?? Infinity);
+  useCloseConfirmation(attributes.grade !== initialAttributes.grade);
   return (
     <>
       <CopyAttributesEditor card={card} value={attributes} onChange={setAttributes} />
@@ -56,7 +59,9 @@ export function CopyForm({
           onChange={setChosenCount}
         />
       )}
-      <Button label={submitLabel} onPress={() => onSubmit(attributes, count)} />
+      <SheetFooter>
+        <Button label={submitLabel} onPress={() => onSubmit(attributes, count)} />
+      </SheetFooter>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '@/components/button';
 import { CONDITION_OPTIONS, useLanguageOptions } from '@/components/cards/copy-attributes-editor';
 import { ChipGroup } from '@/components/chip-group';
 import { Sheet } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { Text } from '@/components/text';
 import {
   LINE_TRAITS,
@@ -71,7 +72,9 @@ export function FiltersSheet({
           />
         </>
       )}
-      <Button label={t('filters.apply')} onPress={sheetProps.onClose} />
+      <SheetFooter>
+        <Button label={t('filters.apply')} onPress={sheetProps.onClose} />
+      </SheetFooter>
     </Sheet>
   );
 }

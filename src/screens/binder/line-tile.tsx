@@ -1,12 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
+import { memoizeRow } from '@/components/cards/memoize-row';
 import { useCardText } from '@/components/cards/use-card-text';
 import type { BinderLine } from '@/services/binder/binder-lines';
 import { getDefaultVariant } from '@/services/cards/card-values';
 
 import { CardTile } from './card-tile';
 
-export function LineTile({ line, width }: { line: BinderLine; width: number }) {
+interface LineTileProps {
+  line: BinderLine;
+  width: number;
+}
+
+export const LineTile = memoizeRow(function LineTile({ line, width }: LineTileProps) {
   const { t } = useTranslation('binder');
   const { formatAttributes, getVariantLabel } = useCardText();
   const { item, value } = line;
@@ -23,17 +29,16 @@ export function LineTile({ line, width }: { line: BinderLine; width: number }) {
       />
     );
   }
+  const variantLabel =
+    item.variant !== getDefaultVariant(card).key && getVariantLabel(card, item.variant);
   return (
     <CardTile
       {...tileProps}
-      caption={formatAttributes(item)}
-      tag={
-        item.variant === getDefaultVariant(card).key
-          ? undefined
-          : getVariantLabel(card, item.variant)
-      }
+      // A grade is too long to share the caption's line with the value.
+      caption={item.grade ? t(`languageCodes.${item.language}`) : formatAttributes(item)}
+      tag={[item.grade, variantLabel].filter(Boolean).join(' · ')}
       quantity={item.quantity}
       isForTrade={item.tradeQuantity > 0}
     />
   );
-}
+});

@@ -22,15 +22,9 @@ interface QuickActionProps {
 export function QuickAddButtons({ card, held }: QuickActionProps) {
   const { t } = useTranslation('binder');
   const name = useCardText().getName(card);
-  const editBinder = useEditBinder();
-  const { removeCopies } = useBinderActions();
+  const { addCopies, removeCopies } = useBinderActions();
   const attributes = { ...getDefaultAttributes(card), ...useCopyDefaultsStore() };
   const item = held && findItem(held.items, attributes);
-
-  function addCopy() {
-    void selectionAsync();
-    void editBinder({ items: [buildItemEdit(card, attributes)] });
-  }
 
   return (
     <Row gap="xxs">
@@ -46,7 +40,7 @@ export function QuickAddButtons({ card, held }: QuickActionProps) {
         variant={item ? 'primary' : 'outlined'}
         icon="add"
         accessibilityLabel={t('add.addCard', { name })}
-        onPress={addCopy}
+        onPress={() => addCopies([buildItemEdit(card, attributes)], { isQuiet: true })}
       />
     </Row>
   );

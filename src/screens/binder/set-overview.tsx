@@ -10,50 +10,37 @@ import { ProgressRing } from '@/components/progress';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { useFormat } from '@/hooks/use-format';
-import { buildDuplicateEdits } from '@/services/binder/binder-edits';
 import type { SetCompletion } from '@/services/binder/set-completion';
-import { useCurrentUser } from '@/services/users/current-user';
 
-import { countOfferedCopies, useBinderActions } from './use-binder-actions';
+import { CompleteSetPanel } from './complete-set-panel';
+import { useBinderActions } from './use-binder-actions';
 import { useValueText } from './use-value-text';
 
-export function SetOverview({
-  cardSet,
-  completion,
-}: {
+interface SetOverviewProps {
   cardSet: SetSummary;
   completion: SetCompletion;
-}) {
+  onOpenChecklist: () => void;
+}
+
+function ProgressPanels({ cardSet, completion }: Omit<SetOverviewProps, 'onOpenChecklist'>) {
   const { t } = useTranslation('binder');
   const { formatMoney, formatDate } = useFormat();
-  const { formatSource } = useValueText();
   const { getName } = useCardText();
-  const { isMinor } = useCurrentUser();
-  const { addWants, offerDuplicates } = useBinderActions();
-  const { heldCards, ownedCards, missingCards, unwantedCards, ownedValue, cost } = completion;
-  const duplicateCount = isMinor ? 0 : countOfferedCopies(buildDuplicateEdits(heldCards));
-  const isComplete = missingCards.length === 0;
-  const tone = isComplete ? 'success' : 'accent';
-  const valueDate = cost.date ?? ownedValue.date;
-  const unvaluedCount = cost.cardCount - cost.valuedCount;
-  const notes = [
-    valueDate && t('set.valueNote', { source: formatSource(valueDate) }),
-    unvaluedCount > 0 && t('set.unvaluedNote', { count: unvaluedCount }),
-  ];
-
+  const { ownedCards, missingCards, ownedValue, cost } = completion;
   return (
     <>
-      <Panel tone={tone}>
+      <Panel tone="accent">
         <Row gap="md">
           <ProgressRing
             accessibilityLabel={t('set.completion', { name: getName(cardSet) })}
             value={ownedCards.length}
             max={cardSet.cardCount}
-            tone={tone}
           />
           <View style={styles.text}>
-            <Text variant="overline" color={tone}>
-              {t(isComplete ? 'set.complete' : 'set.inProgress')}
+            <Text variant="overline">
+              {ownedCards.length > 0
+                ? t('set.remaining', { count: missingCards.length })
+                : t('set.notStarted')}
             </Text>
             <Text variant="sectionTitle">
               {t('set.progress', { count: ownedCards.length, total: cardSet.cardCount })}
@@ -66,26 +53,48 @@ export function SetOverview({
       </Panel>
       <MetricStrip
         metrics={[
-          { label: t('set.ownedValue'), value: formatMoney(ownedValue.cents) },
-          { label: t('set.cost'), value: formatMoney(isComplete ? 0 : cost.cents), tone },
+          {
+            label: t('set.ownedValue'),
+            value: formatMoney(ownedCards.length > 0 ? ownedValue.cents : 0),
+          },
+          { label: t('set.cost'), value: formatMoney(cost.cents), tone: 'accent' },
         ]}
       />
+    </>
+  );
+}
+
+export function SetOverview({ cardSet, completion, onOpenChecklist }: SetOverviewProps) {
+  const { t } = useTranslation('binder');
+  const { formatSource } = useValueText();
+  const { addWants } = useBinderActions();
+  const { ownedCards, unwantedCards, ownedValue, cost, isComplete } = completion;
+  const valueDate = cost.date ?? ownedValue.date;
+  const unvaluedCount = cost.cardCount - cost.valuedCount;
+  const notes = [
+    valueDate && t('set.valueNote', { source: formatSource(valueDate) }),
+    unvaluedCount > 0 && t('set.unvaluedNote', { count: unvaluedCount }),
+  ];
+
+  return (
+    <>
+      {isComplete ? (
+        <CompleteSetPanel cards={ownedCards} total={ownedValue} />
+      ) : (
+        <ProgressPanels cardSet={cardSet} completion={completion} />
+      )}
       <Text variant="caption" align="center">
         {notes.filter(Boolean).join('\n')}
       </Text>
+      {!isComplete && (
+        <Button icon="checkmark-done" label={t('checklist.title')} onPress={onOpenChecklist} />
+      )}
       {unwantedCards.length > 0 && (
         <Button
+          variant="secondary"
           icon="heart-outline"
           label={t('set.wantMissing', { count: unwantedCards.length })}
           onPress={() => addWants(unwantedCards)}
-        />
-      )}
-      {duplicateCount > 0 && (
-        <Button
-          variant="secondary"
-          icon="swap-horizontal"
-          label={t('set.offerDuplicates', { count: duplicateCount })}
-          onPress={() => offerDuplicates(heldCards)}
         />
       )}
     </>

@@ -74,7 +74,10 @@ export function SetsView({ binder, header, query }: SetsViewProps) {
   const setsQuery = useSets();
   const ownedCounts = useMemo(() => countOwnedCardsBySet(binder), [binder]);
   const sets = (setsQuery.data ?? []).filter((cardSet) => matchesQuery(cardSet, query));
-  const startedSets = sets.filter(({ id }) => ownedCounts.has(id));
+  const getOwnedShare = ({ id, cardCount }: SetSummary) => (ownedCounts.get(id) ?? 0) / cardCount;
+  const startedSets = sets
+    .filter(({ id }) => ownedCounts.has(id))
+    .sort((first, second) => getOwnedShare(second) - getOwnedShare(first));
   const otherSets = sets.filter(({ id }) => !ownedCounts.has(id));
 
   function getSectionTitle(cardSet: SetSummary): string | null {

@@ -8,6 +8,13 @@ import { useBinderSync } from '@/services/binder/binder-hooks';
 import { binderWrite } from '@/services/binder/binder-write';
 import { useQueuedWrites } from '@/services/outbox/outbox-hooks';
 
+export function RefusedEditsBanner() {
+  const { t } = useTranslation('binder');
+  const count = useQueuedWrites(binderWrite).filter((write) => write.failure).length;
+  const action = { label: t('sync.review'), onPress: () => router.push('/outbox') };
+  return count > 0 && <Banner tone="danger" title={t('sync.failed', { count })} action={action} />;
+}
+
 /** Renders only while the binder on this device may differ from the server's. */
 export function SyncBanner() {
   const { t } = useTranslation(['binder', 'common']);
@@ -15,14 +22,8 @@ export function SyncBanner() {
   const isOnline = useIsOnline();
   const { error, refetch } = useBinderSync();
   const writes = useQueuedWrites(binderWrite);
-  const failedCount = writes.filter((write) => write.failure).length;
 
-  if (failedCount > 0) {
-    const action = { label: t('sync.review'), onPress: () => router.push('/outbox') };
-    return (
-      <Banner tone="danger" title={t('sync.failed', { count: failedCount })} action={action} />
-    );
-  }
+  if (writes.some((write) => write.failure)) return <RefusedEditsBanner />;
   if (isOnline && !error) return null;
 
   const statusMessage = isOnline ? getErrorMessage(error) : t('sync.offlineMessage');

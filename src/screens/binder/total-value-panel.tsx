@@ -1,33 +1,26 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { Panel } from '@/components/panel';
 import { Text } from '@/components/text';
-import { colors, opacities, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import type { ValueTotal } from '@/services/cards/card-values';
 
+import { PanelRings } from './panel-rings';
 import { useValueText } from './use-value-text';
 
-const RING_RADII = [104, 144];
+interface TotalValuePanelProps {
+  title: string;
+  total: ValueTotal;
+  note?: string;
+}
 
-export function TotalValuePanel({ title, total }: { title: string; total: ValueTotal }) {
+export function TotalValuePanel({ title, total, note }: TotalValuePanelProps) {
   const { formatMoney } = useFormat();
   const { formatCoverage } = useValueText();
   return (
     <Panel tone="accent" style={styles.panel}>
-      <Svg aria-hidden width="100%" height="100%" fill="none" style={StyleSheet.absoluteFill}>
-        {RING_RADII.map((radius) => (
-          <Circle
-            key={radius}
-            cx="50%"
-            cy="50%"
-            r={radius}
-            stroke={colors.accent}
-            strokeOpacity={opacities.fill}
-          />
-        ))}
-      </Svg>
+      <PanelRings />
       <Text variant="overline" role="heading" align="center">
         {title}
       </Text>
@@ -35,7 +28,7 @@ export function TotalValuePanel({ title, total }: { title: string; total: ValueT
         {formatMoney(total.cents)}
       </Text>
       <Text variant="caption" align="center" style={styles.caption}>
-        {formatCoverage(total)}
+        {[formatCoverage(total), note].filter(Boolean).join('\n')}
       </Text>
     </Panel>
   );

@@ -1,4 +1,4 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import type { CardSummary, OwnedItem, Want } from '@/api';
@@ -6,13 +6,11 @@ import { useCardText } from '@/components/cards/use-card-text';
 import type { BinderEdits, HeldCard, ItemEdit } from '@/services/binder/binder';
 import {
   buildDuplicateEdits,
-  buildItemEdit,
   buildRemovalEdit,
   buildWantEdit,
-  getDefaultAttributes,
   invertItemEdit,
 } from '@/services/binder/binder-edits';
-import { useEditBinder } from '@/services/binder/binder-hooks';
+import { useAddItems, useEditBinder } from '@/services/binder/binder-hooks';
 import { showToast } from '@/stores/toast-store';
 
 export function countOfferedCopies(edits: ItemEdit[]): number {
@@ -24,13 +22,9 @@ export function useBinderActions() {
   const { t } = useTranslation(['binder', 'common']);
   const { getName } = useCardText();
   const editBinder = useEditBinder();
+  const addItems = useAddItems();
 
-  async function applyEdits(
-    message: string,
-    edits: Partial<BinderEdits>,
-    inverse: Partial<BinderEdits>,
-  ) {
-    if (!(await editBinder(edits))) return;
+  function showUndoToast(message: string, inverse: Partial<BinderEdits>) {
     void impactAsync(ImpactFeedbackStyle.Light);
     showToast({
       message,
@@ -38,14 +32,33 @@ export function useBinderActions() {
     });
   }
 
+  async function applyEdits(
+    message: string,
+    edits: Partial<BinderEdits>,
+    inverse: Partial<BinderEdits>,
+  ) {
+    if (await editBinder(edits)) showUndoToast(message, inverse);
+  }
+
   function applyItemEdits(message: string, items: ItemEdit[]) {
     void applyEdits(message, { items }, { items: items.map(invertItemEdit) });
   }
 
   return {
-    addCopies(card: CardSummary, attributes = getDefaultAttributes(card), count = 1) {
-      const message = t('toasts.added', { name: getName(card) });
-      applyItemEdits(message, [buildItemEdit(card, attributes, count)]);
+    /** Resolves to whether `items` were stored. With `isQuiet`, only a removed want shows a toast. */
+    async addCopies(items: ItemEdit[], { isQuiet = false } = {}): Promise<boolean> {
+      const wants = await addItems(items);
+      if (!wants) return false;
+      const messages = [
+        t('toasts.added', { count: items.length, name: items[0] && getName(items[0].card) }),
+        wants.length > 0 && t('toasts.satisfied', { count: wants.length }),
+      ];
+      if (isQuiet && wants.length === 0) void selectionAsync();
+      else {
+        const inverse = { items: items.map(invertItemEdit), wants };
+        showUndoToast(messages.filter(Boolean).join('\n'), inverse);
+      }
+      return true;
     },
 
     removeCopies(card: CardSummary, item: OwnedItem, count: number) {

@@ -8,7 +8,8 @@ import { ChipGroup } from '@/components/chip-group';
 import { ListRow } from '@/components/list-row';
 import { PriceField } from '@/components/price-field';
 import { RowGroup } from '@/components/row-group';
-import { Sheet } from '@/components/sheet';
+import { Sheet, useCloseConfirmation } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
 import { useFormat } from '@/hooks/use-format';
@@ -26,10 +27,12 @@ function WantForm({ want, onSubmit }: { want: Want; onSubmit: (terms: WantTerms)
   const { formatMoneyInput } = useFormat();
   const languageOptions = useLanguageOptions();
   const [language, setLanguage] = useState(want.language);
-  const [priceText, setPriceText] = useState(
-    want.maxPriceEur ? formatMoneyInput(convertDecimalToCents(want.maxPriceEur)) : '',
-  );
+  const savedPriceText = want.maxPriceEur
+    ? formatMoneyInput(convertDecimalToCents(want.maxPriceEur))
+    : '';
+  const [priceText, setPriceText] = useState(savedPriceText);
   const [priceError, setPriceError] = useState<string | null>(null);
+  useCloseConfirmation(priceText !== savedPriceText);
 
   function submitForm() {
     if (priceText.trim() === '') return onSubmit({ language, maxPriceEur: null });
@@ -60,7 +63,9 @@ function WantForm({ want, onSubmit }: { want: Want; onSubmit: (terms: WantTerms)
         value={language}
         onChange={setLanguage}
       />
-      <Button label={t('common:actions.save')} onPress={submitForm} />
+      <SheetFooter>
+        <Button label={t('common:actions.save')} onPress={submitForm} />
+      </SheetFooter>
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   buildMoveEdit,
   buildRemovalEdit,
   invertItemEdit,
+  listSatisfiedWants,
 } from './binder-edits';
 
 const card = buildCard();
@@ -96,4 +97,18 @@ describe('offering duplicates', () => {
   test('leaves graded copies out', () => {
     expect(offerDuplicates(buildItem({ grade: 'PSA 10', quantity: 2 }))).toEqual([]);
   });
+});
+
+test.each([
+  [null, 1],
+  ['fr', 1],
+  ['en', 0],
+])('two French copies satisfy a want of language %s %i time', (language, expectedCount) => {
+  const terms = { language, maxPriceEur: '5.00' };
+  const binder = new Map([
+    [card.id, { card, items: [], want: { ...terms, addedOn: '2027-01-10' } }],
+  ]);
+  const edits = ['NM', 'EX'].map((condition) => buildItemEdit(card, buildItem({ condition })));
+
+  expect(listSatisfiedWants(binder, edits)).toEqual(Array(expectedCount).fill({ card, terms }));
 });

@@ -2,7 +2,7 @@ import type { CardSummary, OwnedItem } from '@/api';
 import { getDefaultVariant } from '@/services/cards/card-values';
 import { useCopyDefaultsStore } from '@/stores/copy-defaults-store';
 
-import type { CopyAttributes, HeldCard, ItemEdit, WantEdit, WantTerms } from './binder';
+import type { Binder, CopyAttributes, HeldCard, ItemEdit, WantEdit, WantTerms } from './binder';
 
 const ANY_TERMS: WantTerms = { language: null, maxPriceEur: null };
 
@@ -44,6 +44,18 @@ export function buildMoveEdit(
   const { variant, condition, language, grade } = item;
   const source = { variant, condition, language, grade };
   return { ...buildItemEdit(card, attributes, count), source };
+}
+
+/** Returns the wants of `binder`, with their current terms, that the added `items` satisfy. */
+export function listSatisfiedWants(binder: Binder, items: ItemEdit[]): WantEdit[] {
+  const wantsByCardId = new Map<string, WantEdit>();
+  for (const { card, attributes } of items) {
+    const want = binder.get(card.id)?.want;
+    if (want && (want.language === null || want.language === attributes.language)) {
+      wantsByCardId.set(card.id, buildWantEdit(card, want));
+    }
+  }
+  return [...wantsByCardId.values()];
 }
 
 const CONDITION_RANKS = { NM: 0, EX: 1, GD: 2, PL: 3, PO: 4 };

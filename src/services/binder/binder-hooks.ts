@@ -6,10 +6,12 @@ import { useAccount } from '@/services/account/account-context';
 import { useOutboxState } from '@/services/outbox/outbox-hooks';
 import { showToast } from '@/stores/toast-store';
 
-import { buildBinder, type BinderEdits } from './binder';
+import { buildBinder, type BinderEdits, type ItemEdit, type WantEdit } from './binder';
+import { buildWantEdit, listSatisfiedWants } from './binder-edits';
 import { createEntriesQuery } from './binder-entries';
 import { createSyncQuery } from './binder-sync';
 import { enqueueEdits, isPendingBinderWrite } from './binder-write';
+import { readBinder } from './read-binder';
 
 /** Pulls on mount, focus and reconnection. */
 export function useBinderSync() {
@@ -50,4 +52,18 @@ export function useEditBinder() {
     },
     [outbox],
   );
+}
+
+/**
+ * The returned function adds `items` and removes the wants that they satisfy. It resolves to those
+ * wants, or to null if the edits were not stored.
+ */
+export function useAddItems() {
+  const account = useAccount();
+  const editBinder = useEditBinder();
+  return async (items: ItemEdit[]): Promise<WantEdit[] | null> => {
+    const satisfiedWants = listSatisfiedWants(await readBinder(account), items);
+    const wants = satisfiedWants.map(({ card }) => buildWantEdit(card, null));
+    return (await editBinder({ items, wants })) ? satisfiedWants : null;
+  };
 }

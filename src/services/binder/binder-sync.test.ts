@@ -5,12 +5,12 @@ import { BinderServer } from '@/testing/binder-server';
 import { buildCard, buildItem, buildVariant } from '@/testing/cards';
 import { createTestAdapters, openTestAccount } from '@/testing/test-account';
 
-import { buildBinder, countCopies } from './binder';
+import { countCopies } from './binder';
 import { buildItemEdit, buildWantEdit } from './binder-edits';
-import { createEntriesQuery } from './binder-entries';
 import { binderFeature } from './binder-feature';
 import { syncBinder } from './binder-sync';
-import { enqueueEdits, isPendingBinderWrite } from './binder-write';
+import { enqueueEdits } from './binder-write';
+import { readBinder } from './read-binder';
 
 const CARD_IDS = ['a', 'b', 'c'];
 
@@ -55,13 +55,8 @@ class Device {
     await flushPromises();
   }
 
-  async readBinder() {
-    const { queryClient, database, outbox } = this.account;
-    const entries = await queryClient.fetchQuery(createEntriesQuery(database));
-    return buildBinder(
-      entries.values(),
-      outbox.store.getState().writes.filter(isPendingBinderWrite),
-    );
+  readBinder() {
+    return readBinder(this.account);
   }
 
   async countCopies(id) {
@@ -82,6 +77,15 @@ async function synchronize(...devices) {
   await completeExchanges();
   for (const device of devices) await device.startPull();
   await completeExchanges();
+}
+
+/** The server has applied the device's addition of one copy of `a`, which is still in the outbox. */
+async function startDeviceWithLostResponse() {
+  const device = await new Device().start();
+  await device.addCopies('a', 1);
+  server.advanceExchange();
+  server.dropExchange();
+  return device;
 }
 
 function summarize(entries) {
@@ -111,10 +115,7 @@ test('a pulled binder opens after a restart without the network', async () => {
 });
 
 test('a pull after a lost response does not count the write twice', async () => {
-  const device = await new Device().start();
-  await device.addCopies('a', 1);
-  server.advanceExchange();
-  server.dropExchange();
+  const device = await startDeviceWithLostResponse();
 
   await device.startPull();
   await completeExchanges();
@@ -167,10 +168,7 @@ test('refreshed values do not undo a change on the same page', async () => {
 });
 
 test('a discarded write that the server had applied returns with the next pull', async () => {
-  const device = await new Device().start();
-  await device.addCopies('a', 1);
-  server.advanceExchange();
-  server.dropExchange();
+  const device = await startDeviceWithLostResponse();
   await device.startPull();
   await completeExchanges();
   const { outbox } = device.account;

@@ -78,3 +78,9 @@ export async function syncBinder(account: Account): Promise<void> {
   await account.queryClient.cancelQueries({ queryKey: query.queryKey });
   await account.queryClient.prefetchQuery({ ...query, staleTime: 0 });
 }
+
+/** Pulls after the server has filled the binder, which shows as loading, not empty, until then. */
+export function syncFilledBinder(account: Account): Promise<void> {
+  void account.queryClient.resetQueries({ queryKey: SYNC_QUERY_KEY });
+  return syncBinder(account);
+}

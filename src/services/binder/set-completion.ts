@@ -1,4 +1,6 @@
 import type { CardSummary } from '@/api';
+import type { Language } from '@/lib/language';
+import { getRarity } from '@/services/cards/card-text';
 import { getCardValue, sumValues } from '@/services/cards/card-values';
 
 import type { Binder } from './binder';
@@ -22,10 +24,21 @@ export function computeSetCompletion(cards: readonly CardSummary[], binder: Bind
     heldCards,
     ownedCards: cards.filter(isOwned),
     missingCards,
+    isComplete: missingCards.length === 0,
     unwantedCards: missingCards.filter((card) => !binder.get(card.id)?.want),
     ownedValue: sumValues(listOwnedLines(heldCards)),
     cost: sumValues(missingCards.map((card) => ({ value: getCardValue(card), quantity: 1 }))),
   };
+}
+
+/** The cards of each rarity, the largest group first. A card may have no rarity. */
+export function groupByRarity(cards: readonly CardSummary[], language: Language) {
+  const groups = new Map<string, CardSummary[]>();
+  for (const card of cards) {
+    const rarity = getRarity(card, language);
+    if (rarity) groups.set(rarity, [...(groups.get(rarity) ?? []), card]);
+  }
+  return [...groups].sort(([, first], [, second]) => second.length - first.length);
 }
 
 export type SetCompletion = ReturnType<typeof computeSetCompletion>;

@@ -66,7 +66,12 @@ export function useCardSearch(query: string) {
     return cardIds.flatMap((id) => localCards?.get(id) ?? []);
   }, [localCards, searchIndex, query]);
 
-  return { cards: isLocal ? localResults : remote.data, isLocal, refetch: remote.refetch };
+  return {
+    cards: isLocal ? localResults : remote.data,
+    isLocal,
+    isOutdated: !isLocal && remote.isPlaceholderData,
+    refetch: remote.refetch,
+  };
 }
 
 /** `data` is the card, from the server or the device. Only the server supplies `detail`. */

@@ -31,6 +31,10 @@ export function getSetName(card: CardIdentity, language: Language): string {
   return language === 'fr' ? card.setNameFr : card.setNameEn;
 }
 
+export function getRarity(card: CardSummary, language: Language): string | null {
+  return language === 'fr' ? card.rarityFr : card.rarityEn;
+}
+
 /** `025/165`. A lettered number such as `TG05` is not counted in the set's total. */
 export function formatCardNumber({ number, setOfficialCardCount }: CardIdentity): string {
   if (setOfficialCardCount === 0 || !/^\d+$/.test(number)) return number;
