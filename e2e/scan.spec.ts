@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { answerConfirmation } from './support/device';
-import { expect, test, type TestUser } from './support/fixtures';
+import { expect, test as baseTest, type TestUser } from './support/fixtures';
 import { clickButton } from './support/onboarding';
 import {
   CARD_TO_CHECK,
@@ -12,6 +12,16 @@ import {
   SINGLE_PHOTO,
   waitForResults,
 } from './support/scan';
+
+/** `scannedPage` is a new user on the results of the sample page. */
+const test = baseTest.extend<{ scannedPage: { user: TestUser; page: Page } }>({
+  async scannedPage({ createUser, openApp }, provide) {
+    const user = await createUser();
+    const page = await openApp(user, '/scan');
+    await scanPhoto(page, PAGE_PHOTO);
+    await provide({ user, page });
+  },
+});
 
 async function listEntries(user: TestUser) {
   return (await user.api.getBinderPage()).entries;
@@ -37,13 +47,9 @@ test('acceptance check 1: an empty binder offers Scan and Import, and a scan fil
 });
 
 test('acceptance check 7: a page gives 9 results, and the one to check is not added', async ({
-  createUser,
-  openApp,
+  scannedPage,
 }) => {
-  const user = await createUser();
-  const page = await openApp(user, '/scan');
-
-  await scanPhoto(page, PAGE_PHOTO);
+  const { user, page } = scannedPage;
 
   const results = page.getByRole('listitem');
   await expect(results).toHaveCount(9);
@@ -58,13 +64,8 @@ test('acceptance check 7: a page gives 9 results, and the one to check is not ad
   expect((await listEntries(user)).map(({ cardId }) => cardId)).not.toContain('demo1-001');
 });
 
-test('a corrected page is added with its chosen print and condition', async ({
-  createUser,
-  openApp,
-}) => {
-  const user = await createUser();
-  const page = await openApp(user, '/scan');
-  await scanPhoto(page, PAGE_PHOTO);
+test('a corrected page is added with its chosen print and condition', async ({ scannedPage }) => {
+  const { user, page } = scannedPage;
 
   const editor = await openResult(page, CARD_TO_CHECK);
   await editor.getByRole('radio', { name: 'Jardins Célestes' }).click();

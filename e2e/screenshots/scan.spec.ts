@@ -27,7 +27,6 @@ test('scan results', async ({ createUser, openApp }) => {
   await captureScreen(page, 'scan-result-search');
   await page.getByRole('dialog').last().getByRole('button', { name: 'Phénix du pôle' }).click();
   await expect(page.getByRole('searchbox')).toBeHidden();
-  await editor.getByRole('button', { name: 'Confirmer' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'scan-result-replaced');
   await editor.getByRole('button', { name: 'Confirmer' }).click();
 

@@ -5,7 +5,7 @@ export const scan: typeof french = {
   title: 'Scan',
   modes: { single: 'Single card', page: 'Binder page' },
   searchByName: 'Search by name',
-  status: { check: 'Check', confirmed: 'Confirmed' },
+  status: { recognized: '{{confidence}}', check: 'Check · {{confidence}}', confirmed: 'Confirmed' },
   capture: {
     modeLabel: 'What are you scanning?',
     guide: { single: 'Frame the whole card', page: 'Frame the whole page' },
@@ -34,6 +34,7 @@ export const scan: typeof french = {
   results: {
     title_one: '{{count}} card found',
     title_other: '{{count}} cards found',
+    check: 'Check',
     newScan: 'New scan',
     owned: '×{{count}} in binder',
     hint: 'Tap a card to correct it or to set its condition, language and variant.',
@@ -54,7 +55,6 @@ export const scan: typeof french = {
     checkTitle: 'Check · {{confidence}} confidence',
     checkPrint: 'This card has several printings. Compare the number below.',
     checkCard: 'This isn’t a close match. Compare the two pictures.',
-    approve: 'It’s a match',
     prints: 'Printing',
     search: 'Search for another card',
     applyToAll: 'Same condition and language for all',

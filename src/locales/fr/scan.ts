@@ -3,7 +3,11 @@ export const scan = {
   title: 'Scanner',
   modes: { single: 'Une carte', page: 'Page de classeur' },
   searchByName: 'Chercher par nom',
-  status: { check: 'À vérifier', confirmed: 'Confirmée' },
+  status: {
+    recognized: '{{confidence}}',
+    check: 'À vérifier · {{confidence}}',
+    confirmed: 'Confirmée',
+  },
   capture: {
     modeLabel: 'Que scannez-vous ?',
     guide: { single: 'Cadrez la carte entière', page: 'Cadrez la page entière' },
@@ -32,6 +36,7 @@ export const scan = {
   results: {
     title_one: '{{count}} carte trouvée',
     title_other: '{{count}} cartes trouvées',
+    check: 'À vérifier',
     newScan: 'Nouveau scan',
     owned: '×{{count}} au classeur',
     hint: 'Touchez une carte pour la corriger ou préciser son état, sa langue et sa variante.',
@@ -52,7 +57,6 @@ export const scan = {
     checkTitle: 'À vérifier · confiance {{confidence}}',
     checkPrint: 'Plusieurs éditions existent. Comparez le numéro ci-dessous.',
     checkCard: 'La ressemblance est faible. Comparez les deux images.',
-    approve: 'C’est elle',
     prints: 'Édition',
     search: 'Chercher une autre carte',
     applyToAll: 'Même état et même langue pour toutes',

@@ -8,6 +8,7 @@ import { CardImage } from '@/components/cards/card-image';
 import { CopyAttributesEditor } from '@/components/cards/copy-attributes-editor';
 import { useCardText } from '@/components/cards/use-card-text';
 import { Row } from '@/components/row';
+import { SheetFooter } from '@/components/sheet-body';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
@@ -71,7 +72,6 @@ export function ResultEditor({ photo, result, onChange, ...actions }: ResultEdit
           icon="eye-outline"
           title={t('sheet.checkTitle', { confidence: formatConfidence(result) })}
           message={t(hasOtherPrints ? 'sheet.checkPrint' : 'sheet.checkCard')}
-          action={{ label: t('sheet.approve'), onPress: actions.onConfirm }}
         />
       )}
       {hasOtherPrints && result.outline && (
@@ -102,15 +102,17 @@ export function ResultEditor({ photo, result, onChange, ...actions }: ResultEdit
       {actions.onApplyToAll && (
         <Button variant="text" label={t('sheet.applyToAll')} onPress={actions.onApplyToAll} />
       )}
-      <Row>
-        <Button variant="danger" label={t('sheet.remove')} onPress={actions.onRemove} />
-        <Button
-          grow
-          icon="checkmark"
-          label={t('common:actions.confirm')}
-          onPress={actions.onConfirm}
-        />
-      </Row>
+      <SheetFooter>
+        <Row>
+          <Button variant="danger" label={t('sheet.remove')} onPress={actions.onRemove} />
+          <Button
+            grow
+            icon="checkmark"
+            label={t('common:actions.confirm')}
+            onPress={actions.onConfirm}
+          />
+        </Row>
+      </SheetFooter>
     </>
   );
 }

@@ -1,15 +1,21 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import Svg, { Polygon } from 'react-native-svg';
 
-import { Text } from '@/components/text';
-import { applyOpacity, colors, opacities, radii, spacing } from '@/constants/theme';
+import { Icon, type IconName } from '@/components/icon';
+import { transitions } from '@/constants/motion';
+import { colors, opacities, radii } from '@/constants/theme';
 
 import { getEnclosingRegion } from './photo-region';
 import type { ScanResult } from './scan-results';
-import { getResultTone, useResultText } from './use-result-text';
+import { getResultTone } from './use-result-text';
 
 const OUTLINE_WIDTH = 2;
-const LABEL_OPACITY = 0.88;
+
+function getMarkIcon({ status, isSelected }: ScanResult): IconName {
+  if (status === 'check') return 'help-circle';
+  return isSelected ? 'checkmark-circle' : 'ellipse-outline';
+}
 
 interface ResultOutlinesProps {
   results: ScanResult[];
@@ -19,13 +25,12 @@ interface ResultOutlinesProps {
 
 /** Hidden from screen readers, because the list has the same results and actions. */
 export function ResultOutlines({ results, size, onPress }: ResultOutlinesProps) {
-  const { formatStatus, formatValue } = useResultText();
   const outlined = results.flatMap((result) =>
     result.outline ? [{ result, outline: result.outline }] : [],
   );
 
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <Animated.View aria-hidden entering={transitions.fadeIn} style={StyleSheet.absoluteFill}>
       <Svg {...size}>
         {outlined.map(({ result, outline }) => (
           <Polygon
@@ -54,33 +59,18 @@ export function ResultOutlines({ results, size, onPress }: ResultOutlinesProps) 
             onPress={() => onPress(result)}
             style={({ pressed }) => [styles.target, frame, pressed && styles.pressed]}
           >
-            <View style={styles.label}>
-              <Text variant="tabLabel" numberOfLines={1}>
-                {formatValue(result)}
-              </Text>
-              <Text variant="tabLabel" numberOfLines={1} color={getResultTone(result)}>
-                {formatStatus(result)}
-              </Text>
-            </View>
+            <Animated.View entering={transitions.zoomIn} style={styles.mark}>
+              <Icon name={getMarkIcon(result)} size="sm" color={getResultTone(result)} />
+            </Animated.View>
           </Pressable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingBottom: spacing.xs,
-  },
+  target: { position: 'absolute', alignItems: 'flex-end' },
   pressed: { opacity: opacities.pressed },
-  label: {
-    alignItems: 'center',
-    paddingHorizontal: spacing.xxs,
-    borderRadius: radii.thumbnail,
-    backgroundColor: applyOpacity('background', LABEL_OPACITY),
-  },
+  mark: { borderRadius: radii.pill, backgroundColor: colors.background },
 });

@@ -28,7 +28,7 @@ interface ResultRowProps {
 export function ResultRow({ result, ownedCount, onSelect, onOpen }: ResultRowProps) {
   const { t } = useTranslation('scan');
   const { getName, getSetName, formatCopy, formatReference } = useCardText();
-  const { formatStatus, formatValue } = useResultText();
+  const { formatConfidence, formatStatus, formatValue } = useResultText();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_TRAILING_LAYOUT_WIDTH;
 
@@ -37,7 +37,10 @@ export function ResultRow({ result, ownedCount, onSelect, onOpen }: ResultRowPro
   const figures = (
     <>
       <Text variant="price">{formatValue(result)}</Text>
-      <Badge label={formatStatus(result)} tone={getResultTone(result)} />
+      <Badge
+        label={result.status === 'confirmed' ? formatStatus(result) : formatConfidence(result)}
+        tone={getResultTone(result)}
+      />
     </>
   );
 
@@ -63,6 +66,11 @@ export function ResultRow({ result, ownedCount, onSelect, onOpen }: ResultRowPro
             {getSetName(card)}
           </Text>
           <Text variant="caption">{`${formatCardNumber(card)} · ${copy}`}</Text>
+          {result.status === 'check' && (
+            <Text variant="captionStrong" color="warning">
+              {t('results.check')}
+            </Text>
+          )}
           {ownedCount > 0 && (
             <Text variant="caption" color="accent">
               {t('results.owned', { count: ownedCount })}

@@ -6,7 +6,7 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { useFormat } from '@/hooks/use-format';
 import { buildItemEdit, buildWantEdit } from '@/services/binder/binder-edits';
-import { useBinder, useEditBinder } from '@/services/binder/binder-hooks';
+import { useAddItems, useBinder, useEditBinder } from '@/services/binder/binder-hooks';
 import { getCardValue, sumValues } from '@/services/cards/card-values';
 
 import type { ScanResult } from './scan-results';
@@ -14,6 +14,7 @@ import type { ScanResult } from './scan-results';
 export interface Addition {
   target: 'binder' | 'wants';
   count: number;
+  satisfiedWantCount?: number;
 }
 
 interface ResultsFooterProps {
@@ -26,6 +27,7 @@ export function ResultsFooter({ results, onAdded }: ResultsFooterProps) {
   const { formatDate, formatMoney } = useFormat();
   const binder = useBinder().data;
   const editBinder = useEditBinder();
+  const addItems = useAddItems();
   const [isSaving, setIsSaving] = useState(false);
 
   const selected = results.filter((result) => result.isSelected);
@@ -40,17 +42,27 @@ export function ResultsFooter({ results, onAdded }: ResultsFooterProps) {
   const total = sumResults(selected).cents;
   const isDisabled = selected.length === 0 || isSaving;
 
-  async function addSelection(target: Addition['target']) {
+  async function addToBinder(): Promise<Addition | null> {
+    const wants = await addItems(
+      selected.map(({ card, attributes }) => buildItemEdit(card, attributes)),
+    );
+    return wants && { target: 'binder', count: selected.length, satisfiedWantCount: wants.length };
+  }
+
+  async function addToWants(): Promise<Addition | null> {
     const cards = [...new Map(selected.map(({ card }) => [card.id, card])).values()];
-    const items = selected.map(({ card, attributes }) => buildItemEdit(card, attributes));
     // A card that is already wanted keeps its language and maximum price.
     const wants = cards
       .filter(({ id }) => !binder?.get(id)?.want)
       .map((card) => buildWantEdit(card));
+    return (await editBinder({ wants })) ? { target: 'wants', count: cards.length } : null;
+  }
+
+  async function saveSelection(save: () => Promise<Addition | null>) {
     setIsSaving(true);
-    const isStored = await editBinder(target === 'binder' ? { items } : { wants });
+    const addition = await save();
     setIsSaving(false);
-    if (isStored) onAdded({ target, count: target === 'binder' ? items.length : cards.length });
+    if (addition) onAdded(addition);
   }
 
   return (
@@ -69,7 +81,7 @@ export function ResultsFooter({ results, onAdded }: ResultsFooterProps) {
           label={t('results.addToWants')}
           accessibilityLabel={t('results.addToWantsLabel')}
           disabled={isDisabled || !binder}
-          onPress={() => void addSelection('wants')}
+          onPress={() => void saveSelection(addToWants)}
         />
         <Button
           grow
@@ -79,7 +91,7 @@ export function ResultsFooter({ results, onAdded }: ResultsFooterProps) {
               : t('results.addNone')
           }
           disabled={isDisabled}
-          onPress={() => void addSelection('binder')}
+          onPress={() => void saveSelection(addToBinder)}
         />
       </Row>
     </>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import type { CardSummary } from '@/api';
 import { Button } from '@/components/button';
@@ -13,7 +14,9 @@ import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { transitions } from '@/constants/motion';
 import { spacing } from '@/constants/theme';
+import { countCopies } from '@/services/binder/binder';
 import { useBinder } from '@/services/binder/binder-hooks';
 import type { ScanRequest } from '@/services/scans/use-scan-upload';
 import { useCopyDefaultsStore } from '@/stores/copy-defaults-store';
@@ -52,9 +55,6 @@ export function ResultsView({ photo, mode, results, onChange, ...actions }: Resu
 
   const updateResult = (updated: ScanResult) =>
     onChange(results.map((result) => (result.key === updated.key ? updated : result)));
-
-  const countOwnedCopies = ({ id }: CardSummary) =>
-    (binder?.get(id)?.items ?? []).reduce((count, item) => count + item.quantity, 0);
 
   function closeEditor(updatedResults: ScanResult[]) {
     onChange(updatedResults);
@@ -111,14 +111,15 @@ export function ResultsView({ photo, mode, results, onChange, ...actions }: Resu
       </Panel>
       <View role="list">
         <RowGroup>
-          {results.map((result) => (
-            <ResultRow
-              key={result.key}
-              result={result}
-              ownedCount={countOwnedCopies(result.card)}
-              onSelect={(isSelected) => updateResult(selectResult(result, isSelected))}
-              onOpen={() => setEditedKey(result.key)}
-            />
+          {results.map((result, index) => (
+            <Animated.View key={result.key} entering={transitions.createStaggeredRiseIn(index)}>
+              <ResultRow
+                result={result}
+                ownedCount={countCopies(binder?.get(result.card.id)?.items)}
+                onSelect={(isSelected) => updateResult(selectResult(result, isSelected))}
+                onOpen={() => setEditedKey(result.key)}
+              />
+            </Animated.View>
           ))}
         </RowGroup>
       </View>

@@ -18,7 +18,7 @@ export function useResultText() {
     formatValue: ({ card, attributes }: ScanResult) =>
       formatMoney(getCardValue(card, attributes.variant)?.cents),
     formatStatus: (result: ScanResult) =>
-      result.status === 'recognized' ? formatConfidence(result) : t(`status.${result.status}`),
+      t(`status.${result.status}`, { confidence: formatConfidence(result) }),
   };
 }
 
