@@ -61,7 +61,7 @@ test('an unmatched row is fixed from its suggestions', async ({ createUser, open
   await page.getByRole('dialog').getByRole('button', { name: 'Phénix du pôle' }).click();
   await clickButton(page, 'Importer 1 carte');
 
-  await expect(page.getByRole('heading', { name: '1 ajoutée' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '1 carte ajoutée' })).toBeVisible();
   expect(await listItems(user)).toEqual(['demo1-009 2 fr']);
 });
 
@@ -80,7 +80,7 @@ test('an unknown header asks for the columns, then for the language', async ({
   await page.getByRole('radio', { name: 'Anglais' }).click();
   await clickButton(page, 'Importer');
 
-  await expect(page.getByRole('heading', { name: '1 ajoutée' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '1 carte ajoutée' })).toBeVisible();
   expect(await listItems(user)).toEqual(['demo1-002 1 en']);
 });
 
@@ -102,7 +102,7 @@ test('a retry after a lost response adds nothing', async ({ createUser, openApp 
   expect(await listItems(user)).toHaveLength(2);
   await clickButton(page, 'Importer 2 cartes');
 
-  await expect(page.getByRole('heading', { name: '2 ajoutées' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '2 cartes ajoutées' })).toBeVisible();
   expect(await listItems(user)).toEqual(['demo1-001 1 fr', 'demo1-002 1 fr']);
 });
 
@@ -112,7 +112,7 @@ test('a file shared twice is imported again after a warning', async ({ createUse
   await expect(page.getByRole('button', { name: 'Importer' })).toBeVisible();
   await shareFile(page);
   await clickButton(page, 'Importer 2 cartes');
-  await expect(page.getByRole('heading', { name: '2 ajoutées' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '2 cartes ajoutées' })).toBeVisible();
 
   await shareFile(page);
   await expect(page.getByText('Fichier déjà importé')).toBeVisible();

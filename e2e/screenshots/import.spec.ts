@@ -26,10 +26,12 @@ test('import of an export', async ({ createUser, openApp }) => {
   await captureScreen(page, 'import-preview');
 
   const dialog = page.getByRole('dialog');
-  await page.getByRole('button', { name: 'Corriger Méduse d’automne' }).click();
-  await expect(dialog.getByRole('button', { name: 'Méduse d’automne' })).toBeVisible();
+  await page.getByRole('button', { name: 'Corriger Phénix du pôle' }).click();
+  await expect(dialog.getByRole('button', { name: 'Phénix du pôle' })).toBeVisible();
   await captureScreen(page, 'import-correction');
-  await dialog.getByRole('button', { name: 'Méduse d’automne' }).click();
+  await dialog.getByRole('button', { name: 'Fermer' }).click();
+  await dialog.waitFor({ state: 'hidden' });
+  await page.getByRole('button', { name: 'Corriger Méduse d’automne' }).click();
   await expect(page.getByRole('button', { name: 'Confirmer' })).toBeVisible();
   await captureScreen(page, 'import-quantity');
   await clickButton(page, 'Confirmer');

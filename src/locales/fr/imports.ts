@@ -155,6 +155,8 @@ export const imports = {
     added_other: '{{count, integer}} ajoutées',
     unmatched_one: '{{count, integer}} non reconnue',
     unmatched_other: '{{count, integer}} non reconnues',
+    allAdded_one: '{{count, integer}} carte ajoutée',
+    allAdded_other: '{{count, integer}} cartes ajoutées',
     completeMessage: 'Toutes les cartes du fichier sont dans votre classeur.',
     partialMessage:
       'Exportez les lignes restantes pour les corriger, puis importez-les à leur tour.',

@@ -7,6 +7,8 @@ import { CardPickerSheet } from '@/components/cards/card-picker-sheet';
 import { CardRow } from '@/components/cards/card-row';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
+import { ListSkeleton } from '@/components/skeleton';
 import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
 import { useSuggestedCards } from '@/services/imports/suggested-cards';
@@ -42,17 +44,23 @@ function QuantityForm({
           onChange={setQuantity}
         />
       </Row>
-      <Button label={t('common:actions.confirm')} onPress={() => onCorrect({ card, quantity })} />
+      <SheetFooter>
+        <Button label={t('common:actions.confirm')} onPress={() => onCorrect({ card, quantity })} />
+      </SheetFooter>
     </>
   );
 }
 
-/** Asks for a row's card, then for its quantity when the file's is unreadable. */
+/** Asks for a row's card unless it is known, then for its quantity when the file's is unreadable. */
 export function CorrectionSheets({ row, onCorrect, onClose }: CorrectionSheetsProps) {
   const { t } = useTranslation('imports');
   const [chosenCard, setChosenCard] = useState<CardSummary | null>(null);
   const suggestedIds = row?.suggestedCardIds ?? [];
-  const { data: suggestions } = useSuggestedCards(suggestedIds);
+  const { data: suggestions, failureCount, isPaused } = useSuggestedCards(suggestedIds);
+  // The only suggestion of such a row is its matched card.
+  const isCardKnown = row?.reason === 'invalid_quantity' && failureCount === 0 && !isPaused;
+  const isAskingQuantity = isCardKnown || chosenCard !== null;
+  const countedCard = chosenCard ?? suggestions?.[0];
 
   function closeSheets() {
     setChosenCard(null);
@@ -72,19 +80,19 @@ export function CorrectionSheets({ row, onCorrect, onClose }: CorrectionSheetsPr
   return (
     <>
       <CardPickerSheet
-        visible={row !== undefined && chosenCard === null}
+        visible={row !== undefined && !isAskingQuantity}
         onClose={closeSheets}
         onSelect={selectCard}
         title={row && [row.name, row.number].filter(Boolean).join(' · ')}
         initialQuery={suggestedIds.length > 0 ? '' : row?.name.replace(NAME_SUFFIX_PATTERN, '')}
         suggestions={suggestions}
       />
-      <Sheet
-        visible={chosenCard !== null}
-        onClose={closeSheets}
-        title={t('correction.quantityTitle')}
-      >
-        {chosenCard && <QuantityForm card={chosenCard} onCorrect={submitCorrection} />}
+      <Sheet visible={isAskingQuantity} onClose={closeSheets} title={t('correction.quantityTitle')}>
+        {countedCard ? (
+          <QuantityForm card={countedCard} onCorrect={submitCorrection} />
+        ) : (
+          <ListSkeleton rowCount={2} />
+        )}
       </Sheet>
     </>
   );

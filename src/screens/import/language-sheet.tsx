@@ -5,6 +5,7 @@ import type { CardLanguage } from '@/api';
 import { Button } from '@/components/button';
 import { LanguageField } from '@/components/cards/copy-attributes-editor';
 import { Sheet } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { Text } from '@/components/text';
 
 interface LanguageSheetProps {
@@ -20,7 +21,9 @@ export function LanguageSheet({ visible, onClose, onSubmit }: LanguageSheetProps
     <Sheet visible={visible} onClose={onClose} title={t('language.title')}>
       <Text color="textSecondary">{t('language.message')}</Text>
       <LanguageField value={language} onChange={setLanguage} />
-      <Button label={t('language.submit')} onPress={() => onSubmit(language)} />
+      <SheetFooter>
+        <Button label={t('language.submit')} onPress={() => onSubmit(language)} />
+      </SheetFooter>
     </Sheet>
   );
 }

@@ -33,6 +33,12 @@ test('problems come first, and each row keeps its index in the file', () => {
   ]);
 });
 
+test('a row that can be corrected comes before one that cannot', () => {
+  const rows = ['other_game', 'unknown_set'].map((reason) => buildRow('unmatched', { reason }));
+
+  expect(buildListItems(rows, []).map((item) => item.rowIndex)).toEqual([undefined, 1, 0]);
+});
+
 test.each([
   ['an unmatched row moves it to the matched count', 1, { matchedCount: 2, unmatchedCount: 0 }],
   ['a matched row changes no count', 0, { matchedCount: 1, unmatchedCount: 1 }],

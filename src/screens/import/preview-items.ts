@@ -28,7 +28,7 @@ export interface RowItem {
 
 export type ListItem = RowItem | { type: 'section'; status: RowStatus; rowCount: number };
 
-/** Groups the rows by status, problems first. A corrected row keeps its position. */
+/** Groups the rows by status, correctable problems first. A corrected row keeps its position. */
 export function buildListItems(
   rows: readonly ImportRow[],
   cards: readonly ImportCard[],
@@ -36,7 +36,11 @@ export function buildListItems(
   const cardsById = new Map(cards.map((card) => [card.id, card]));
   const indexedRows = rows.map((row, rowIndex) => ({ row, rowIndex }));
   return SECTION_ORDER.flatMap((status): ListItem[] => {
-    const sectionRows = indexedRows.filter(({ row }) => row.status === status);
+    const sectionRows = indexedRows
+      .filter(({ row }) => row.status === status)
+      .sort(
+        (first, second) => Number(isCorrectable(second.row)) - Number(isCorrectable(first.row)),
+      );
     if (sectionRows.length === 0) return [];
     return [
       { type: 'section', status, rowCount: sectionRows.length },

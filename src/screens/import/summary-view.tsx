@@ -28,12 +28,13 @@ export function SummaryView({ result, cards }: { result: ImportResult; cards: Im
   const items = useMemo(() => buildListItems(unmatchedRows, []), [unmatchedRows]);
   const unmatchedExport = useShareCsv(t('summary.fileName'), async () => unmatchedFile);
   const hasUnmatchedRows = counts.unmatchedCount > 0;
-  const added = t('summary.added', { count: counts.matchedCount });
   const metrics = [
     { key: 'copies', count: counts.copyCount },
     { key: 'wants', count: counts.wantCount },
     { key: 'skipped', count: counts.skippedCount },
   ] as const;
+  const isTitleSufficient =
+    counts.copyCount === counts.matchedCount && counts.wantCount + counts.skippedCount === 0;
 
   return (
     <Screen
@@ -65,8 +66,8 @@ export function SummaryView({ result, cards }: { result: ImportResult; cards: Im
               illustration="done"
               title={
                 hasUnmatchedRows
-                  ? `${added}, ${t('summary.unmatched', { count: counts.unmatchedCount })}`
-                  : added
+                  ? `${t('summary.added', { count: counts.matchedCount })}, ${t('summary.unmatched', { count: counts.unmatchedCount })}`
+                  : t('summary.allAdded', { count: counts.matchedCount })
               }
               message={t(hasUnmatchedRows ? 'summary.partialMessage' : 'summary.completeMessage')}
             />
@@ -77,14 +78,16 @@ export function SummaryView({ result, cards }: { result: ImportResult; cards: Im
                 ))}
               </Row>
             )}
-            <MetricStrip
-              metrics={metrics
-                .filter(({ count }) => count > 0)
-                .map(({ key, count }) => ({
-                  label: t(`metrics.${key}`, { count }),
-                  value: formatInteger(count),
-                }))}
-            />
+            {!isTitleSufficient && (
+              <MetricStrip
+                metrics={metrics
+                  .filter(({ count }) => count > 0)
+                  .map(({ key, count }) => ({
+                    label: t(`metrics.${key}`, { count }),
+                    value: formatInteger(count),
+                  }))}
+              />
+            )}
           </>
         }
       />

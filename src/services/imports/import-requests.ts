@@ -11,7 +11,7 @@ import {
   type ImportOptions,
 } from '@/api';
 import { useAccount } from '@/services/account/account-context';
-import { syncBinder } from '@/services/binder/binder-sync';
+import { syncFilledBinder } from '@/services/binder/binder-sync';
 import { ApiError } from '@/services/http/api-error';
 
 const MAX_FILE_MEGABYTES = 10;
@@ -54,6 +54,6 @@ export function useCreateImport(file: LocalFile) {
       return (await createImport({ ...upload, headers: { 'Idempotency-Key': idempotencyKey } }))
         .data;
     },
-    onSuccess: () => void syncBinder(account),
+    onSuccess: () => void syncFilledBinder(account),
   });
 }
