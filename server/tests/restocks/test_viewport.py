@@ -5,6 +5,7 @@ from hypothesis import strategies as st
 from arrivage.core.geo import Bounds, Position, expand_bounds_to_grid, snap_to_grid
 from arrivage.core.unit_of_work import open_unit_of_work
 from arrivage.restocks.viewport import MAX_CLUSTERS_PER_AXIS, MAX_LISTED_STORES
+from arrivage.stores.models import StoreFollow
 from tests.factories.stores import build_store
 
 LYON_BOUNDS = {"south": 45.7, "west": 4.8, "north": 45.8, "east": 4.9}
@@ -90,6 +91,37 @@ async def test_crowded_city_lists_restocked_stores_apart(save_stores, store, sav
 
     assert [item["id"] for item in viewport["stores"]] == [str(store.id)]
     assert [cluster["storeCount"] for cluster in viewport["clusters"]] == [MAX_LISTED_STORES]
+
+
+async def test_city_cluster_is_centred_on_its_stores_without_restock(
+    save_stores, save_rows, save_report, get_viewport
+):
+    stores = [build_store() for _ in range(MAX_LISTED_STORES)]
+    await save_stores(stores)
+    await save_report(await save_rows(build_store(km_north=1.01)))
+
+    [cluster] = (await get_viewport())["clusters"]
+
+    assert cluster["lat"] == pytest.approx(stores[0].lat, abs=1e-9)
+
+
+async def test_country_view_is_cached_per_filter(save_stores, store, save_report, clock, get_viewport):
+    clock.advance(hours=2)
+    await save_stores([build_store() for _ in range(MAX_LISTED_STORES)])
+    await save_report(store)
+
+    views = [await get_viewport(FRANCE_BOUNDS, productTypes=[name]) for name in ("etb", "booster")]
+
+    assert [view["clusters"][0]["restockedStoreCount"] for view in views] == [1, 0]
+
+
+async def test_followed_filter_keeps_followed_stores_inside_bounds(collector, store, save_rows, get_viewport):
+    distant_store = await save_rows(build_store(km_north=30), build_store())
+    await save_rows(
+        *(StoreFollow(user_id=collector.user.id, store_id=row.id) for row in (store, distant_store))
+    )
+
+    assert [item["id"] for item in (await get_viewport(followedOnly=True))["stores"]] == [str(store.id)]
 
 
 async def test_bounds_are_rounded_outward_to_grid(store, get_viewport):

@@ -1,15 +1,16 @@
 """Everything stored about one user, and nothing that identifies another."""
 
 from datetime import datetime
+from functools import cache
 from typing import Any, Literal
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Column, ColumnElement, select
+from sqlalchemy import BindParameter, Column, ColumnElement, Select, Uuid, bindparam, select
 
 from arrivage.alerts.models import Alert, AlertPreference
 from arrivage.binder.models import BinderItem, WantItem
-from arrivage.core.database import Base
+from arrivage.core.database import Base, fetch_dicts
 from arrivage.core.schemas import ApiModel
 from arrivage.core.unit_of_work import UnitOfWork
 from arrivage.corrections.models import Correction
@@ -43,7 +44,7 @@ class AccountExport(ApiModel):
     product_names: dict[UUID, str]
 
 
-def build_ownership_conditions(user_id: UUID) -> dict[type[Base], ColumnElement[bool]]:
+def build_ownership_conditions(user_id: UUID | BindParameter[UUID]) -> dict[type[Base], ColumnElement[bool]]:
     report_ids = select(RestockReport.id).filter_by(reporter_id=user_id)
     offer_ids = select(OfferParty.offer_id).filter_by(user_id=user_id).correlate(None)
     return {
@@ -74,13 +75,22 @@ def build_ownership_conditions(user_id: UUID) -> dict[type[Base], ColumnElement[
     }
 
 
-async def export_account(work: UnitOfWork, user: User) -> AccountExport:
-    tables: dict[str, Rows] = {}
-    for model, condition in build_ownership_conditions(user.id).items():
+@cache
+def _select_tables() -> dict[str, Select[*tuple[Any, ...]]]:
+    """Cached, because building these statements takes longer than running them. They bind `owner_id`."""
+    statements = {}
+    for model, condition in build_ownership_conditions(bindparam("owner_id", type_=Uuid)).items():
         table = Base.metadata.tables[model.__tablename__]
         columns = [column.label(to_camel(column.name)) for column in table.columns if _is_exported(column)]
-        result = await work.session.execute(select(*columns).where(condition))
-        tables[to_camel(table.name)] = [dict(row) for row in result.mappings()]
+        statements[to_camel(table.name)] = select(*columns).where(condition)
+    return statements
+
+
+async def export_account(work: UnitOfWork, user: User) -> AccountExport:
+    tables = {
+        name: await fetch_dicts(work.session, statement, {"owner_id": user.id})
+        for name, statement in _select_tables().items()
+    }
     return AccountExport(
         exported_at=work.now,
         tables=tables,

@@ -3,7 +3,7 @@ from collections.abc import Hashable
 from functools import cache, lru_cache
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, Double, Select, bindparam, func, select, true
+from sqlalchemy import Double, Select, bindparam, func, select
 
 from arrivage.core.database import fetch_dicts
 from arrivage.core.errors import InvalidRequestError
@@ -121,25 +121,25 @@ def _build_statements(filter_names: frozenset[str]) -> ViewportStatements:
         store_count=select(func.count()).select_from(visible_stores.subquery()),
         stores=pins,
         restocked_stores=pins.where(reports.exists()),
-        clusters=_select_clusters(points.where(is_in_bounds)),
-        shared_clusters=_select_clusters(points.where(Store.lat.is_not(None))),
+        clusters=_select_clusters(points.where(is_in_bounds), with_others=True),
+        shared_clusters=_select_clusters(points.where(Store.lat.is_not(None)), with_others=False),
     )
 
 
-def _select_clusters(points: Statement) -> Statement:
-    """`other_lat` and `other_lng` are the centre of the stores that have no restock."""
+def _select_clusters(points: Statement, *, with_others: bool) -> Statement:
+    """`with_others` adds `other_lat` and `other_lng`, the centre of the stores that have no restock."""
     # Inlined, the subquery would repeat `is_restocked` in each aggregate, and be sorted instead of hashed.
     point = points.offset(0).subquery().c
-    return select(
-        _build_mean(point.lat, true()).label("lat"),
-        _build_mean(point.lng, true()).label("lng"),
-        _build_mean(point.lat, ~point.is_restocked).label("other_lat"),
-        _build_mean(point.lng, ~point.is_restocked).label("other_lng"),
+    # A sum is faster than avg, which also accumulates the variance.
+    clusters = select(
+        (func.sum(point.lat) / func.count()).label("lat"),
+        (func.sum(point.lng) / func.count()).label("lng"),
         func.count().label("store_count"),
         func.count().filter(point.is_restocked).label("restocked_store_count"),
     ).group_by(point.row_index, point.column_index)
-
-
-def _build_mean(column: ColumnElement[float], condition: ColumnElement[bool]) -> ColumnElement[Any]:
-    """Faster than avg, which also accumulates the variance. Null when no row meets `condition`."""
-    return func.sum(column).filter(condition) / func.count().filter(condition)
+    if not with_others:
+        return clusters
+    return clusters.add_columns(
+        func.avg(point.lat).filter(~point.is_restocked).label("other_lat"),
+        func.avg(point.lng).filter(~point.is_restocked).label("other_lng"),
+    )
