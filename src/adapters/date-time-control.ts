@@ -23,7 +23,7 @@ export function formatControlText(
 /** The closed control, on a platform whose picker is only a dialog. */
 export const controlStyles = StyleSheet.create({
   control: {
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.button,
     minWidth: 2 * sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
