@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { answerConfirmation, setOffline } from './support/device';
 import { expect, test, type TestUser } from './support/fixtures';
-import { createTraders } from './support/trades';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { createTraders, getButton } from './support/trades';
 
 const getMatch = (page: Page, { profile }: TestUser) =>
   page.getByRole('button', { name: `Proposer un échange à ${profile.displayName}` });

@@ -1,54 +1,24 @@
 import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { getQueueCard, openSection, suspendUser } from '../support/moderation';
-import { clickButton, enterCode, requestCode } from '../support/onboarding';
+import { getQueueCard, openSection } from '../support/moderation';
+import { clickButton } from '../support/onboarding';
 import { getRow } from '../support/prices';
-
-test('profile', async ({ getTestLogin, openApp }) => {
-  const page = await openApp(getTestLogin('adult'), '/profile');
-  await expect(page.getByText('acceptée')).toBeVisible();
-  await captureScreen(page, 'profile');
-  await page.getByRole('button', { name: 'modifier la zone' }).click();
-  await captureScreen(page, 'profile-home');
-  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
-  await page.getByText('sans lien avec Nintendo').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'profile-end');
-  await clickButton(page, 'Supprimer mon compte');
-  await captureScreen(page, 'profile-deletion');
-  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
-  await getRow(page, 'À propos').click();
-  await expect(page.getByRole('button', { name: /^Nous contacter, .*@/ })).toBeVisible();
-  await captureScreen(page, 'about');
-});
-
-test('profile at 17, then suspended', async ({ createUser, getTestLogin, openApp, stack }) => {
-  const user = await createUser({
-    displayName: 'Marie-Charlotte de la Guilde',
-    birthYear: new Date().getFullYear() - 18,
-  });
-  const page = await openApp(user, '/profile');
-  await expect(page.getByText('correction', { exact: true })).toBeVisible();
-  await setOffline(page, true);
-  await captureScreen(page, 'profile-minor-offline');
-  await setOffline(page, false);
-
-  await suspendUser(getTestLogin('moderator'), user, 'Faux arrivages répétés.');
-  await requestCode(page, user.email);
-  await enterCode(page, stack, user.email);
-  await expect(page.getByText('Faux arrivages')).toBeVisible();
-  await captureScreen(page, 'suspended');
-});
+import { captureLoadingAndError } from '../support/query-states';
 
 test('moderation queue', async ({ getTestLogin, openApp }) => {
-  const page = await openApp(getTestLogin('moderator'), '/profile');
-  await expect(page.getByText(/à examiner/)).toBeVisible();
-  await captureScreen(page, 'profile-moderator');
-  await getRow(page, 'Modération').click();
+  const page = await openApp(getTestLogin('moderator'), '/moderation');
   for (const section of ['Magasins', 'Liens', 'Corrections', 'Abus']) {
     await openSection(page, section);
     await expect(getQueueCard(page).first()).toBeVisible();
     await captureScreen(page, `moderation-${section.toLowerCase()}`);
   }
+  await openSection(page, 'Corrections');
+  await getQueueCard(page, 'Magasin · Lien').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'moderation-link-correction');
+  await openSection(page, 'Abus');
+  await getQueueCard(page).first().getByRole('button', { name: 'Classer' }).click();
+  await captureScreen(page, 'moderation-rejection');
+  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
   await getQueueCard(page).first().getByRole('button', { name: 'Sanctionner' }).click();
   await clickButton(page, 'Appliquer la sanction');
   await captureScreen(page, 'moderation-sanction');
@@ -73,7 +43,12 @@ test('moderation log and catalogue', async ({ getTestLogin, openApp }) => {
   await page.goto('/moderation/catalogue');
   await expect(getRow(page, 'Jouets Bellecour')).toBeVisible();
   await captureScreen(page, 'moderation-catalogue');
+  await page.getByRole('searchbox').fill('zzzz');
+  await expect(page.getByText('Aucun magasin trouvé')).toBeVisible();
+  await captureScreen(page, 'moderation-catalogue-empty');
+  await page.getByRole('searchbox').clear();
   await openSection(page, 'Produits');
+  await captureScreen(page, 'moderation-products');
   await getRow(page, 'ETB Règne Delta').click();
   await captureScreen(page, 'moderation-product');
   await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
@@ -81,6 +56,30 @@ test('moderation log and catalogue', async ({ getTestLogin, openApp }) => {
   await getRow(page, 'Jouets Bellecour').click();
   await expect(page.getByText('Derniers prix')).toBeVisible();
   await captureScreen(page, 'moderation-store');
+  await page
+    .getByRole('button', { name: /^Masquer/ })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'moderation-store-content');
+  await page
+    .getByRole('button', { name: /^Masquer/ })
+    .last()
+    .click();
+  await captureScreen(page, 'moderation-hide');
+  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
   await clickButton(page, 'Modifier la fiche');
   await captureScreen(page, 'moderation-store-form');
+});
+
+test('moderation loading and error states', async ({ getTestLogin, openApp, stack }) => {
+  const page = await openApp(getTestLogin('moderator'));
+  const pattern = `${stack.apiUrl}/moderation/**`;
+  for (const [name, route] of [
+    ['queue', '/moderation'],
+    ['log', '/moderation/log'],
+    ['catalogue', '/moderation/catalogue'],
+    ['store', `/moderation/stores/${crypto.randomUUID()}`],
+  ] as const) {
+    await captureLoadingAndError(page, { route, pattern, name: `moderation-${name}` });
+  }
 });

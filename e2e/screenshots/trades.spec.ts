@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, setOffline } from '../support/device';
+import { answerConfirmation, captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { createTraders } from '../support/trades';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { captureLoadingAndError } from '../support/query-states';
+import { createTraders, getButton } from '../support/trades';
 
 async function captureWithText(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).last()).toBeVisible();
@@ -39,6 +37,8 @@ test('matches and propose', async ({ getTestLogin, openApp }) => {
   await captureScreen(page, 'trades-propose-selection');
   await getButton(page, 'Toutes ses cartes à échanger').click();
   await captureWithText(page, 'Recherchée', 'propose-picker');
+  await page.getByRole('searchbox').fill('zzzz');
+  await captureWithText(page, 'Aucune carte trouvée', 'propose-picker-empty');
 });
 
 test('offers in every state', async ({ getTestLogin, openApp }) => {
@@ -94,7 +94,7 @@ test('offline and refused writes', async ({ createUser, openApp }) => {
   await captureWithText(page, /^En attente$/, 'offer-pending');
 });
 
-test('empty, loading and error states', async ({ createUser, openApp }) => {
+test('empty states', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser(), '/trades');
   await captureWithText(page, 'Mes cartes recherchées', 'matches-empty');
   await page.getByRole('tab', { name: 'Offres' }).click();
@@ -105,9 +105,62 @@ test('empty, loading and error states', async ({ createUser, openApp }) => {
   await captureWithText(page, 'Collectionneur indisponible', 'propose-unavailable');
   await page.goto(`/offers/${crypto.randomUUID()}`);
   await captureWithText(page, 'Page introuvable', 'offer-not-found');
-  await page.route('**/collectors/*', () => {});
-  await page.goto(`/propose/${crypto.randomUUID()}`);
-  await captureWithText(page, 'Proposer un échange', 'propose-loading');
+});
+
+test('wants that nobody nearby has', async ({ createUser, openApp }) => {
+  const user = await createUser({ home: { place: { country: 'FR', postcode: '59000' } } });
+  const { cards } = await user.api.getSet({ path: { set_id: 'demo2' } });
+  const cardId = cards.at(-1)?.id ?? '';
+  await user.api.applyBinderChanges({ body: { wants: [{ cardId, terms: {} }] } });
+  const page = await openApp(user, '/trades');
+  await captureWithText(page, /Personne ne correspond/, 'matches-none');
+  await page.goto(`/cards/${cardId}`);
+  await page.getByText(/Personne ne propose/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trades-nearby-collectors-none');
+});
+
+test('loading and error states', async ({ createUser, openApp, stack }) => {
+  // Offers come first, because any other page of the app would cache them.
+  const page = await openApp(await createUser(), 'about:blank');
+  const id = crypto.randomUUID();
+  for (const [name, route, path] of [
+    ['offers', '/trades?view=offers', '/{offers,matches}'],
+    ['matches', '/trades', '/matches'],
+    ['propose', `/propose/${id}`, `/collectors/${id}`],
+    ['offer', `/offers/${id}`, `/offers/${id}`],
+    ['blocked-users', '/blocked-users', '/blocks'],
+  ] as const) {
+    const pattern = `${stack.apiUrl}${path}*`;
+    await captureLoadingAndError(page, { route, pattern, name: `trades-${name}` });
+  }
+});
+
+test('a trade with a long name, up to its completion', async ({ createUser, openApp }) => {
+  const { alex, camille, createOffer } = await createTraders(createUser, 'Marie-Charlotte Dupuis');
+  const { path, route } = await createOffer();
+  const otherOffer = await createOffer({ isAccepted: true });
+  const camillePage = await openApp(camille, route);
+  await getButton(camillePage, 'Accepter').click();
+  await captureWithText(camillePage, /déjà promise/, 'offer-copy-reserved');
+  await getButton(camillePage, 'Contre-offre').click();
+  await captureWithText(camillePage, 'Envoyer la contre-offre', 'counter-offer');
+  await camille.api.declineOffer({ path, body: { revisionNumber: 1 } });
+
+  const page = await openApp(alex, '/trades');
+  await captureWithText(page, camille.profile.displayName, 'matches-long-name');
+  await page.goto(otherOffer.route);
+  const body =
+    'Je serai devant https://une-adresse-sans-espace.example/chemin/interminable à 15 h.';
+  await camille.api.sendMessage({ path: otherOffer.path, body: { body } });
+  await page.getByText(body).click();
+  await captureWithText(page, 'Signaler ce message', 'message-menu');
+  await closeSheet(page);
+  await getButton(page, /^Plus d’actions/).click();
+  await captureWithText(page, 'Échange terminé', 'offer-menu');
+  await Promise.all([answerConfirmation(page, true), getButton(page, 'Échange terminé').click()]);
+  await captureWithText(page, /Mettre à jour votre classeur/, 'offer-just-completed');
+  await page.goto('/trades?view=offers');
+  await captureWithText(page, 'Classeur à mettre à jour', 'offers-long-name');
 });
 
 test('nearby collectors of a card', async ({ createUser, openApp }) => {
@@ -124,5 +177,10 @@ test('no meeting place nearby', async ({ createUser, openApp }) => {
   const headers = { 'Access-Control-Allow-Origin': '*' };
   await page.route('**/meeting-places', (route) => route.fulfill({ json: [], headers }));
   await getButton(page, 'Fixer le rendez-vous').click();
-  await captureWithText(page, 'Proposer un magasin', 'meeting-empty');
+  await captureWithText(page, /Aucun lieu vérifié/, 'meeting-empty');
+  await getButton(page, 'Faire vérifier un magasin').click();
+  await getButton(page, /^Demander la vérification/)
+    .first()
+    .click();
+  await captureWithText(page, /^Demandé$/, 'meeting-request');
 });

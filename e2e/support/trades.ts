@@ -1,9 +1,15 @@
 import { randomInt } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
 import type { CardSummary } from '@/api/types.gen';
 
 import type { TestUser } from './fixtures';
 import type { NewUser } from './users';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
 
 type CreateUser = (overrides?: NewUser) => Promise<TestUser>;
 
@@ -29,12 +35,12 @@ async function stockBinder(user: TestUser, offered: CardSummary, wanted: CardSum
  * Two collectors 200 m apart, each with one card for trade that the other wants. Other tests'
  * users live nearby too, so the names are unique.
  */
-export async function createTraders(createUser: CreateUser) {
+export async function createTraders(createUser: CreateUser, secondName = 'Camille') {
   const suffix = randomInt(100_000, 1_000_000);
   const nearbyPosition = { ...PARIS, lat: PARIS.lat + LATITUDE_DEGREES_PER_200_M };
   const [alex, camille] = await Promise.all([
     createUser({ displayName: `Alex ${suffix}`, home: { position: PARIS } }),
-    createUser({ displayName: `Camille ${suffix}`, home: { position: nearbyPosition } }),
+    createUser({ displayName: `${secondName} ${suffix}`, home: { position: nearbyPosition } }),
   ]);
   const { cards } = await alex.api.getSet({ path: { set_id: 'demo2' } });
   const index = randomInt(cards.length / 2) * 2;

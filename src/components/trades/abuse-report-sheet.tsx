@@ -10,7 +10,8 @@ import { showToast } from '@/stores/toast-store';
 import { Button } from '../button';
 import { ChipGroup } from '../chip-group';
 import { FieldError } from '../field-error';
-import { Sheet } from '../sheet';
+import { Sheet, useCloseConfirmation } from '../sheet';
+import { SheetFooter } from '../sheet-body';
 import { Text } from '../text';
 import { TextField } from '../text-field';
 
@@ -31,6 +32,7 @@ function AbuseReportForm({ target, onSent }: { target: AbuseTarget; onSent: () =
   const [comment, setComment] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const reasons = target.type === 'restock_report' ? RESTOCK_REASONS : COLLECTOR_REASONS;
+  useCloseConfirmation(comment.trim() !== '');
 
   function submitReport() {
     setHasSubmitted(true);
@@ -66,8 +68,10 @@ function AbuseReportForm({ target, onSent }: { target: AbuseTarget; onSent: () =
         value={comment}
         onChangeText={setComment}
       />
-      <FieldError message={submission.error && getErrorMessage(submission.error)} />
-      <Button label={t('abuse.send')} loading={submission.isPending} onPress={submitReport} />
+      <SheetFooter>
+        <FieldError message={submission.error && getErrorMessage(submission.error)} />
+        <Button label={t('abuse.send')} loading={submission.isPending} onPress={submitReport} />
+      </SheetFooter>
     </>
   );
 }

@@ -19,7 +19,7 @@ export function CopySummary({ copy, badge }: { copy: TradeCopy; badge?: ReactNod
   const { formatCopy } = useCardText();
   const detail = (
     <>
-      <Row wrap gap="xxs">
+      <Row wrap>
         <Text variant="caption" color="textSecondary">
           {formatCopy(copy.card, copy)}
         </Text>
@@ -44,14 +44,16 @@ export function SideHeading({ direction, copies }: { direction: Direction; copie
       <Text variant="overline" role="heading" style={styles.title}>
         {t(`terms.${direction}`)}
       </Text>
-      <Text variant="caption">
-        {cardCount > 0 ? t('cardCount', { count: cardCount }) : t('noCard')}
-      </Text>
-      {cardCount > 0 && (
-        <Text variant="price" color="accent">
-          {formatMoney(cents)}
+      <Row align="baseline">
+        <Text variant="caption">
+          {cardCount > 0 ? t('cardCount', { count: cardCount }) : t('noCard')}
         </Text>
-      )}
+        {cardCount > 0 && (
+          <Text variant="price" color="accent">
+            {formatMoney(cents)}
+          </Text>
+        )}
+      </Row>
     </Row>
   );
 }

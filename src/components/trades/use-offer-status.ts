@@ -11,12 +11,15 @@ const APPEARANCES = {
   countered: { tone: 'blue', icon: 'paper-plane-outline' },
   accepted: { tone: 'success', icon: 'checkmark' },
   meeting: { tone: 'success', icon: 'calendar-outline' },
+  binderUpdateDue: { tone: 'accent', icon: 'albums-outline' },
   completed: { tone: 'textMuted', icon: 'checkmark-done' },
   declined: { tone: 'textMuted', icon: 'close' },
   cancelled: { tone: 'textMuted', icon: 'close' },
 } satisfies Record<string, { tone: Tone; icon: IconName }>;
 
-function getStatusKey({ status, allowedActions, meeting }: OfferView): keyof typeof APPEARANCES {
+function getStatusKey(offer: OfferView): keyof typeof APPEARANCES {
+  const { status, allowedActions, meeting } = offer;
+  if (offer.isBinderUpdateDue) return 'binderUpdateDue';
   if (allowedActions.includes('accept')) return 'toAnswer';
   return status === 'accepted' && meeting ? 'meeting' : status;
 }

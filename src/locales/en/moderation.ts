@@ -96,6 +96,7 @@ export const moderation: typeof french = {
     current: 'Current',
     proposed: 'Proposed',
     validity: 'Approving hides this restock',
+    verifiesLink: 'Approving publishes this link as verified, so open it first.',
     possibleDuplicate: 'Possible duplicate',
   },
   abuse: {
@@ -116,7 +117,6 @@ export const moderation: typeof french = {
     host: 'Leads to {{host}}',
     verifiedSite: 'The store’s verified website',
     open: 'Open link',
-    queued: 'Link saved. It still needs verifying under “Links”.',
     closesRetailer: 'Without a link, this online retailer will be marked as closed.',
   },
   reason: {
@@ -224,7 +224,7 @@ export const moderation: typeof french = {
     title: 'Catalogue',
     stores: {
       label: 'Stores',
-      search: 'Name, town or postcode',
+      search: 'Name or town',
       nearby: 'Near you',
       emptyTitle: 'No stores found',
       emptyMessage: 'Try the name of the chain and the town.',
@@ -246,10 +246,13 @@ export const moderation: typeof french = {
   },
   store: {
     open: 'View store',
+    openMap: 'Locate',
     edit: 'Edit store',
     verification: 'Verification',
     pending: 'Awaiting confirmation',
-    pendingMessage: 'It is placed at the centre of its town: set its position before approving it.',
+    pendingMessage: 'Its position may be approximate: check it before approving.',
+    requestCount_one: 'Requested by {{count}} collector for a trade',
+    requestCount_other: 'Requested by {{count, integer}} collectors for a trade',
     meetingQuestion: 'Is this store open to the public and suitable for a trade in person?',
     meetingBadge: 'Meetups',
     meetingEffect: 'Offered for completing trades.',

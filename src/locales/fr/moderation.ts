@@ -94,6 +94,7 @@ export const moderation = {
     current: 'Actuellement',
     proposed: 'Proposition',
     validity: 'Accepter masque cet arrivage',
+    verifiesLink: 'Accepter publie ce lien comme vérifié : ouvrez-le d’abord.',
     possibleDuplicate: 'Doublon possible',
   },
   abuse: {
@@ -114,7 +115,6 @@ export const moderation = {
     host: 'Mène à {{host}}',
     verifiedSite: 'Site vérifié du magasin',
     open: 'Ouvrir le lien',
-    queued: 'Lien enregistré. Il reste à le vérifier dans « Liens ».',
     closesRetailer: 'Sans lien, cette boutique en ligne sera marquée fermée.',
   },
   reason: {
@@ -222,7 +222,7 @@ export const moderation = {
     title: 'Catalogue',
     stores: {
       label: 'Magasins',
-      search: 'Nom, ville ou code postal',
+      search: 'Nom ou ville',
       nearby: 'Autour de vous',
       emptyTitle: 'Aucun magasin trouvé',
       emptyMessage: 'Essayez avec le nom de l’enseigne et la ville.',
@@ -244,11 +244,13 @@ export const moderation = {
   },
   store: {
     open: 'Voir la fiche',
+    openMap: 'Situer',
     edit: 'Modifier la fiche',
     verification: 'Vérifications',
     pending: 'En attente de confirmation',
-    pendingMessage:
-      'Il est placé au centre de sa commune : précisez sa position avant de l’accepter.',
+    pendingMessage: 'Sa position peut être approximative : vérifiez-la avant de l’accepter.',
+    requestCount_one: 'Demandé par {{count}} collectionneur pour un échange',
+    requestCount_other: 'Demandé par {{count, integer}} collectionneurs pour un échange',
     meetingQuestion: 'Ce magasin est-il ouvert au public et adapté à un échange en personne ?',
     meetingBadge: 'Rencontre',
     meetingEffect: 'Proposé pour conclure les échanges.',

@@ -7,6 +7,7 @@ export const trades = {
   noCard: 'Aucune carte',
   loadMore: 'Afficher la suite',
   resolveFailure: 'Réessayer ou abandonner',
+  refusedCard: '{{message}} Carte concernée : {{name}}.',
   collector: {
     tradeCount_one: '{{count, integer}} échange',
     tradeCount_other: '{{count, integer}} échanges',
@@ -19,9 +20,17 @@ export const trades = {
     receive: 'Pour vous',
     give: 'Recherche',
     open: 'Proposer un échange à {{name}}',
-    emptyTitle: 'Ajoutez des cartes recherchées pour trouver des échanges',
-    emptyMessage: 'Les collectionneurs qui les proposent à moins de 30 km apparaîtront ici.',
-    emptyAction: 'Mes cartes recherchées',
+    noWant: {
+      title: 'Ajoutez des cartes recherchées pour trouver des échanges',
+      message: 'Les collectionneurs qui les proposent à moins de 30 km apparaîtront ici.',
+    },
+    noCollector: {
+      title: 'Personne ne correspond pour l’instant',
+      message:
+        'Marquez vos doubles « à échanger » ou recherchez d’autres cartes pour multiplier vos chances.',
+    },
+    openWants: 'Mes cartes recherchées',
+    openBinder: 'Mon classeur',
   },
   nearby: {
     title: 'Près de chez vous',
@@ -41,6 +50,7 @@ export const trades = {
     countered: 'Contre-offre envoyée',
     accepted: 'Acceptée',
     meeting: 'Rendez-vous fixé',
+    binderUpdateDue: 'Classeur à mettre à jour',
     declined: 'Refusée',
     cancelled: 'Annulée',
     completed: 'Terminée',
@@ -84,6 +94,9 @@ export const trades = {
     noResultMessage: 'Seules les cartes marquées « à échanger » dans un classeur apparaissent ici.',
     availableCount_one: '{{count}} disponible',
     availableCount_other: '{{count}} disponibles',
+    done_zero: 'Terminé',
+    done_one: 'Valider {{count}} carte',
+    done_other: 'Valider {{count}} cartes',
     wanted: 'Recherchée',
     quantity: 'Quantité de {{name}}',
     aboveMaximum:
@@ -115,7 +128,8 @@ export const trades = {
     declined: { mine: 'Vous avez refusé l’offre', theirs: '{{name}} a refusé l’offre' },
     cancelled: { mine: 'Vous avez annulé l’offre', theirs: '{{name}} a annulé l’offre' },
     meeting: { mine: 'Vous avez fixé un rendez-vous', theirs: '{{name}} a fixé un rendez-vous' },
-    completed: { mine: 'Vous avez terminé l’échange', theirs: '{{name}} a terminé l’échange' },
+    completedTitle: 'Échange conclu',
+    completed: { mine: 'Confirmé par vous', theirs: 'Confirmé par {{name}}' },
     unavailable: 'Offre annulée : cet échange n’est plus possible',
   },
   actions: {
@@ -127,6 +141,7 @@ export const trades = {
     setMeeting: 'Fixer le rendez-vous',
     changeMeeting: 'Modifier le rendez-vous',
     complete: 'Échange terminé',
+    proposeAgain: 'Proposer un nouvel échange',
   },
   confirmations: {
     leave: {
@@ -173,12 +188,21 @@ export const trades = {
     reminderNote: 'Rappel une heure avant, si les notifications sont autorisées.',
     confirm: 'Confirmer le rendez-vous',
     emptyTitle: 'Aucun lieu vérifié à moins de 30 km',
-    emptyMessage: 'Les échanges se font dans des magasins vérifiés par la modération.',
-    suggestStore: 'Proposer un magasin',
-    verified: 'lieu public vérifié',
-    unverified: 'ce lieu n’est plus vérifié, choisissez-en un autre',
+    emptyMessage: 'Indiquez un magasin proche : la modération vérifie qu’il convient à un échange.',
+    verified: 'Lieu public vérifié',
+    unverified: 'Ce lieu n’est plus vérifié : choisissez-en un autre.',
     directions: 'Itinéraire vers {{name}}',
     reminderTitle: 'Échange avec {{name}} à {{time}}',
+  },
+  meetingRequest: {
+    title: 'Faire vérifier un magasin',
+    message: 'Une fois vérifié par la modération, il vous sera proposé pour le rendez-vous.',
+    search: 'Nom, rue ou ville',
+    request: 'Demander',
+    requestLabel: 'Demander la vérification de {{name}}, {{address}}',
+    requested: 'Demandé',
+    noResult: 'Aucun magasin à vérifier trouvé à moins de 30 km.',
+    suggestStore: 'Ajouter un magasin',
   },
   abuse: {
     titles: {
@@ -217,7 +241,8 @@ export const trades = {
     unblockLabel: 'Débloquer {{name}}',
     unblocked: 'Vous avez débloqué {{name}}.',
     emptyTitle: 'Vous n’avez bloqué personne',
-    emptyMessage: 'Vous pouvez bloquer un collectionneur depuis sa fiche ou depuis une offre.',
+    emptyMessage:
+      'Vous pouvez bloquer un collectionneur depuis l’onglet Échanges ou depuis une offre.',
     emptyAction: 'Voir les échanges',
   },
   writes: {
@@ -239,7 +264,7 @@ export const trades = {
     meeting_time_invalid: 'Choisissez un horaire dans les {{maxDays}} prochains jours.',
     offer_action_forbidden: 'Cette action revient à l’autre collectionneur.',
     offer_copy_reserved:
-      'Une carte est déjà promise dans un autre échange accepté. Faites une contre-offre sans elle.',
+      'Une carte est déjà promise dans un autre échange : faites une contre-offre sans elle.',
     offer_copy_unavailable: 'Une carte de cette offre n’est plus disponible à l’échange.',
     offer_empty: 'Choisissez au moins une carte ou une somme.',
     offer_revision_stale: 'L’offre a changé entre-temps. Consultez sa dernière version.',

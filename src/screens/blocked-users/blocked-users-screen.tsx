@@ -25,11 +25,13 @@ function BlockedUserRow({ user: { id, displayName: name, blockedAt } }: { user: 
   const getErrorMessage = useErrorMessage();
   const unblock = useUnblockUser();
 
-  function unblockUser() {
-    unblock.mutate(id, {
-      onSuccess: () => showToast({ message: t('blocks.unblocked', { name }) }),
-      onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
-    });
+  async function unblockUser() {
+    try {
+      await unblock.mutateAsync(id);
+      showToast({ message: t('blocks.unblocked', { name }) });
+    } catch (error) {
+      showToast({ message: getErrorMessage(error), tone: 'danger' });
+    }
   }
 
   return (
@@ -43,8 +45,8 @@ function BlockedUserRow({ user: { id, displayName: name, blockedAt } }: { user: 
             variant="text"
             label={t('blocks.unblock')}
             accessibilityLabel={t('blocks.unblockLabel', { name })}
-            loading={unblock.isPending}
-            onPress={unblockUser}
+            loading={unblock.isPending && unblock.variables === id}
+            onPress={() => void unblockUser()}
           />
         }
       />

@@ -8,7 +8,7 @@ import { Text } from '@/components/text';
 import { applyOpacity, colors, opacities, radii, sizes, spacing } from '@/constants/theme';
 import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useNow } from '@/hooks/use-now';
+import { useNow, useNowSelector } from '@/hooks/use-now';
 
 interface CardHeadingProps {
   topic: string;
@@ -20,14 +20,14 @@ interface CardHeadingProps {
 
 export function CardHeading({ topic, tone, time, title, subtitle }: CardHeadingProps) {
   const { formatAge } = useFormat();
-  const now = useNow();
+  const age = useNowSelector((now) => formatAge(time, now));
   return (
     <View style={styles.heading}>
       <Row align="baseline">
         <Text variant="overline" color={tone} style={styles.topic}>
           {topic}
         </Text>
-        <Text variant="caption">{formatAge(time, now)}</Text>
+        <Text variant="caption">{age}</Text>
       </Row>
       <Text variant="rowTitle" role="heading">
         {title}

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { CorrectionItem } from '@/api';
 import { Banner } from '@/components/banner';
 import { useCorrectionValues } from '@/components/corrections/use-correction-values';
+import { Text } from '@/components/text';
 
 import { CardHeading, Inset, ReportInset } from './card-parts';
-import { StoreShortcuts } from './store-details';
+import { LinkInset, StoreShortcuts } from './store-details';
 
 function CreationDetails({ item: { store, product, similarStores } }: { item: CorrectionItem }) {
   const { t } = useTranslation(['moderation', 'corrections', 'common']);
@@ -35,7 +36,7 @@ function CreationDetails({ item: { store, product, similarStores } }: { item: Co
           message={`${name}, ${address}`}
         />
       ))}
-      {store && <StoreShortcuts store={store} />}
+      {store && <StoreShortcuts store={store} url={store.url} />}
     </>
   );
 }
@@ -65,12 +66,22 @@ export function CorrectionDetails({ item }: { item: CorrectionItem }) {
       {field !== 'validity' && (
         <Inset label={t('correction.current')}>{formatValue(field, item.currentValue)}</Inset>
       )}
-      <Inset
-        tone="accent"
-        label={t(field === 'validity' ? 'correction.validity' : 'correction.proposed')}
-      >
-        {formatValue(field, proposedValue)}
-      </Inset>
+      {item.url ? (
+        <>
+          <LinkInset url={item.url} />
+          <Text variant="caption" color="textSecondary">
+            {t('correction.verifiesLink')}
+          </Text>
+          <StoreShortcuts store={item.store} url={item.url} />
+        </>
+      ) : (
+        <Inset
+          tone="accent"
+          label={t(field === 'validity' ? 'correction.validity' : 'correction.proposed')}
+        >
+          {formatValue(field, proposedValue)}
+        </Inset>
+      )}
     </>
   );
 }

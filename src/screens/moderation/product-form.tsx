@@ -1,4 +1,4 @@
-import { useForm } from '@tanstack/react-form';
+import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,8 @@ import { ChipGroup } from '@/components/chip-group';
 import { FieldError } from '@/components/field-error';
 import { PriceField } from '@/components/price-field';
 import { RowGroup } from '@/components/row-group';
+import { useCloseConfirmation } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { SwitchRow } from '@/components/switch-row';
 import { TextField } from '@/components/text-field';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -64,6 +66,7 @@ export function ProductForm({ product, onDone }: ProductFormProps) {
       });
     },
   });
+  useCloseConfirmation(useStore(form.store, (state) => !state.isDefaultValue));
 
   return (
     <>
@@ -117,12 +120,14 @@ export function ProductForm({ product, onDone }: ProductFormProps) {
           />
         </RowGroup>
       )}
-      <FieldError message={error && getErrorMessage(error)} />
-      <Button
-        label={t('common:actions.save')}
-        loading={isPending}
-        onPress={() => void form.handleSubmit()}
-      />
+      <SheetFooter>
+        <FieldError message={error && getErrorMessage(error)} />
+        <Button
+          label={t('common:actions.save')}
+          loading={isPending}
+          onPress={() => void form.handleSubmit()}
+        />
+      </SheetFooter>
     </>
   );
 }

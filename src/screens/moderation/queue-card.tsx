@@ -32,12 +32,7 @@ function ItemDetails({ item }: { item: QueueItem }) {
 
 export function QueueCard({ item, onReject, onSanction }: QueueCardProps) {
   const { t } = useTranslation('moderation');
-  const changesStoreLink =
-    item.kind === 'correction' && item.store !== null && item.correction.field === 'url';
-  const approval = useDecideItem(
-    item,
-    useToastCallbacks(t(changesStoreLink ? 'link.queued' : `items.${item.kind}.approved`)),
-  );
+  const approval = useDecideItem(item, useToastCallbacks(t(`items.${item.kind}.approved`)));
   return (
     <Panel testID="queue-card">
       <ItemDetails item={item} />

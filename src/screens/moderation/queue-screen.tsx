@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
-import type { AbuseReportItem } from '@/api';
+import type { AbuseReportItem, QueueSection } from '@/api';
 import { EmptyState } from '@/components/empty-state';
 import { StackHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
@@ -24,7 +25,13 @@ export function QueueScreen() {
   const query = useQueueItems(section);
   const [rejectedItem, setRejectedItem] = useState<QueueItem | null>(null);
   const [sanctionedItem, setSanctionedItem] = useState<AbuseReportItem | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const openCatalogue = () => router.push('/moderation/catalogue');
+
+  function showSection(newSection: QueueSection) {
+    setSection(newSection);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   function closeSheets() {
     setRejectedItem(null);
@@ -53,9 +60,10 @@ export function QueueScreen() {
               </>
             }
           />
-          <SectionTabs counts={counts.data} value={section} onChange={setSection} />
+          <SectionTabs counts={counts.data} value={section} onChange={showSection} />
         </>
       }
+      scrollRef={scrollRef}
       onRefresh={() => Promise.all([counts.refetch(), query.refetch()])}
     >
       <QueryView query={query}>
@@ -70,7 +78,7 @@ export function QueueScreen() {
           ) : (
             items.map((item) => (
               <QueueCard
-                key={item.id}
+                key={`${item.kind}-${item.id}`}
                 item={item}
                 onReject={() => setRejectedItem(item)}
                 onSanction={setSanctionedItem}

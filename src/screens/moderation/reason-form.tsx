@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ChipGroup } from '@/components/chip-group';
 import { FieldError } from '@/components/field-error';
+import { useCloseConfirmation } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { TextField } from '@/components/text-field';
 import { useErrorMessage } from '@/hooks/use-error-message';
 
@@ -27,6 +29,8 @@ export function ReasonForm(props: ReasonFormProps) {
   const [reason, setReason] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isBlank = reason.trim() === '';
+  const refusalMessage = mutation.error && getErrorMessage(mutation.error);
+  useCloseConfirmation(!isBlank && !Object.values(suggestions).includes(reason));
 
   function submitReason() {
     setHasSubmitted(true);
@@ -49,16 +53,17 @@ export function ReasonForm(props: ReasonFormProps) {
         maxLength={MAX_REASON_LENGTH}
         value={reason}
         onChangeText={setReason}
-        error={hasSubmitted && isBlank ? t('reason.required') : null}
       />
-      <FieldError message={mutation.error && getErrorMessage(mutation.error)} />
-      <Button
-        variant="danger"
-        label={submitLabel}
-        disabled={disabled}
-        loading={mutation.isPending}
-        onPress={submitReason}
-      />
+      <SheetFooter>
+        <FieldError message={hasSubmitted && isBlank ? t('reason.required') : refusalMessage} />
+        <Button
+          variant="danger"
+          label={submitLabel}
+          disabled={disabled}
+          loading={mutation.isPending}
+          onPress={submitReason}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -4,14 +4,23 @@ import { useTranslation } from 'react-i18next';
 import type { LinkItem, MeetingPlaceItem, ModeratedStore } from '@/api';
 import { Button } from '@/components/button';
 import { Row } from '@/components/row';
+import { useOpenDirections } from '@/components/stores/use-open-directions';
 import { useOpenLink } from '@/components/stores/use-open-link';
 import { Text } from '@/components/text';
 
 import { CardHeading, Inset, ReportInset } from './card-parts';
 
-export function StoreShortcuts({ store, url }: { store: ModeratedStore; url?: string }) {
+interface StoreShortcutsProps {
+  store: ModeratedStore | null;
+  url?: string | null;
+  /** Many stores of the open data have no street address. */
+  showsMap?: boolean;
+}
+
+export function StoreShortcuts({ store, url, showsMap }: StoreShortcutsProps) {
   const { t } = useTranslation('moderation');
   const openLink = useOpenLink();
+  const openDirections = useOpenDirections();
   return (
     <Row wrap justify="space-between">
       {url && (
@@ -22,13 +31,32 @@ export function StoreShortcuts({ store, url }: { store: ModeratedStore; url?: st
           onPress={() => openLink(url)}
         />
       )}
-      <Button
-        variant="text"
-        icon="storefront-outline"
-        label={t('store.open')}
-        onPress={() => router.push(`/moderation/stores/${store.id}`)}
-      />
+      {store && showsMap && (
+        <Button
+          variant="text"
+          icon="map-outline"
+          label={t('store.openMap')}
+          onPress={() => openDirections(store)}
+        />
+      )}
+      {store && (
+        <Button
+          variant="text"
+          icon="storefront-outline"
+          label={t('store.open')}
+          onPress={() => router.push(`/moderation/stores/${store.id}`)}
+        />
+      )}
     </Row>
+  );
+}
+
+export function LinkInset({ url }: { url: string }) {
+  const { t } = useTranslation('moderation');
+  return (
+    <Inset tone="accent" label={t('link.host', { host: new URL(url).hostname })}>
+      {url}
+    </Inset>
   );
 }
 
@@ -45,26 +73,30 @@ export function LinkDetails({ item }: { item: LinkItem }) {
       />
       {report && <ReportInset report={report} />}
       {report && store.urlVerified && <Inset label={t('link.verifiedSite')}>{store.url}</Inset>}
-      <Inset tone="accent" label={t('link.host', { host: new URL(url).hostname })}>
-        {url}
-      </Inset>
+      <LinkInset url={url} />
       <StoreShortcuts store={store} url={url} />
     </>
   );
 }
 
-export function MeetingPlaceDetails({ item: { store, queuedAt } }: { item: MeetingPlaceItem }) {
+export function MeetingPlaceDetails({ item }: { item: MeetingPlaceItem }) {
+  const { store, queuedAt, requestCount: count } = item;
   const { t } = useTranslation(['moderation', 'common']);
   return (
     <>
-      <CardHeading topic={t('subjects.meeting_place')} time={queuedAt} title={store.name} />
+      <CardHeading
+        topic={t('subjects.meeting_place')}
+        time={queuedAt}
+        title={store.name}
+        subtitle={count > 0 ? t('store.requestCount', { count }) : null}
+      />
       <Inset tone="accent" label={t(`common:storeKindsLong.${store.kind}`)}>
         {store.address}
       </Inset>
       <Text variant="caption" color="textSecondary">
         {t('store.meetingQuestion')}
       </Text>
-      <StoreShortcuts store={store} />
+      <StoreShortcuts showsMap store={store} url={store.url} />
     </>
   );
 }

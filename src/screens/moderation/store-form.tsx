@@ -1,9 +1,11 @@
-import { useForm } from '@tanstack/react-form';
+import { useForm, useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ModeratedStore } from '@/api';
 import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
+import { useCloseConfirmation } from '@/components/sheet';
+import { SheetFooter } from '@/components/sheet-body';
 import { TextField } from '@/components/text-field';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { INPUT_PROPS } from '@/screens/corrections/field-rules';
@@ -40,6 +42,7 @@ export function StoreForm({ store, onDone }: { store: ModeratedStore; onDone: ()
       mutation.mutate(selectEditedFields(body, value, defaultValues));
     },
   });
+  useCloseConfirmation(useStore(form.store, (state) => !state.isDefaultValue));
 
   const requireText = (text: string) => (text.trim() ? undefined : t('corrections:form.required'));
   const validators = {
@@ -83,12 +86,14 @@ export function StoreForm({ store, onDone }: { store: ModeratedStore; onDone: ()
           {renderField('position', t('store.position'), t('store.positionHint'))}
         </>
       )}
-      <FieldError message={mutation.error && getErrorMessage(mutation.error)} />
-      <Button
-        label={t('common:actions.save')}
-        loading={mutation.isPending}
-        onPress={() => void form.handleSubmit()}
-      />
+      <SheetFooter>
+        <FieldError message={mutation.error && getErrorMessage(mutation.error)} />
+        <Button
+          label={t('common:actions.save')}
+          loading={mutation.isPending}
+          onPress={() => void form.handleSubmit()}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -17,7 +17,10 @@ export function StoreVerification({ store }: { store: ModeratedStore }) {
   const { dialogs } = useAccount().adapters;
   const openLink = useOpenLink();
   const mutation = useEditStore(store.id, useToastCallbacks(t('saved')));
-  const { url, status } = store;
+  // A switch moves at once, and returns if the server refuses.
+  const pendingChanges = mutation.isPending ? mutation.variables : {};
+  const { url } = store;
+  const status = pendingChanges.status ?? store.status;
 
   async function setClosed(isClosed: boolean) {
     const isConfirmed =
@@ -63,7 +66,7 @@ export function StoreVerification({ store }: { store: ModeratedStore }) {
           <SwitchRow
             title={t('fields.verified_public')}
             subtitle={t('store.meetingEffect')}
-            value={store.verifiedPublic}
+            value={pendingChanges.verifiedPublic ?? store.verifiedPublic}
             disabled={mutation.isPending}
             onChange={(verifiedPublic) => mutation.mutate({ verifiedPublic })}
           />
@@ -72,7 +75,7 @@ export function StoreVerification({ store }: { store: ModeratedStore }) {
           <SwitchRow
             title={t('fields.url_verified')}
             subtitle={t('store.linkEffect')}
-            value={store.urlVerified}
+            value={pendingChanges.urlVerified ?? store.urlVerified}
             disabled={mutation.isPending}
             // Naming the URL verifies the one on screen, even if it has just been changed.
             onChange={(urlVerified) =>

@@ -9,11 +9,13 @@ import { Panel } from '@/components/panel';
 import { useOpenDirections } from '@/components/stores/use-open-directions';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 export function MeetingCard({ meeting: { store, startsAt, isVerified } }: { meeting: Meeting }) {
   const { t } = useTranslation('trades');
   const { formatDateTime } = useFormat();
   const openDirections = useOpenDirections();
+  const isNarrow = useIsNarrow();
   const tone = isVerified ? 'success' : 'warning';
   const verification = t(isVerified ? 'meeting.verified' : 'meeting.unverified');
 
@@ -21,13 +23,17 @@ export function MeetingCard({ meeting: { store, startsAt, isVerified } }: { meet
     <Panel tone={tone} style={styles.panel}>
       <ListRow
         leading={
-          <IconTile
-            tone={tone}
-            icon={isVerified ? 'shield-checkmark-outline' : 'warning-outline'}
-          />
+          !isNarrow && (
+            <IconTile
+              tone={tone}
+              icon={isVerified ? 'shield-checkmark-outline' : 'warning-outline'}
+            />
+          )
         }
         title={store.name}
-        subtitle={`${formatDateTime(startsAt)} · ${verification}`}
+        subtitle={[formatDateTime(startsAt), store.address, verification]
+          .filter(Boolean)
+          .join('\n')}
         trailing={
           <IconButton
             icon="navigate-outline"

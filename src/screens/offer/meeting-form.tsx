@@ -1,22 +1,18 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '@/adapters/adapters-context';
-import type { OfferView, StoreSummary } from '@/api';
+import type { OfferView } from '@/api';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
 import { FieldError } from '@/components/field-error';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
-import { QueryView } from '@/components/query-view';
 import { Row } from '@/components/row';
+import { SheetFooter } from '@/components/sheet-body';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
-import { useErrorMessage } from '@/hooks/use-error-message';
-import { useMeetingPlaces } from '@/services/trades/offer-queries';
 
 import { MeetingPlaces } from './meeting-places';
 import { useOfferAction } from './use-offer-action';
@@ -25,7 +21,8 @@ const DEFAULT_MEETING_HOUR = 15;
 
 interface MeetingFormProps {
   offer: OfferView;
-  onClose: () => void;
+  onDone: () => void;
+  onRequestPlace: () => void;
 }
 
 function getInitialTime({ meeting }: OfferView): Date {
@@ -36,54 +33,15 @@ function getInitialTime({ meeting }: OfferView): Date {
   return tomorrow;
 }
 
-function PlaceStep({
-  onSelect,
-  onClose,
-}: {
-  onSelect: (store: StoreSummary) => void;
-  onClose: () => void;
-}) {
-  const { t } = useTranslation('trades');
-  const query = useMeetingPlaces();
-
-  function suggestStore() {
-    onClose();
-    router.push('/corrections/new?targetType=store');
-  }
-
-  const suggestion = { label: t('meeting.suggestStore'), onPress: suggestStore };
-  return (
-    <QueryView compact query={query}>
-      {(places) =>
-        places.length > 0 ? (
-          <>
-            <MeetingPlaces places={places} onSelect={onSelect} />
-            <Button variant="text" icon="add" {...suggestion} />
-          </>
-        ) : (
-          <EmptyState
-            compact
-            illustration="location"
-            title={t('meeting.emptyTitle')}
-            message={t('meeting.emptyMessage')}
-            action={suggestion}
-          />
-        )
-      }
-    </QueryView>
-  );
-}
-
 /** Two steps: the place, then the time. */
-export function MeetingForm({ offer, onClose }: MeetingFormProps) {
+export function MeetingForm({ offer, onDone, onRequestPlace }: MeetingFormProps) {
   const { t } = useTranslation('trades');
   const { DateTimePicker, notifications } = useAdapters();
-  const getErrorMessage = useErrorMessage();
   const action = useOfferAction(offer);
   const [store, setStore] = useState(offer.meeting?.isVerified ? offer.meeting.store : null);
   const [startsAt, setStartsAt] = useState(() => getInitialTime(offer));
   const [isInPast, setIsInPast] = useState(false);
-  if (!store) return <PlaceStep onSelect={setStore} onClose={onClose} />;
+  if (!store) return <MeetingPlaces onSelect={setStore} onRequestPlace={onRequestPlace} />;
 
   function changeTime(time: Date) {
     setStartsAt(time);
@@ -95,7 +53,7 @@ export function MeetingForm({ offer, onClose }: MeetingFormProps) {
     if ((await notifications.getPermission()) === 'undetermined')
       await notifications.requestPermission();
     const meeting = { storeId, startsAt: startsAt.toISOString() };
-    action.sendCommand({ action: 'set_meeting', meeting }, onClose);
+    action.sendCommand({ action: 'set_meeting', meeting }, onDone);
   }
 
   return (
@@ -124,9 +82,6 @@ export function MeetingForm({ offer, onClose }: MeetingFormProps) {
           </View>
         ))}
       </Row>
-      <FieldError
-        message={isInPast ? t('meeting.timeInPast') : action.error && getErrorMessage(action.error)}
-      />
       <Text variant="caption">{t('meeting.reminderNote')}</Text>
       <Banner
         tone="blue"
@@ -134,11 +89,14 @@ export function MeetingForm({ offer, onClose }: MeetingFormProps) {
         title={t('meeting.safetyTitle')}
         message={t('meeting.safetyMessage')}
       />
-      <Button
-        label={t('meeting.confirm')}
-        loading={action.isPending}
-        onPress={() => void confirmMeeting(store.id)}
-      />
+      <SheetFooter>
+        <FieldError message={isInPast ? t('meeting.timeInPast') : action.errorMessage} />
+        <Button
+          label={t('meeting.confirm')}
+          loading={action.pendingAction !== null}
+          onPress={() => void confirmMeeting(store.id)}
+        />
+      </SheetFooter>
     </>
   );
 }

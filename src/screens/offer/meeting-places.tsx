@@ -3,50 +3,71 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { NearbyStore } from '@/api';
-import { IconTile } from '@/components/icon-tile';
-import { ListRow } from '@/components/list-row';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { QueryView } from '@/components/query-view';
 import { SearchField } from '@/components/search-field';
+import { ListSkeleton } from '@/components/skeleton';
+import { StoreRow } from '@/components/stores/store-row';
 import { Text } from '@/components/text';
-import { useFormat } from '@/hooks/use-format';
 import { foldAccents } from '@/lib/fold-accents';
+import { useMeetingPlaces } from '@/services/trades/meeting-queries';
+
+const MIN_PLACE_COUNT_FOR_SEARCH = 7;
 
 interface MeetingPlacesProps {
-  places: NearbyStore[];
   onSelect: (place: NearbyStore) => void;
+  onRequestPlace: () => void;
 }
 
-export function MeetingPlaces({ places, onSelect }: MeetingPlacesProps) {
+export function MeetingPlaces({ onSelect, onRequestPlace }: MeetingPlacesProps) {
   const { t } = useTranslation('trades');
-  const { formatDistance } = useFormat();
+  const query = useMeetingPlaces();
   const [searchText, setSearchText] = useState('');
-  const foldedSearch = foldAccents(searchText.trim());
-  const results = places.filter((place) =>
-    foldAccents(`${place.name} ${place.address}`).includes(foldedSearch),
-  );
+  const requestAction = { label: t('meetingRequest.title'), onPress: onRequestPlace };
+
+  function renderPlaces(places: NearbyStore[]) {
+    if (places.length === 0) {
+      return (
+        <EmptyState
+          compact
+          illustration="safety"
+          title={t('meeting.emptyTitle')}
+          message={t('meeting.emptyMessage')}
+          action={requestAction}
+        />
+      );
+    }
+    const foldedSearch = foldAccents(searchText.trim());
+    const results = places.filter((place) =>
+      foldAccents(`${place.name} ${place.address}`).includes(foldedSearch),
+    );
+    return (
+      <>
+        <Text variant="overline" role="heading">
+          {t('meeting.places')}
+        </Text>
+        {places.length >= MIN_PLACE_COUNT_FOR_SEARCH && (
+          <SearchField
+            label={t('meeting.searchPlaces')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )}
+        <View role="group" aria-label={t('meeting.places')}>
+          {results.map((place) => (
+            <StoreRow key={place.id} store={place} onPress={() => onSelect(place)} />
+          ))}
+        </View>
+        {results.length === 0 && <Text color="textSecondary">{t('meeting.noSearchResult')}</Text>}
+        <Button variant="secondary" icon="shield-checkmark-outline" {...requestAction} />
+      </>
+    );
+  }
 
   return (
-    <>
-      <Text variant="overline" role="heading">
-        {t('meeting.places')}
-      </Text>
-      <SearchField
-        label={t('meeting.searchPlaces')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      <View role="group" aria-label={t('meeting.places')}>
-        {results.map((place) => (
-          <ListRow
-            key={place.id}
-            leading={<IconTile icon="shield-checkmark-outline" tone="success" />}
-            title={place.name}
-            subtitle={place.address}
-            value={place.distanceKm === null ? undefined : formatDistance(place.distanceKm)}
-            onPress={() => onSelect(place)}
-          />
-        ))}
-      </View>
-      {results.length === 0 && <Text color="textSecondary">{t('meeting.noSearchResult')}</Text>}
-    </>
+    <QueryView compact query={query} skeleton={<ListSkeleton rowCount={2} />}>
+      {renderPlaces}
+    </QueryView>
   );
 }

@@ -6,6 +6,7 @@ import type { Collector, OfferView } from '@/api';
 import { Button } from '@/components/button';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import type { useOfferAction } from './use-offer-action';
 
@@ -26,64 +27,71 @@ export function OfferActions({
   onPickMeeting,
 }: OfferActionsProps) {
   const { t } = useTranslation('trades');
-  const { allowedActions } = offer;
+  const isNarrow = useIsNarrow();
+  const { allowedActions, meeting } = offer;
+
+  const buildButtonProps = (name: 'accept' | 'decline' | 'cancel' | 'complete') => ({
+    label: t(`actions.${name}`),
+    disabled,
+    loading: action.pendingAction === name,
+    onPress: () =>
+      name === 'accept' ? action.sendCommand({ action: name }) : void action.confirmAndSend(name),
+  });
+
+  function openCounterOffer() {
+    action.reset();
+    router.push(`/propose/${collector.id}?offerId=${offer.id}`);
+  }
 
   if (allowedActions.includes('accept')) {
     return (
       <Row wrap>
-        <Button
-          grow
-          variant="secondary"
-          label={t('actions.decline')}
-          disabled={disabled}
-          onPress={() => void action.confirmAndSend('decline')}
-        />
+        <Button grow variant="secondary" {...buildButtonProps('decline')} />
         <Button
           grow
           variant="secondary"
           label={t('actions.counter')}
           disabled={disabled}
-          onPress={() => router.push(`/propose/${collector.id}?offerId=${offer.id}`)}
+          onPress={openCounterOffer}
         />
-        <Button
-          grow
-          label={t('actions.accept')}
-          disabled={disabled}
-          onPress={() => action.sendCommand({ action: 'accept' })}
-        />
+        <Button grow {...buildButtonProps('accept')} />
       </Row>
     );
   }
   if (!allowedActions.includes('cancel')) return null;
 
-  const nextStep = offer.meeting
-    ? ({
-        icon: 'checkmark',
-        label: t('actions.complete'),
-        onPress: () => void action.confirmAndSend('complete'),
-      } as const)
-    : ({
-        icon: 'calendar-outline',
-        label: t('actions.setMeeting'),
-        onPress: onPickMeeting,
-      } as const);
+  function renderNextStep() {
+    if (!allowedActions.includes('complete')) {
+      return (
+        <Text variant="caption" align="center" style={styles.waiting}>
+          {t('thread.waiting')}
+        </Text>
+      );
+    }
+    if (meeting?.isVerified) {
+      return (
+        <Button grow icon={isNarrow ? undefined : 'checkmark'} {...buildButtonProps('complete')} />
+      );
+    }
+    return (
+      <Button
+        grow
+        icon={isNarrow ? undefined : 'calendar-outline'}
+        label={t(meeting ? 'actions.changeMeeting' : 'actions.setMeeting')}
+        disabled={disabled}
+        onPress={onPickMeeting}
+      />
+    );
+  }
 
   return (
     <Row>
       <Button
         variant="secondary"
-        label={t('actions.cancel')}
         accessibilityLabel={t('actions.cancelLabel')}
-        disabled={disabled}
-        onPress={() => void action.confirmAndSend('cancel')}
+        {...buildButtonProps('cancel')}
       />
-      {allowedActions.includes('complete') ? (
-        <Button grow disabled={disabled} {...nextStep} />
-      ) : (
-        <Text variant="caption" align="center" style={styles.waiting}>
-          {t('thread.waiting')}
-        </Text>
-      )}
+      {renderNextStep()}
     </Row>
   );
 }

@@ -11,6 +11,7 @@ import { useTermsText } from '@/components/trades/use-terms-text';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 
+import { CompletionNotice } from './completion-notice';
 import { MeetingCard } from './meeting-card';
 
 const ICONS = {
@@ -19,8 +20,7 @@ const ICONS = {
   cancelled: 'close-circle-outline',
   unavailable: 'close-circle-outline',
   meeting: 'calendar-outline',
-  completed: 'checkmark-done-outline',
-} satisfies Record<Exclude<MessageKind, 'text' | 'revision'>, IconName>;
+} satisfies Record<Exclude<MessageKind, 'text' | 'revision' | 'completed'>, IconName>;
 
 function Notice({ icon, text }: { icon?: IconName; text: string }) {
   return (
@@ -36,7 +36,6 @@ function Notice({ icon, text }: { icon?: IconName; text: string }) {
 interface OfferChangeProps {
   message: ThreadMessage;
   collectorName: string;
-  /** Set on the entry of the meeting that still applies. */
   currentMeeting: Meeting | null;
   onShowTerms: (terms: Terms) => void;
 }
@@ -66,6 +65,7 @@ export function OfferChange({ message, collectorName: name, ...props }: OfferCha
 
   const text =
     kind === 'unavailable' ? t('thread.unavailable') : t(`thread.${kind}.${author}`, { name });
+  if (kind === 'completed') return <CompletionNotice text={text} />;
   return (
     <View style={styles.change}>
       <Notice icon={ICONS[kind]} text={text} />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,17 +9,17 @@ import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { SafetyMenu, type MenuActions, type SafetySubject } from '@/components/trades/safety-menu';
+import { SafetyMenu, type MenuActions } from '@/components/trades/safety-menu';
 import { useCollectorText } from '@/components/trades/use-collector-text';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useQueuedWrites } from '@/services/outbox/outbox-hooks';
+import { useIsOfferReloading } from '@/services/trades/offer-queries';
 import { messageWrite, offerActionWrite } from '@/services/trades/trade-writes';
 
 import { BinderUpdatePrompt } from './binder-update-prompt';
 import { Composer } from './composer';
 import { MeetingCard } from './meeting-card';
-import { MeetingForm } from './meeting-form';
+import { MeetingSheet } from './meeting-sheet';
 import { OfferActions } from './offer-actions';
 import { PinnedOffer } from './pinned-offer';
 import { TermsDetails } from './terms-details';
@@ -27,14 +28,13 @@ import { useOfferAction } from './use-offer-action';
 
 export function OfferThread({ offer, banner }: { offer: OfferView; banner: ReactNode }) {
   const { t } = useTranslation('trades');
-  const getErrorMessage = useErrorMessage();
-  const { getName, formatSummary } = useCollectorText();
+  const { getName, formatOverline } = useCollectorText();
   const { counterpart: collector, allowedActions } = offer;
   const name = getName(collector);
   const action = useOfferAction(offer);
   // The keyboard leaves room for the messages only.
   const isTyping = useKeyboardHeight() > 0;
-  const [menuSubject, setMenuSubject] = useState<SafetySubject | null>(null);
+  const [menu, setMenu] = useState<{ messageId?: string } | null>(null);
   const [shownTerms, setShownTerms] = useState<Terms | null>(null);
   const [isPickingMeeting, setIsPickingMeeting] = useState(false);
 
@@ -44,11 +44,17 @@ export function OfferThread({ offer, banner }: { offer: OfferView; banner: React
   const hasPendingAction = queuedWrites.some(
     ({ payload, failure }) => 'action' in payload && !failure,
   );
+  const isReloading = useIsOfferReloading(offer.id);
+  const isBusy = hasPendingAction || action.pendingAction !== null || isReloading;
   const pickMeeting = () => setIsPickingMeeting(true);
 
   function listMenuActions(): MenuActions {
-    if (!allowedActions.includes('set_meeting') || hasPendingAction) return [];
-    if (offer.meeting) {
+    if (collector && !allowedActions.includes('cancel') && !allowedActions.includes('accept')) {
+      const onPress = () => router.push(`/propose/${collector.id}`);
+      return [{ icon: 'swap-horizontal-outline', label: t('actions.proposeAgain'), onPress }];
+    }
+    if (!allowedActions.includes('set_meeting') || isBusy) return [];
+    if (offer.meeting?.isVerified) {
       return [
         { icon: 'calendar-outline', label: t('actions.changeMeeting'), onPress: pickMeeting },
       ];
@@ -61,13 +67,13 @@ export function OfferThread({ offer, banner }: { offer: OfferView; banner: React
     <IconButton
       icon="ellipsis-horizontal"
       accessibilityLabel={t('collector.menu', { name })}
-      onPress={() => setMenuSubject({ collector })}
+      onPress={() => setMenu({})}
     />
   );
   const header = (
     <>
       <StackHeader
-        overline={collector ? formatSummary(collector) : undefined}
+        overline={collector ? formatOverline(collector) : undefined}
         title={name}
         actions={menuButton}
       />
@@ -78,14 +84,14 @@ export function OfferThread({ offer, banner }: { offer: OfferView; banner: React
 
   const footer = (
     <>
-      <FieldError message={action.error && getErrorMessage(action.error)} />
+      <FieldError message={action.errorMessage} />
       {!isTyping && offer.isBinderUpdateDue && <BinderUpdatePrompt offerId={offer.id} />}
       {!isTyping && collector && (
         <OfferActions
           offer={offer}
           collector={collector}
           action={action}
-          disabled={hasPendingAction || action.isPending}
+          disabled={isBusy}
           onPickMeeting={pickMeeting}
         />
       )}
@@ -106,7 +112,7 @@ export function OfferThread({ offer, banner }: { offer: OfferView; banner: React
           offer={offer}
           queuedWrites={queuedWrites}
           onShowTerms={setShownTerms}
-          onOpenMessageMenu={(messageId) => setMenuSubject(collector && { collector, messageId })}
+          onOpenMessageMenu={setMenu}
         />
       </Screen>
       <Sheet
@@ -117,17 +123,15 @@ export function OfferThread({ offer, banner }: { offer: OfferView; banner: React
         {offer.status === 'accepted' && offer.meeting && <MeetingCard meeting={offer.meeting} />}
         {shownTerms && <TermsDetails terms={shownTerms} collectorName={name} />}
       </Sheet>
-      <Sheet
+      <MeetingSheet
+        offer={offer}
         visible={isPickingMeeting}
-        title={t('meeting.title')}
         onClose={() => setIsPickingMeeting(false)}
-      >
-        <MeetingForm offer={offer} onClose={() => setIsPickingMeeting(false)} />
-      </Sheet>
+      />
       <SafetyMenu
-        subject={menuSubject}
+        subject={menu && collector && { ...menu, collector }}
         leadingActions={listMenuActions()}
-        onClose={() => setMenuSubject(null)}
+        onClose={() => setMenu(null)}
       />
     </>
   );

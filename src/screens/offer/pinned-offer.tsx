@@ -38,7 +38,7 @@ export function PinnedOffer({ offer, onPress }: { offer: OfferView; onPress: () 
       accessibilityLabel={`${t('terms.showDetails')}. ${status.label}. ${summary}`}
       onPress={onPress}
     >
-      {stepIndex === undefined ? (
+      {stepIndex === undefined || !isTall ? (
         <Row>
           <Badge {...status} />
         </Row>
@@ -48,7 +48,7 @@ export function PinnedOffer({ offer, onPress }: { offer: OfferView; onPress: () 
       {isTall ? (
         <TermsPreview terms={offer.terms} />
       ) : (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary">
           {summary}
         </Text>
       )}

@@ -5,11 +5,13 @@ import type { AvailableCopy } from '@/api';
 import { Badge } from '@/components/badge';
 import { useCardText } from '@/components/cards/use-card-text';
 import { CheckMark } from '@/components/checkbox';
+import { Divider } from '@/components/divider';
 import { Row } from '@/components/row';
 import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { CopySummary } from '@/components/trades/copy-summary';
+import { memoizeByValue } from '@/components/trades/memoize-by-value';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { getCopyCents, MAX_CARDS_PER_SIDE } from '@/services/trades/offer-values';
@@ -17,12 +19,12 @@ import { getCopyCents, MAX_CARDS_PER_SIDE } from '@/services/trades/offer-values
 interface CopyOptionProps {
   copy: AvailableCopy;
   quantity: number;
-  onChange: (quantity: number) => void;
+  onChange: (copy: AvailableCopy, quantity: number) => void;
   showsWantedBadge?: boolean;
   warning?: string | null;
 }
 
-export function CopyOption({
+export const CopyOption = memoizeByValue(function CopyOption({
   copy,
   quantity,
   onChange,
@@ -44,7 +46,7 @@ export function CopyOption({
         role="checkbox"
         aria-checked={isSelected}
         accessibilityLabel={`${name}, ${formatCopy(copy.card, copy)}, ${formatMoney(getCopyCents(copy))}`}
-        onPress={() => onChange(isSelected ? 0 : 1)}
+        onPress={() => onChange(copy, isSelected ? 0 : 1)}
         style={styles.option}
       >
         <CheckMark checked={isSelected} />
@@ -67,13 +69,14 @@ export function CopyOption({
             value={quantity}
             min={1}
             max={Math.min(copy.quantity, MAX_CARDS_PER_SIDE)}
-            onChange={onChange}
+            onChange={(newQuantity) => onChange(copy, newQuantity)}
           />
         </Row>
       )}
+      <Divider />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

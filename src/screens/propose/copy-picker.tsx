@@ -7,9 +7,10 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { QueryView } from '@/components/query-view';
 import { SearchField } from '@/components/search-field';
+import { SheetFooter } from '@/components/sheet-body';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useAvailableCopies } from '@/services/trades/match-queries';
-import { getCopyKey } from '@/services/trades/offer-values';
+import { getCopyKey, sumCopies } from '@/services/trades/offer-values';
 import { listPageItems } from '@/services/trades/paging';
 
 import { CopyOption } from './copy-option';
@@ -20,10 +21,17 @@ interface CopyPickerProps {
   direction: Direction;
   selection: TradeCopy[];
   onChange: (copy: AvailableCopy, quantity: number) => void;
+  onDone: () => void;
 }
 
 /** Searches every copy that one party has for trade. */
-export function CopyPicker({ collectorId, direction, selection, onChange }: CopyPickerProps) {
+export function CopyPicker({
+  collectorId,
+  direction,
+  selection,
+  onChange,
+  onDone,
+}: CopyPickerProps) {
   const { t } = useTranslation('trades');
   const [searchText, setSearchText] = useState('');
   const query = useAvailableCopies(collectorId, direction, useDebouncedValue(searchText.trim()));
@@ -41,7 +49,7 @@ export function CopyPicker({ collectorId, direction, selection, onChange }: Copy
                 showsWantedBadge
                 copy={copy}
                 quantity={getSelectedQuantity(selection, copy)}
-                onChange={(quantity) => onChange(copy, quantity)}
+                onChange={onChange}
               />
             ))}
             {copies.length === 0 && (
@@ -63,6 +71,12 @@ export function CopyPicker({ collectorId, direction, selection, onChange }: Copy
           onPress={() => void query.fetchNextPage()}
         />
       )}
+      <SheetFooter>
+        <Button
+          label={t('propose.done', { count: sumCopies(selection).cardCount })}
+          onPress={onDone}
+        />
+      </SheetFooter>
     </>
   );
 }

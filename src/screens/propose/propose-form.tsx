@@ -1,16 +1,16 @@
 import { useForm, useStore } from '@tanstack/react-form';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TradeOptions } from '@/api';
+import type { Direction, TradeCopy, TradeOptions } from '@/api';
 import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
 import { Panel } from '@/components/panel';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
+import { useOfferErrorMessage } from '@/components/trades/use-offer-error-message';
 import { useTermsText } from '@/components/trades/use-terms-text';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFormat } from '@/hooks/use-format';
 import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
 import {
@@ -23,7 +23,7 @@ import {
 import type { OfferTerms } from '@/services/trades/trade-writes';
 
 import { CashPanel } from './cash-panel';
-import { createDraft, parseCashCents, type OfferDraft } from './offer-draft';
+import { createDraft, parseCashCents, setSelectedQuantity, type OfferDraft } from './offer-draft';
 import { SidePanel } from './side-panel';
 import { SuggestionPanel } from './suggestion-panel';
 import { useSendOffer, type CounteredRevision } from './use-send-offer';
@@ -39,7 +39,6 @@ interface ProposeFormProps {
 export function ProposeForm({ header, banner, options, ...props }: ProposeFormProps) {
   const { t } = useTranslation('trades');
   const { formatMoneyInput } = useFormat();
-  const getErrorMessage = useErrorMessage();
   const name = options.collector.displayName;
   const { formatBalance, formatValuesNote } = useTermsText(name);
   // The draft answers the revision from which it started, even if a newer one arrives.
@@ -65,6 +64,7 @@ export function ProposeForm({ header, banner, options, ...props }: ProposeFormPr
   const draft = useStore(form.store, (state) => state.values);
   const hasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
   const validationError = hasSubmitted ? validateDraft(draft) : undefined;
+  const refusalMessage = useOfferErrorMessage(submission.error, draft);
   const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
   useLeaveConfirmation(
     isEdited && !submission.isSuccess,
@@ -73,6 +73,12 @@ export function ProposeForm({ header, banner, options, ...props }: ProposeFormPr
 
   const cashCents = parseCashCents(draft.cash) ?? 0;
   const hasCards = draft.give.length + draft.receive.length > 0;
+
+  const changeQuantity = useCallback(
+    (direction: Direction, copy: TradeCopy, quantity: number) =>
+      form.setFieldValue(direction, (copies) => setSelectedQuantity(copies, copy, quantity)),
+    [form],
+  );
 
   function applySuggestion({ give, receive }: Swap) {
     form.setFieldValue('give', give);
@@ -86,9 +92,7 @@ export function ProposeForm({ header, banner, options, ...props }: ProposeFormPr
           {formatBalance(draft, cashCents)}
         </Text>
       )}
-      <FieldError
-        message={validationError ?? (submission.error && getErrorMessage(submission.error))}
-      />
+      <FieldError message={validationError ?? refusalMessage} />
       <Button
         icon="paper-plane-outline"
         label={t(countered ? 'propose.sendCounter' : 'propose.send')}
@@ -111,7 +115,7 @@ export function ProposeForm({ header, banner, options, ...props }: ProposeFormPr
           direction={direction}
           swap={draft}
           cashCents={cashCents}
-          onChange={(selection) => form.setFieldValue(direction, selection)}
+          onChange={changeQuantity}
         />
       ))}
       <CashPanel

@@ -26,7 +26,7 @@ interface ProposalProps {
 
 function Proposal({ userId, cardId, counteredOffer: offer }: ProposalProps) {
   const { t } = useTranslation(['trades', 'common']);
-  const { formatSummary } = useCollectorText();
+  const { formatOverline } = useCollectorText();
   const query = useTradeOptions(userId, cardId);
   const [menuSubject, setMenuSubject] = useState<SafetySubject | null>(null);
   // Offline, a counter-offer can still change the cash and remove cards.
@@ -58,7 +58,7 @@ function Proposal({ userId, cardId, counteredOffer: offer }: ProposalProps) {
   const name = collector.displayName;
   const header = (
     <StackHeader
-      overline={formatSummary(collector)}
+      overline={formatOverline(collector)}
       title={offer ? t('propose.counterTitle') : t('propose.title', { name })}
       actions={
         <IconButton

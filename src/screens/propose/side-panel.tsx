@@ -1,9 +1,8 @@
-import { Fragment, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AvailableCopy, Direction, TradeCopy, TradeOptions } from '@/api';
-import { Divider } from '@/components/divider';
 import { ListRow } from '@/components/list-row';
 import { Panel } from '@/components/panel';
 import { Sheet } from '@/components/sheet';
@@ -21,7 +20,7 @@ interface SidePanelProps {
   direction: Direction;
   swap: Swap;
   cashCents: number;
-  onChange: (selection: TradeCopy[]) => void;
+  onChange: (direction: Direction, copy: TradeCopy, quantity: number) => void;
 }
 
 export function SidePanel({ options, direction, swap, cashCents, onChange }: SidePanelProps) {
@@ -33,10 +32,13 @@ export function SidePanel({ options, direction, swap, cashCents, onChange }: Sid
   const rows = listSideRows(options, direction, [...touchedCopies, ...selection]);
   const browseLabel = t(`propose.browse.${direction}`);
 
-  function changeQuantity(copy: AvailableCopy, quantity: number) {
-    setTouchedCopies(setSelectedQuantity(touchedCopies, copy, copy.quantity));
-    onChange(setSelectedQuantity(selection, copy, quantity));
-  }
+  const changeQuantity = useCallback(
+    (copy: AvailableCopy, quantity: number) => {
+      setTouchedCopies((copies) => setSelectedQuantity(copies, copy, copy.quantity));
+      onChange(direction, copy, quantity);
+    },
+    [direction, onChange],
+  );
 
   function getWarning(copy: AvailableCopy) {
     const excess = findExceededMaximum(copy, swap, cashCents);
@@ -55,15 +57,13 @@ export function SidePanel({ options, direction, swap, cashCents, onChange }: Sid
         {rows.map((copy) => {
           const quantity = getSelectedQuantity(selection, copy);
           return (
-            <Fragment key={getCopyKey(copy)}>
-              <CopyOption
-                copy={copy}
-                quantity={quantity}
-                warning={quantity > 0 ? getWarning(copy) : null}
-                onChange={(newQuantity) => changeQuantity(copy, newQuantity)}
-              />
-              <Divider />
-            </Fragment>
+            <CopyOption
+              key={getCopyKey(copy)}
+              copy={copy}
+              quantity={quantity}
+              warning={quantity > 0 ? getWarning(copy) : null}
+              onChange={changeQuantity}
+            />
           );
         })}
         <ListRow icon="albums-outline" title={browseLabel} onPress={() => setIsPickerOpen(true)} />
@@ -79,6 +79,7 @@ export function SidePanel({ options, direction, swap, cashCents, onChange }: Sid
           direction={direction}
           selection={selection}
           onChange={changeQuantity}
+          onDone={() => setIsPickerOpen(false)}
         />
       </Sheet>
     </Panel>

@@ -6,6 +6,8 @@ import type { Match } from '@/api';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/icon-button';
 import { Panel } from '@/components/panel';
+import { memoizeByValue } from '@/components/trades/memoize-by-value';
+import type { SafetySubject } from '@/components/trades/safety-menu';
 import { SwapPreview } from '@/components/trades/swap-preview';
 import { useCollectorText } from '@/components/trades/use-collector-text';
 import { useTermsText } from '@/components/trades/use-terms-text';
@@ -13,7 +15,12 @@ import { sizes, spacing } from '@/constants/theme';
 
 import { CollectorHeading } from './collector-heading';
 
-export function MatchCard({ match, onOpenMenu }: { match: Match; onOpenMenu: () => void }) {
+interface MatchCardProps {
+  match: Match;
+  onOpenMenu: (subject: SafetySubject) => void;
+}
+
+export const MatchCard = memoizeByValue(function MatchCard({ match, onOpenMenu }: MatchCardProps) {
   const { t } = useTranslation('trades');
   const { collector } = match;
   const name = collector.displayName;
@@ -53,12 +60,12 @@ export function MatchCard({ match, onOpenMenu }: { match: Match; onOpenMenu: () 
         variant="plain"
         icon="ellipsis-vertical"
         accessibilityLabel={t('collector.menu', { name })}
-        onPress={onOpenMenu}
+        onPress={() => onOpenMenu({ collector })}
         style={styles.menuButton}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { marginRight: sizes.touchTarget - spacing.lg },

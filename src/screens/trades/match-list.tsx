@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/empty-state';
 import { QueryView } from '@/components/query-view';
 import { PagedList } from '@/components/trades/paged-list';
 import { SafetyMenu, type SafetySubject } from '@/components/trades/safety-menu';
+import { useBinder } from '@/services/binder/binder-hooks';
 import { useQueuedWrites } from '@/services/outbox/outbox-hooks';
 import type { useMatches } from '@/services/trades/match-queries';
 import { listPageItems } from '@/services/trades/paging';
@@ -13,8 +14,30 @@ import { blockWrite } from '@/services/trades/safety';
 
 import { MatchCard } from './match-card';
 
-export function MatchList({ query }: { query: ReturnType<typeof useMatches> }) {
+function NoMatches() {
   const { t } = useTranslation('trades');
+  const entries = [...(useBinder().data?.values() ?? [])];
+  const cause = entries.some(({ want }) => want) ? 'noCollector' : 'noWant';
+  return (
+    <EmptyState
+      illustration="trades"
+      title={t(`matches.${cause}.title`)}
+      message={t(`matches.${cause}.message`)}
+      action={{
+        icon: 'heart-outline',
+        label: t('matches.openWants'),
+        onPress: () => router.navigate('/binder?view=wants'),
+      }}
+      secondaryAction={{
+        icon: 'albums-outline',
+        label: t('matches.openBinder'),
+        onPress: () => router.navigate('/binder?view=owned'),
+      }}
+    />
+  );
+}
+
+export function MatchList({ query }: { query: ReturnType<typeof useMatches> }) {
   const [menuSubject, setMenuSubject] = useState<SafetySubject | null>(null);
   const pendingBlocks = useQueuedWrites(blockWrite).filter(({ failure }) => !failure);
   // A collector whose rank changes between two requests can be on two pages.
@@ -22,19 +45,6 @@ export function MatchList({ query }: { query: ReturnType<typeof useMatches> }) {
     listPageItems(query.data).map((match) => [match.collector.id, match]),
   );
   pendingBlocks.forEach(({ payload }) => matchesById.delete(payload.userId));
-
-  const emptyState = (
-    <EmptyState
-      illustration="trades"
-      title={t('matches.emptyTitle')}
-      message={t('matches.emptyMessage')}
-      action={{
-        icon: 'heart-outline',
-        label: t('matches.emptyAction'),
-        onPress: () => router.navigate('/binder?view=wants'),
-      }}
-    />
-  );
 
   return (
     <>
@@ -44,13 +54,8 @@ export function MatchList({ query }: { query: ReturnType<typeof useMatches> }) {
             query={query}
             items={[...matchesById.values()]}
             getKey={(match) => match.collector.id}
-            renderItem={(match) => (
-              <MatchCard
-                match={match}
-                onOpenMenu={() => setMenuSubject({ collector: match.collector })}
-              />
-            )}
-            emptyState={emptyState}
+            renderItem={(match) => <MatchCard match={match} onOpenMenu={setMenuSubject} />}
+            emptyState={<NoMatches />}
           />
         )}
       </QueryView>

@@ -1,4 +1,9 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import {
   addProduct,
@@ -45,15 +50,26 @@ function useAction<Input>(sendRequest: (input: Input) => Promise<unknown>, callb
   });
 }
 
-export function useDecideItem(item: QueueItem, callbacks: Callbacks) {
-  return useAction(
-    (decision: Decision) =>
-      decideQueueItem({
-        path: { kind: item.kind, item_id: item.id },
-        body: { ...decision, url: 'url' in item ? item.url : null },
-      }),
-    callbacks,
+function removeQueueItem(queryClient: QueryClient, { kind, id }: QueueItem): void {
+  const filterPage = (page: QueuePage) => ({
+    ...page,
+    items: page.items.filter((item) => item.kind !== kind || item.id !== id),
+  });
+  queryClient.setQueriesData<InfiniteData<QueuePage>>(
+    { queryKey: [MODERATION_KEY, 'queue'] },
+    (data) => data && { ...data, pages: data.pages.map(filterPage) },
   );
+}
+
+export function useDecideItem(item: QueueItem, callbacks: Callbacks) {
+  const queryClient = useQueryClient();
+  return useAction(async (decision: Decision) => {
+    await decideQueueItem({
+      path: { kind: item.kind, item_id: item.id },
+      body: { ...decision, url: 'url' in item ? item.url : null },
+    });
+    removeQueueItem(queryClient, item);
+  }, callbacks);
 }
 
 function buildRestrictionPath({ type, targetId }: Restriction) {

@@ -2,13 +2,14 @@ import {
   infiniteQueryOptions,
   queryOptions,
   useInfiniteQuery,
+  useIsFetching,
   useMutation,
   useQuery,
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
 
-import { answerBinderUpdate, countOffers, getOffer, listMeetingPlaces, listOffers } from '@/api';
+import { answerBinderUpdate, countOffers, getOffer, listOffers } from '@/api';
 
 import { CURSOR_PAGING, listPageItems } from './paging';
 import { refreshQueries } from './refresh-queries';
@@ -43,6 +44,12 @@ export function useOffer(offerId: string) {
   });
 }
 
+/** True from a known change of the offer until its new state has loaded. */
+export function useIsOfferReloading(offerId: string): boolean {
+  const queryKey = tradeKeys.offer(offerId);
+  return useIsFetching({ queryKey, predicate: ({ state }) => state.isInvalidated }) > 0;
+}
+
 export function useOfferCounts() {
   return useQuery({
     queryKey: tradeKeys.counts,
@@ -53,14 +60,6 @@ export function useOfferCounts() {
 /** The offers that have unread messages or await the user's answer. For adults only. */
 export function useUnreadOfferCount(): number {
   return useOfferCounts().data?.attentionCount ?? 0;
-}
-
-export function useMeetingPlaces() {
-  return useQuery({
-    queryKey: tradeKeys.meetingPlaces,
-    queryFn: async ({ signal }) => (await listMeetingPlaces({ signal })).data,
-    staleTime: 0,
-  });
 }
 
 export function refreshOffer(queryClient: QueryClient, offerId: string): Promise<void> {

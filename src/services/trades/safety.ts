@@ -45,6 +45,6 @@ export function useUnblockUser() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (userId: string) => unblockUser({ path: { user_id: userId } }),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: tradeKeys.all }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: tradeKeys.all }),
   });
 }

@@ -17,5 +17,6 @@ export const tradeKeys = {
   offer: (offerId: string) => ['trades', 'offer', offerId] as const,
   thread: (offerId: string) => ['trades', 'thread', offerId] as const,
   meetingPlaces: ['trades', 'meeting-places'] as const,
+  meetingCandidates: ['trades', 'meeting-candidates'] as const,
   blockedUsers: ['trades', 'blocked-users'] as const,
 };
