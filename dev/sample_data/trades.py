@@ -67,7 +67,7 @@ class Script:
     offer_id: UUID = field(init=False)
     terms: TermsInput = field(init=False)
 
-    async def propose(
+    async def send_offer(
         self, hours_ago: int, sender: User, recipient: User, cash_eur: int, message: str, gain_eur: int = 0
     ) -> None:
         self.work.now = self.end_time - timedelta(hours=hours_ago)
@@ -75,7 +75,7 @@ class Script:
         new_offer = NewOffer(**dict(self.terms), recipient_id=recipient.id)
         self.offer_id = (await offers.create_offer(self.work, sender, new_offer)).id
 
-    async def counter(self, sender: User, cash_eur: int, message: str) -> None:
+    async def send_counter_offer(self, sender: User, cash_eur: int, message: str) -> None:
         """Keeps the cards and changes the cash."""
         counter_offer = CounterOffer(
             give=self.terms.receive,
@@ -111,28 +111,30 @@ async def seed_trades(work: UnitOfWork) -> None:
         user.completed_trade_count = trade_count
     script = Script(work, work.now)
 
-    await script.propose(200, alex, camille, 0, "Bonjour Camille, cet échange vous tente ?")
+    await script.send_offer(200, alex, camille, 0, "Bonjour Camille, cet échange vous tente ?")
     await offers.decline_offer(*await script.start_step(camille), revision_number=1)
     await script.start_step(alex)
 
-    await script.propose(150, ines, alex, 0, "Bonjour ! Je passe à Lyon 3e cette semaine.")
+    await script.send_offer(150, ines, alex, 0, "Bonjour ! Je passe à Lyon 3e cette semaine.")
     await offers.cancel_offer(*await script.start_step(ines))
     await script.start_step(alex)
 
-    await script.propose(120, lina, alex, 2, "Bonjour, une carte contre une carte ?")
+    await script.send_offer(120, lina, alex, 2, "Bonjour, une carte contre une carte ?")
     await offers.accept_offer(*await script.start_step(alex), revision_number=1)
     await script.set_meeting(lina, "Carte Blanche", days_ahead=1)
     work.now += timedelta(days=2)
     await offers.complete_offer(*await script.start_step(lina))
     await script.send_message(alex, "Merci, à une prochaine !")
 
-    await script.propose(50, alex, theo, 12, "Bonjour Théo, je vous les achète volontiers.")
+    await script.send_offer(50, alex, theo, 12, "Bonjour Théo, je vous les achète volontiers.")
 
-    await script.propose(30, ines, alex, 0, "Je retente ma chance, avec plus de temps cette fois.")
+    await script.send_offer(30, ines, alex, 0, "Je retente ma chance, avec plus de temps cette fois.")
     await offers.accept_offer(*await script.start_step(alex), revision_number=1)
 
-    await script.propose(26, alex, camille, 0, "Bonjour ! J’ai plusieurs cartes de votre liste.", gain_eur=5)
-    await script.counter(camille, -5, "Avec 5 € en plus, c’est parfait pour moi.")
+    await script.send_offer(
+        26, alex, camille, 0, "Bonjour ! J’ai plusieurs cartes de votre liste.", gain_eur=5
+    )
+    await script.send_counter_offer(camille, -5, "Avec 5 € en plus, c’est parfait pour moi.")
     await offers.accept_offer(*await script.start_step(alex), revision_number=2)
     work.now = script.end_time - timedelta(hours=1)
     await script.send_message(camille, "Ça me va ! Elles sont sous sleeve depuis l’ouverture.")
@@ -140,9 +142,11 @@ async def seed_trades(work: UnitOfWork) -> None:
     await script.set_meeting(camille, "Le Repaire des Cartes", days_ahead=6)
     await script.start_step(alex)
 
-    await script.propose(5, alex, margaux, 0, "Bonjour Margaux, un échange à la Part-Dieu ?")
-    await script.counter(margaux, -3, "D’accord si vous ajoutez 3 €.")
+    await script.send_offer(5, alex, margaux, 0, "Bonjour Margaux, un échange à la Part-Dieu ?")
+    await script.send_counter_offer(margaux, -3, "D’accord si vous ajoutez 3 €.")
 
-    await script.propose(2, yanis, alex, 0, "Salut ! Je suis dans le quartier, dispo ce soir.")
-    await script.propose(3, ines, camille, 4, "Bonjour Camille, vos cartes sont-elles toujours disponibles ?")
+    await script.send_offer(2, yanis, alex, 0, "Salut ! Je suis dans le quartier, dispo ce soir.")
+    await script.send_offer(
+        3, ines, camille, 4, "Bonjour Camille, vos cartes sont-elles toujours disponibles ?"
+    )
     work.now = script.end_time

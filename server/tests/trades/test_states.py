@@ -58,8 +58,15 @@ async def test_every_other_action_is_refused(trade, status, role):
         response = await trade.perform_action(client, action, get_revision_number(status))
         assert response.status_code == (403 if action in EXPECTED_NEXT_STATUSES[status, other_role] else 409)
 
-    offer = await trade.get_offer(client)
-    assert offer["status"] == status
+    assert (await trade.get_offer(client))["status"] == status
+
+
+@pytest.mark.parametrize(("status", "role"), EXPECTED_NEXT_STATUSES)
+async def test_offer_lists_its_allowed_actions(trade, status, role):
+    await trade.reach_status(status)
+
+    offer = await trade.get_offer(get_client(trade, status, role))
+
     assert set(offer["allowedActions"]) == set(EXPECTED_NEXT_STATUSES[status, role])
 
 

@@ -25,7 +25,6 @@ from arrivage.trades.reservations import ensure_copies_for_trade
 from arrivage.trades.schemas import CounterOffer, MeetingInput, NewOffer, OfferReceipt, TermsInput
 from arrivage.trades.states import OfferAction, OfferStatus
 from arrivage.trades.terms import add_revision, list_latest_lines
-from arrivage.users.dependencies import ensure_not_suspended
 from arrivage.users.models import User
 
 NEW_OFFER_LIMIT = RateLimit("new offers", 20, timedelta(hours=1))
@@ -38,9 +37,6 @@ class StaleRevisionError(ConflictError):
 
 async def create_offer(work: UnitOfWork, user: User, new_offer: NewOffer) -> OfferReceipt:
     await lock_users(work, [user.id, new_offer.recipient_id])
-    # A suspension that held the lock has already cancelled the user's offers, and would miss this one.
-    await work.session.refresh(user)
-    ensure_not_suspended(user)
     await ensure_reachable(work, user, new_offer.recipient_id)
     await consume_rate_limit(work, NEW_OFFER_LIMIT, user.id)
     offer = Offer(
