@@ -40,8 +40,11 @@ async def test_message_is_delivered_over_smtp(smtp_server):
     assert [message["Subject"] for message in smtp_server.messages] == ["Été"]
 
 
-async def test_line_break_in_subject_adds_no_header(smtp_server):
-    await send_test_message(smtp_server.port, "none", subject="Store\r\nBcc: b@example.com")
+@pytest.mark.parametrize(
+    "subject", ["Store\r\nBcc: b@example.com", "Store =?utf-8?q?=0D=0ABcc:_b@example.com?="]
+)
+async def test_line_break_in_subject_adds_no_header(smtp_server, subject):
+    await send_test_message(smtp_server.port, "none", subject=subject)
 
     assert smtp_server.messages[0]["Bcc"] is None
 
@@ -58,3 +61,12 @@ async def test_refusal_of_one_message_differs_from_an_outage(smtp_server):
 
     with pytest.raises(MessageRefusedError):
         await send_test_message(smtp_server.port, "none")
+
+
+async def test_throttling_is_an_outage(smtp_server):
+    smtp_server.reply = "454 Maximum sending rate exceeded"
+
+    with pytest.raises(MailUnavailableError) as failure:
+        await send_test_message(smtp_server.port, "none")
+
+    assert failure.type is MailUnavailableError

@@ -11,7 +11,7 @@ from arrivage.core.settings import Settings
 MailSender = Callable[[EmailMessage], Awaitable[None]]
 
 SMTP_TIMEOUT_SECONDS = 10
-MESSAGE_ERRORS = (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPDataError, aiosmtplib.SMTPNotSupported)
+FIRST_PERMANENT_REPLY_CODE = 500
 
 
 class MailUnavailableError(UnavailableError):
@@ -27,7 +27,8 @@ def build_email(settings: Settings, *, recipient: str, subject: str, body: str) 
     message = EmailMessage(policy.default.clone(max_line_length=998))
     message["From"] = settings.mail_from
     message["To"] = recipient
-    message["Subject"] = " ".join(subject.split())
+    # The header would decode an RFC 2047 encoded word, which can hold a line break.
+    message["Subject"] = " ".join(subject.replace("=?", "= ?").split())
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=parseaddr(settings.mail_from)[1].partition("@")[2])
     message.set_content(body)
@@ -49,6 +50,13 @@ async def send_smtp_message(settings: Settings, message: EmailMessage) -> None:
         )
     except (aiosmtplib.SMTPException, OSError) as error:
         reason = f"The SMTP server did not accept the message: {type(error).__name__}"
-        if isinstance(error, MESSAGE_ERRORS):
+        if _is_message_refusal(error):
             raise MessageRefusedError(reason, retry_after_seconds=30) from error
         raise MailUnavailableError(reason, retry_after_seconds=30) from error
+
+
+def _is_message_refusal(error: Exception) -> bool:
+    if isinstance(error, aiosmtplib.SMTPDataError):
+        # A relay throttles its sender with a 4xx reply, which applies to every message.
+        return error.code >= FIRST_PERMANENT_REPLY_CODE
+    return isinstance(error, aiosmtplib.SMTPRecipientsRefused | aiosmtplib.SMTPNotSupported)
