@@ -2,7 +2,6 @@ from unittest.mock import AsyncMock
 
 import pytest
 
-from arrivage.alerts import emails
 from arrivage.core.mail import MailUnavailableError, MessageRefusedError
 from tests.factories.alerts import put_settings
 from tests.factories.stores import build_online_store
@@ -116,10 +115,17 @@ async def test_refused_address_does_not_block_next_email(
     assert len({call.args[0]["To"] for call in resources.send_mail.await_args_list}) == 2
 
 
-async def test_emails_beyond_one_job_are_sent(
-    subscriber, create_client, report_restock, mailbox, monkeypatch
-):
-    monkeypatch.setattr(emails, "EMAILS_PER_JOB", 1)
+async def test_job_sends_one_email(subscriber, create_client, report_restock, job_queue, mailbox):
+    await put_settings(await create_client(), emailEnabled=True)
+    report = await report_restock(dispatch=False)
+    await job_queue.run_job("alerts.dispatch_report", report_id=report["id"])
+
+    await job_queue.run_job("alerts.send_due_emails")
+
+    assert len(mailbox.messages) == 1
+
+
+async def test_emails_beyond_one_job_are_sent(subscriber, create_client, report_restock, mailbox):
     await put_settings(await create_client(), emailEnabled=True)
 
     await report_restock()

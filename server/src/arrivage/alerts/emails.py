@@ -17,8 +17,6 @@ from arrivage.restocks.items import get_restocks
 from arrivage.restocks.schemas import Restock
 from arrivage.users.models import User
 
-# Small, so that a worker is soon free for the next dispatch.
-EMAILS_PER_JOB = 20
 SELECT_NEXT_DUE_ALERT = (
     select(Alert)
     .where(Alert.is_email_due)
@@ -46,19 +44,16 @@ async def enqueue_alert_emails(work: UnitOfWork, report_id: UUID, present_user_i
 
 
 async def send_due_emails(resources: Resources) -> None:
-    """While SMTP is unavailable the emails stay due, and the next periodic run tries again."""
+    """Send one email and enqueue this job again, so that a dispatch does not wait behind a batch."""
     try:
-        for _ in range(EMAILS_PER_JOB):
-            async with open_unit_of_work(resources) as work:
-                alert = await work.session.scalar(SELECT_NEXT_DUE_ALERT)
-                if alert is None:
-                    return
+        async with open_unit_of_work(resources) as work:
+            if alert := await work.session.scalar(SELECT_NEXT_DUE_ALERT):
                 await _send_alert_email(work, alert)
                 alert.is_email_due = False
+                work.enqueue_job("alerts.send_due_emails")
     except MailUnavailableError as error:
+        # The email stays due, and the next periodic run tries again.
         logger.warning("alert_emails_postponed", error=error.message)
-    else:
-        await resources.send_job("alerts.send_due_emails", {})
 
 
 async def _send_alert_email(work: UnitOfWork, alert: Alert) -> None:
