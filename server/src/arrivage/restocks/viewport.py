@@ -128,7 +128,7 @@ def _build_statements(filter_names: frozenset[str]) -> ViewportStatements:
 
 def _select_clusters(points: Statement, *, with_others: bool) -> Statement:
     """`with_others` adds `other_lat` and `other_lng`, the centre of the stores that have no restock."""
-    # Inlined, the subquery would repeat `is_restocked` in each aggregate, and be sorted instead of hashed.
+    # Inlined, the subquery would repeat `is_restocked` in each aggregate.
     point = points.offset(0).subquery().c
     # A sum is faster than avg, which also accumulates the variance.
     clusters = select(
