@@ -12,6 +12,8 @@ interface ForwardRefComponent {
   render(props: TextProps, ref: unknown): ReactNode;
 }
 
+const MIN_FITTED_FONT_SIZE = 8;
+
 function scaleFont(props: TextProps, fontScale: number): TextProps {
   if (props.allowFontScaling === false) return props;
   const scale = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
@@ -26,9 +28,12 @@ function scaleFont(props: TextProps, fontScale: number): TextProps {
 
 function shrinkToFit(event: LayoutChangeEvent): void {
   const { target } = event.nativeEvent as unknown as { target: HTMLElement };
-  if (target.scrollWidth <= target.clientWidth) return;
-  const fontSize = parseFloat(getComputedStyle(target).fontSize);
-  target.style.fontSize = `${Math.floor((fontSize * target.clientWidth) / target.scrollWidth)}px`;
+  let fontSize = parseFloat(getComputedStyle(target).fontSize);
+  // One step at a time, because a smaller text can also narrow its container.
+  while (target.scrollWidth > target.clientWidth && fontSize > MIN_FITTED_FONT_SIZE) {
+    fontSize -= 1;
+    target.style.fontSize = `${fontSize}px`;
+  }
 }
 
 /**

@@ -33,7 +33,9 @@ function inspectLayout({ minTargetSize, roles }: { minTargetSize: number; roles:
   }
 
   // react-native-web gives each enabled `Pressable` tabindex="0", and each `Text` dir="auto".
-  const controls = listVisibleElements(`[tabindex="0"], ${nativeControlSelector}`);
+  // The focus trap of a `Modal` also has it, on two presentational elements.
+  const pressableSelector = '[tabindex="0"]:not([role="none"], [role="presentation"])';
+  const controls = listVisibleElements(`${pressableSelector}, ${nativeControlSelector}`);
   const texts = listVisibleElements('[dir="auto"]');
 
   for (const control of controls) {

@@ -39,9 +39,14 @@ export function WelcomeStep({ onNext, onSkip }: { onNext: () => void; onSkip: ()
                   key={document}
                   accessibilityLabel={t(`legal.${document}.title`)}
                   onPress={() => setOpenDocument(document)}
-                  style={styles.link}
+                  style={[styles.link, document === 'terms' && styles.wrappingLink]}
                 >
-                  <Text variant="caption" color="textSecondary" style={styles.linkText}>
+                  <Text
+                    variant="caption"
+                    color="textSecondary"
+                    align="center"
+                    style={styles.linkText}
+                  >
                     {t(`legal.${document}.title`)}
                   </Text>
                 </Touchable>
@@ -70,6 +75,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   consent: { marginBottom: -spacing.xxs },
-  link: { flexShrink: 1, justifyContent: 'center' },
+  link: { justifyContent: 'center' },
+  // The other title is one word, which must not break.
+  wrappingLink: { flexShrink: 1 },
   linkText: { textDecorationLine: 'underline' },
 });
