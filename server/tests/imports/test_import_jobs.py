@@ -3,6 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy import select
 
+from arrivage.core import upload_jobs
 from arrivage.imports import service
 from arrivage.imports.models import ImportedFile
 from arrivage.imports.schemas import MAX_FILE_BYTES
@@ -39,6 +40,23 @@ async def test_unexpected_failure_in_worker_is_answered_at_once(queued_import, m
         await run_job()
 
     assert (await request).json()["code"] == "internal_error"
+
+
+async def test_pending_uploads_of_one_user_do_not_block_another(
+    collector, create_client, queued_import, resources, job_queue, monkeypatch
+):
+    request, run_job = queued_import
+    monkeypatch.setattr(upload_jobs, "MAX_PENDING_COUNT_PER_USER", 1)
+    resources.send_job, job_queue.is_eager = job_queue, True
+
+    statuses = [
+        (await client.post("/imports/preview", files=FILES)).status_code
+        for client in (collector, await create_client())
+    ]
+    await run_job()
+    await request
+
+    assert statuses == [503, 200]
 
 
 async def test_oversized_file_is_refused_before_the_queue(collector, job_queue):

@@ -8,7 +8,7 @@ from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from dataclasses import dataclass
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from fastapi import Request, Response
 from kombu.exceptions import OperationalError as BrokerError
@@ -24,6 +24,7 @@ UploadHandler = Callable[..., Awaitable[BaseModel]]
 
 # Each waiting request holds a connection of its process's Redis pool, so this stays well below its size.
 MAX_PENDING_COUNT = 16
+MAX_PENDING_COUNT_PER_USER = 4
 POLL_INTERVAL_SECONDS = 1
 RESPONSE_LIFETIME_SECONDS = 30
 
@@ -69,14 +70,14 @@ def define_upload_job(name: str) -> Callable[[UploadHandler], UploadHandler]:
 
 
 async def run_upload_job(
-    request: Request, queue: UploadQueue, name: str, content: bytes, **arguments: Any
+    request: Request, queue: UploadQueue, name: str, uploader_id: UUID, content: bytes, **arguments: Any
 ) -> Response:
     """The caller must not hold a database connection, because the wait can last `queue.timeout_seconds`."""
     resources: Resources = request.app.state.resources
-    upload_id = uuid4().hex
+    upload_id = f"{uploader_id}:{uuid4()}"
     content_key = _build_key(resources, "content", upload_id)
     try:
-        await _reserve_slot(resources, queue, upload_id)
+        await _reserve_slot(resources, queue, uploader_id, upload_id)
         await resources.redis.set(content_key, content, ex=queue.timeout_seconds)
         await resources.send_job(name, {"upload_id": upload_id, **arguments})
         response = await _wait_for_response(request, resources, queue, upload_id)
@@ -107,16 +108,17 @@ async def _store_response(resources: Resources, upload_id: str, response: Stored
         await pipeline.execute()
 
 
-async def _reserve_slot(resources: Resources, queue: UploadQueue, upload_id: str) -> None:
+async def _reserve_slot(resources: Resources, queue: UploadQueue, uploader_id: UUID, upload_id: str) -> None:
     key = _build_key(resources, "pending", queue.name)
     now = resources.clock().timestamp()
     async with resources.redis.pipeline() as pipeline:
         pipeline.zremrangebyscore(key, "-inf", now)
         pipeline.zadd(key, {upload_id: now + queue.timeout_seconds})
-        pipeline.zcard(key)
-        *_, pending_count = await pipeline.execute()
-    if pending_count > MAX_PENDING_COUNT:
-        raise queue.full_error(f"{MAX_PENDING_COUNT} {queue.name} are already pending", retry_after_seconds=5)
+        pipeline.zrange(key, 0, -1)
+        *_, pending_ids = await pipeline.execute()
+    uploader_count = sum(pending_id.decode().startswith(str(uploader_id)) for pending_id in pending_ids)
+    if len(pending_ids) > MAX_PENDING_COUNT or uploader_count > MAX_PENDING_COUNT_PER_USER:
+        raise queue.full_error(f"Too many {queue.name} are already pending", retry_after_seconds=5)
 
 
 async def _wait_for_response(

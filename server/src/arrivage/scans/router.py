@@ -12,6 +12,7 @@ from arrivage.scans.errors import ScanQueueFullError, ScanRateLimitedError, Scan
 from arrivage.scans.photos import MAX_PHOTO_BYTES, validate_photo
 from arrivage.scans.recognition.recognizer import ScanMode
 from arrivage.scans.schemas import Scan
+from arrivage.users.sessions import SessionClaims
 from arrivage.users.uploads import UploadAuthorizer, UploadRoute
 
 SCAN_RATE_LIMIT = RateLimit("scans", 20, timedelta(minutes=1), ScanRateLimitedError)
@@ -21,15 +22,11 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 router = APIRouter(tags=["scans"], route_class=UploadRoute)
 
 
-@router.post(
-    "/scans",
-    response_model=Scan,
-    dependencies=[Depends(UploadAuthorizer(SCAN_RATE_LIMIT))],
-    max_body_size=MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES,
-)
+@router.post("/scans", response_model=Scan, max_body_size=MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)
 async def create_scan(
     request: Request,
     resources: AppResources,
+    claims: Annotated[SessionClaims, Depends(UploadAuthorizer(SCAN_RATE_LIMIT))],
     photo: UploadFile,
     mode: Annotated[ScanMode, Form()] = ScanMode.PAGE,
 ) -> Response:
@@ -37,4 +34,6 @@ async def create_scan(
     content = await photo.read()
     await asyncio.to_thread(validate_photo, content)
     require_current_generation(resources.settings)
-    return await run_upload_job(request, SCAN_QUEUE, "scans.recognize_photo", content, mode=mode.value)
+    return await run_upload_job(
+        request, SCAN_QUEUE, "scans.recognize_photo", claims.user_id, content, mode=mode.value
+    )
