@@ -245,7 +245,7 @@ export const moderation: typeof french = {
     confirmRrp: 'Confirm this price',
   },
   store: {
-    open: 'View store',
+    open: 'Details',
     openMap: 'Locate',
     edit: 'Edit store',
     verification: 'Verification',

@@ -111,7 +111,7 @@ export const trades: typeof french = {
     messagePlaceholder: 'Hi! Are you free on Saturday?',
     send: 'Send offer',
     sendCounter: 'Send counter-offer',
-    queued: 'Offer pending: it will be sent once you’re back online.',
+    queued: 'Offer pending: it will be sent as soon as possible.',
     unavailableTitle: 'Collector unavailable',
   },
   thread: {
@@ -224,7 +224,7 @@ export const trades: typeof french = {
     note: 'Only moderators see your report.',
     send: 'Send report',
     sent: 'Thank you. Moderators will review your report.',
-    queued: 'Report pending: it will be sent once you’re back online.',
+    queued: 'Report pending: it will be sent as soon as possible.',
   },
   blocks: {
     action: 'Block {{name}}',
@@ -233,7 +233,7 @@ export const trades: typeof french = {
       'You will no longer see each other in matches, and your open offers will be cancelled.',
     confirm: 'Block',
     sent: 'You blocked {{name}}.',
-    queued: 'Block pending: it will take effect once you’re back online.',
+    queued: 'Block pending: it will take effect as soon as possible.',
     title: 'Blocked users',
     overline: 'Safety',
     since: 'Since {{date}}',

@@ -243,7 +243,7 @@ export const moderation = {
     confirmRrp: 'Confirmer ce prix conseillé',
   },
   store: {
-    open: 'Voir la fiche',
+    open: 'Fiche',
     openMap: 'Situer',
     edit: 'Modifier la fiche',
     verification: 'Vérifications',

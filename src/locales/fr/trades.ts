@@ -111,7 +111,7 @@ export const trades = {
     messagePlaceholder: 'Bonjour ! Disponible samedi ?',
     send: 'Envoyer l’offre',
     sendCounter: 'Envoyer la contre-offre',
-    queued: 'Offre en attente : elle partira dès le retour du réseau.',
+    queued: 'Offre en attente : elle partira dès que possible.',
     unavailableTitle: 'Collectionneur indisponible',
   },
   thread: {
@@ -224,7 +224,7 @@ export const trades = {
     note: 'Seule la modération voit votre signalement.',
     send: 'Envoyer le signalement',
     sent: 'Merci, la modération va examiner votre signalement.',
-    queued: 'Signalement en attente : il partira dès le retour du réseau.',
+    queued: 'Signalement en attente : il partira dès que possible.',
   },
   blocks: {
     action: 'Bloquer {{name}}',
@@ -233,7 +233,7 @@ export const trades = {
       'Vous ne vous verrez plus dans les échanges et vos offres en cours seront annulées.',
     confirm: 'Bloquer',
     sent: 'Vous avez bloqué {{name}}.',
-    queued: 'Blocage en attente : il prendra effet dès le retour du réseau.',
+    queued: 'Blocage en attente : il prendra effet dès que possible.',
     title: 'Personnes bloquées',
     overline: 'Sécurité',
     since: 'Depuis le {{date}}',

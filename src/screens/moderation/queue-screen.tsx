@@ -30,6 +30,7 @@ export function QueueScreen() {
 
   function showSection(newSection: QueueSection) {
     setSection(newSection);
+    void counts.refetch();
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
