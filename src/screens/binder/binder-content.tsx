@@ -20,6 +20,7 @@ import { LinesView } from './lines-view';
 import { SetsView } from './sets-view';
 import { SyncBanner } from './sync-banner';
 import { TotalValuePanel } from './total-value-panel';
+import { useIsVeryNarrow } from './use-is-very-narrow';
 
 export const BINDER_VIEWS = ['owned', 'wants', 'sets'] as const;
 type BinderView = (typeof BINDER_VIEWS)[number];
@@ -64,6 +65,7 @@ interface BinderContentProps {
 
 export function BinderContent({ binder, view, ...listProps }: BinderContentProps) {
   const { t } = useTranslation('binder');
+  const isVeryNarrow = useIsVeryNarrow();
   const lines = useMemo(
     () => ({ owned: listOwnedLines(binder.values()), wants: listWantLines(binder) }),
     [binder],
@@ -77,7 +79,7 @@ export function BinderContent({ binder, view, ...listProps }: BinderContentProps
 
   const options = BINDER_VIEWS.map((value) => {
     const label = t(`views.${value}`);
-    const count = value === 'sets' ? 0 : totals[value].cardCount;
+    const count = value === 'sets' || isVeryNarrow ? 0 : totals[value].cardCount;
     return { value, label: count > 0 ? t('views.withCount', { label, count }) : label };
   });
 

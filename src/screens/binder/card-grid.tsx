@@ -5,6 +5,8 @@ import { RecyclingList } from '@/components/recycling-list';
 import { RefreshControl } from '@/components/refresh-control';
 import { spacing } from '@/constants/theme';
 
+import { useIsVeryNarrow } from './use-is-very-narrow';
+
 const COLUMN_GAP = spacing.xs;
 
 interface CardGridProps<Item> {
@@ -15,7 +17,8 @@ interface CardGridProps<Item> {
   header: ReactNode;
   emptyState?: ReactElement;
   onRefresh?: () => Promise<unknown>;
-  columnCount?: number;
+  /** A very narrow screen has one column less. */
+  maxColumnCount?: number;
 }
 
 /** Fills a `Screen` that has `scroll` and `padded` off. */
@@ -26,8 +29,9 @@ export function CardGrid<Item>({
   header,
   emptyState,
   onRefresh,
-  columnCount = 3,
+  maxColumnCount = 3,
 }: CardGridProps<Item>) {
+  const columnCount = useIsVeryNarrow() ? Math.max(maxColumnCount - 1, 1) : maxColumnCount;
   const contentWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const itemWidth = (contentWidth + COLUMN_GAP) / columnCount - COLUMN_GAP;
   return (

@@ -53,10 +53,10 @@ export function CompleteSetPanel({ cards, total }: { cards: CardSummary[]; total
           );
         })}
       </View>
-      <Text variant="screenTitle" role="heading" align="center" color="accent">
+      <Text variant="screenTitle" role="heading" align="center" color="accent" style={styles.text}>
         {t('set.complete')}
       </Text>
-      <Text color="textSecondary" align="center" style={styles.summary}>
+      <Text color="textSecondary" align="center" style={styles.text}>
         {summary.filter(Boolean).join(' · ')}
       </Text>
     </Panel>
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   },
   fan: { height: 142 },
   slot: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
-  summary: { paddingHorizontal: spacing.xs },
+  text: { paddingHorizontal: spacing.xs },
 });

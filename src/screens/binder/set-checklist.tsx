@@ -104,7 +104,7 @@ export function SetChecklist({ setName, cards, onClose }: SetChecklistProps) {
       }
     >
       <CardGrid
-        columnCount={4}
+        maxColumnCount={4}
         items={cards}
         getKey={(card) => card.id}
         renderItem={(card, width) => (

@@ -102,7 +102,7 @@ export function SetsView({ binder, header, query }: SetsViewProps) {
 
   return (
     <CardGrid
-      columnCount={1}
+      maxColumnCount={1}
       items={[...startedSets, ...otherSets]}
       getKey={(cardSet) => cardSet.id}
       renderItem={renderSet}

@@ -24,10 +24,16 @@ export function TotalValuePanel({ title, total, note }: TotalValuePanelProps) {
       <Text variant="overline" role="heading" align="center">
         {title}
       </Text>
-      <Text variant="totalValue" align="center" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="totalValue"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.text}
+      >
         {formatMoney(total.cents)}
       </Text>
-      <Text variant="caption" align="center" style={styles.caption}>
+      <Text variant="caption" align="center" style={styles.text}>
         {[formatCoverage(total), note].filter(Boolean).join('\n')}
       </Text>
     </Panel>
@@ -36,5 +42,5 @@ export function TotalValuePanel({ title, total, note }: TotalValuePanelProps) {
 
 const styles = StyleSheet.create({
   panel: { gap: 0, overflow: 'hidden', paddingHorizontal: 0 },
-  caption: { paddingHorizontal: spacing.xs },
+  text: { paddingHorizontal: spacing.xs },
 });
