@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { CardImage } from '@/components/cards/card-image';
@@ -9,14 +9,13 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { formatCardNumber } from '@/services/cards/card-text';
 
 import type { ScanResult } from './scan-results';
 import { getResultTone, useResultText } from './use-result-text';
 
 const THUMBNAIL_WIDTH = 46;
-// Below this width, in units of unscaled text, the value moves under the name.
-const MIN_TRAILING_LAYOUT_WIDTH = 360;
 
 interface ResultRowProps {
   result: ScanResult;
@@ -29,8 +28,7 @@ export function ResultRow({ result, ownedCount, onSelect, onOpen }: ResultRowPro
   const { t } = useTranslation('scan');
   const { getName, getSetName, formatCopy, formatReference } = useCardText();
   const { formatConfidence, formatStatus, formatValue } = useResultText();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_TRAILING_LAYOUT_WIDTH;
+  const isNarrow = useIsNarrow();
 
   const { card } = result;
   const copy = formatCopy(card, result.attributes);

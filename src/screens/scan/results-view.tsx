@@ -35,7 +35,6 @@ import {
 } from './scan-results';
 
 const PHOTO_HEIGHT_RATIO = 0.38;
-const MIN_PHOTO_HEIGHT = 270;
 
 interface ResultsViewProps extends ScanRequest {
   results: ScanResult[];
@@ -98,7 +97,7 @@ export function ResultsView({ photo, mode, results, onChange, ...actions }: Resu
       <Panel style={styles.photoPanel}>
         <PhotoView
           photo={photo}
-          height={Math.max(height * PHOTO_HEIGHT_RATIO, MIN_PHOTO_HEIGHT)}
+          height={height * PHOTO_HEIGHT_RATIO}
           focusPoints={results.flatMap(({ outline }) => outline ?? [])}
           renderOverlay={(size) => (
             <ResultOutlines
