@@ -60,7 +60,7 @@ test('acceptance check 11: a price entered in airplane mode is pending, then syn
   expect(await countSightings()).toBe(initialCount + 1);
 });
 
-test('a price under €0.50 is refused on the pad, and a shortcut replaces it', async ({
+test('a price under €0.50 is refused and kept on the pad, until a shortcut replaces it', async ({
   createUser,
   openApp,
 }) => {
@@ -73,6 +73,10 @@ test('a price under €0.50 is refused on the pad, and a shortcut replaces it', 
   await sheet.getByRole('button', { name: 'Envoyer le prix' }).click();
   await expect(sheet.getByRole('alert')).toContainText('entre 0,50 € et 2 000 €');
 
+  await Promise.all([
+    answerConfirmation(page, false),
+    sheet.getByRole('button', { name: 'Fermer' }).click(),
+  ]);
   await sheet.getByRole('button', { name: 'Prix conseillé', exact: true }).click();
   await expect(sheet).toContainText('0 % par rapport au prix conseillé');
 });
@@ -133,7 +137,7 @@ test('leaving a suggestion asks first, and an online store needs no address', as
   await page.getByRole('button', { name: 'Retour' }).filter({ visible: true }).click();
   expect(await confirmation).toContain('Abandonner');
   await submitButton.click();
-  await expect(page.getByRole('alert')).toHaveCount(2);
+  await expect(page.getByText('Ce champ est obligatoire.')).toHaveCount(2);
   await page.getByRole('radio', { name: 'En ligne' }).click();
   await page.getByRole('textbox', { name: 'Site internet' }).fill('phare.example');
   await submitButton.click();

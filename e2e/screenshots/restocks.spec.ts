@@ -48,7 +48,7 @@ test('live and own restocks', async ({ createUser, openApp }) => {
   await waitForSocket(page);
   await postReport(user, 'Hyper Kirchberg');
   await page.reload();
-  await getRestockCards(page, 'Cartes Voltaire').hover();
+  await getRestockCards(page, 'Votre signalement').hover();
   await captureScreen(page, 'restocks-own');
 
   await page.mouse.wheel(0, 200);
@@ -79,18 +79,18 @@ test('map', async ({ getTestLogin, openApp }) => {
   const page = await openApp(getTestLogin('adult'));
   await expect(getRestockCards(page, 'Jouets Bellecour')).toBeVisible();
   await page.getByRole('tab', { name: 'Carte' }).click();
-  const storePin = page.getByRole('button', { name: /^Hyper Gerland/ });
+  const storePin = page.getByRole('button', { name: /^Super Monplaisir/ });
   await expect(storePin).toBeVisible();
   await captureScreen(page, 'restocks-map');
 
-  await page.getByRole('button', { name: /^Super Monplaisir/ }).click();
+  await storePin.click();
   await captureScreen(page, 'restocks-map-store');
 
   const map = page.getByRole('application');
   for (let count = 0; count < 2; count++) await map.press('-');
   await captureScreen(page, 'restocks-map-radius');
   for (let count = 0; count < 5; count++) await map.press('-');
-  await expect(page.getByRole('button', { name: /^4 magasins/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^\d{2} magasins/ }).first()).toBeVisible();
   await captureScreen(page, 'restocks-map-country');
 
   await page.getByRole('button', { name: 'Centrer sur ma position' }).click();

@@ -9,12 +9,14 @@ test('store and price sheet', async ({ getTestLogin, openApp }) => {
   const row = getRow(page, 'ETB Évolutions Prismatiques');
   await expect(row).toBeVisible();
   await captureScreen(page, 'store');
+  await getRow(page, 'Booster Règne Delta').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'store-prices');
 
   await row.click();
   await captureScreen(page, 'price-sheet-empty');
   await page
     .getByRole('dialog')
-    .getByRole('button', { name: /^Dernier relevé/ })
+    .getByRole('button', { name: /^Dernier/ })
     .click();
   await captureScreen(page, 'price-sheet');
 

@@ -1,9 +1,20 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 375;
+const MIN_ARTWORK_WIDTH = 310;
+
+/** The width of the window, as if its text had the regular size. */
+function useScaledWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
 
 /** True on a small phone, and on any phone whose text is large. */
 export function useIsNarrow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return useScaledWidth() < MIN_REGULAR_WIDTH;
+}
+
+/** True when large text needs the width that the artwork of a row would take. */
+export function useIsArtworkHidden(): boolean {
+  return useScaledWidth() < MIN_ARTWORK_WIDTH;
 }

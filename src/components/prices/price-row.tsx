@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsArtworkHidden } from '@/hooks/use-is-narrow';
 import { useNowSelector } from '@/hooks/use-now';
 import { getGapTone } from '@/lib/gap';
 
@@ -21,7 +21,7 @@ export interface UnsentPrice {
 }
 
 interface PriceRowProps {
-  /** Omitted on a narrow screen, where the text needs its width. */
+  /** Omitted when large text needs its width. */
   leading: ReactNode;
   title: string;
   detail: string;
@@ -41,7 +41,7 @@ interface SmallPriceProps {
 function SmallPrice({ price, gapPercent, isEstimate }: SmallPriceProps) {
   const { formatMoney, formatGap } = useFormat();
   return (
-    <Row gap="xxs">
+    <Row>
       <Text variant="captionStrong">{formatMoney(price)}</Text>
       {gapPercent !== null && (
         <Text variant="captionStrong" color={getGapTone(gapPercent)}>
@@ -58,7 +58,7 @@ export function PriceRow(props: PriceRowProps) {
   const { leading, title, detail, statistics, unsentPrice, isEstimate, ...pressProps } = props;
   const { t } = useTranslation(['stores', 'common']);
   const { formatMoney, formatGap, formatTimeAgo } = useFormat();
-  const isNarrow = useIsNarrow();
+  const isArtworkHidden = useIsArtworkHidden();
   const age = useNowSelector((now) =>
     statistics ? formatTimeAgo(statistics.latestSeenAt, now) : '',
   );
@@ -89,7 +89,7 @@ export function PriceRow(props: PriceRowProps) {
       style={styles.row}
       {...pressProps}
     >
-      {!isNarrow && leading}
+      {!isArtworkHidden && leading}
       <View style={styles.fill}>
         <Row align="baseline">
           <Text variant="button" numberOfLines={3} style={styles.fill}>
@@ -106,7 +106,7 @@ export function PriceRow(props: PriceRowProps) {
         {statistics && (
           <Row wrap justify="space-between" style={styles.wrappingLine}>
             <Text variant="caption">{countLabel || t('prices.latest')}</Text>
-            <Row>
+            <Row style={styles.latest}>
               <Text variant="caption">{age}</Text>
               {statistics.latestPriceEur !== statistics.medianPriceEur && (
                 <SmallPrice
@@ -141,5 +141,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   fill: { flex: 1 },
+  latest: { marginLeft: 'auto' },
   wrappingLine: { rowGap: 0, marginTop: spacing.xxs },
 });

@@ -5,6 +5,7 @@ import { ProductArtwork } from '@/components/artwork/product-artwork';
 import { CheckMark } from '@/components/checkbox';
 import { ListRow } from '@/components/list-row';
 import { sizes } from '@/constants/theme';
+import { useIsArtworkHidden } from '@/hooks/use-is-narrow';
 
 import { useRrpLabel } from './use-rrp-label';
 
@@ -16,6 +17,7 @@ interface ProductRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress'
 
 export function ProductRow({ product, selected, ...rowProps }: ProductRowProps) {
   const getRrpLabel = useRrpLabel();
+  const isArtworkHidden = useIsArtworkHidden();
   const checkboxProps = selected !== undefined && {
     role: 'checkbox' as const,
     'aria-checked': selected,
@@ -23,7 +25,7 @@ export function ProductRow({ product, selected, ...rowProps }: ProductRowProps) 
   };
   return (
     <ListRow
-      leading={<ProductArtwork type={product.type} size={sizes.touchTarget} />}
+      leading={!isArtworkHidden && <ProductArtwork type={product.type} size={sizes.touchTarget} />}
       title={product.name}
       subtitle={getRrpLabel(product)}
       {...checkboxProps}

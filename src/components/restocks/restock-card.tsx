@@ -13,6 +13,7 @@ import { SyncBadge } from '@/components/sync-badge';
 import { Text } from '@/components/text';
 import { opacities, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useIsArtworkHidden } from '@/hooks/use-is-narrow';
 import { getFeaturedProduct } from '@/services/restocks/restock-rules';
 
 import { RestockAge } from './restock-age';
@@ -29,9 +30,9 @@ interface RestockCardProps {
   hideStore?: boolean;
 }
 
-const TYPE_PREFIX_PATTERN = /^(ETB|Display|Booster) /;
+const TYPE_PREFIX_PATTERN = /^(ETB|Coffret Dresseur d’élite|Display|Booster)( –)? /i;
 
-/** Drops the first word when the type badge already says it. */
+/** Drops the type from the name when the type badge already says it. */
 function getShortName({ name, setName }: RestockedProduct): string {
   return name.replace(TYPE_PREFIX_PATTERN, '') === setName ? setName : name;
 }
@@ -44,6 +45,7 @@ export const RestockCard = memo(function RestockCard({
 }: RestockCardProps) {
   const { t } = useTranslation(['restocks', 'common']);
   const { formatDistance, formatMoney, formatGap, formatTime } = useFormat();
+  const isArtworkHidden = useIsArtworkHidden();
   const status = useRestockStatus(restock);
   const availability = useAvailability(restock, status);
   const { store, products, confirmationCount } = restock;
@@ -51,12 +53,11 @@ export const RestockCard = memo(function RestockCard({
   if (!product) return null;
 
   const details = [
-    !hideStore && t(`common:storeKinds.${store.kind}`),
+    restock.isOwn ? t('card.own') : !hideStore && t(`common:storeKinds.${store.kind}`),
     !hideStore && store.distanceKm !== null && formatDistance(store.distanceKm),
     confirmationCount > 0
       ? t('confirmationCount', { count: confirmationCount })
       : store.kind === 'online' && store.urlVerified && t('card.verifiedLink'),
-    restock.isOwn && !syncStatus && t('card.own'),
   ].filter(Boolean);
   const otherProducts = products.length > 1 && t('card.others', { count: products.length - 1 });
   const productLabel = (
@@ -85,12 +86,18 @@ export const RestockCard = memo(function RestockCard({
       style={styles.card}
     >
       <Row gap="panelGap">
-        <View style={status !== 'active' && styles.ended}>
-          <ProductArtwork type={product.type} />
-        </View>
+        {!isArtworkHidden && (
+          <View style={status !== 'active' && styles.ended}>
+            <ProductArtwork type={product.type} />
+          </View>
+        )}
         <View style={styles.summary}>
           <Row align="baseline">
-            <Text variant="rowTitle" numberOfLines={hideStore ? 2 : 1} style={styles.summary}>
+            <Text
+              variant="rowTitle"
+              numberOfLines={hideStore || isArtworkHidden ? 2 : 1}
+              style={styles.summary}
+            >
               {hideStore ? productLabel : store.name}
             </Text>
             <RestockAge createdAt={restock.createdAt} isActive={status === 'active'} />

@@ -6,6 +6,7 @@ import type { NearbyStore } from '@/api';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { useFormat } from '@/hooks/use-format';
+import { useIsArtworkHidden } from '@/hooks/use-is-narrow';
 
 import { STORE_KIND_ICONS } from './store-kind-icons';
 
@@ -19,6 +20,7 @@ interface StoreRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress' |
 export function StoreRow({ store, ...rowProps }: StoreRowProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
+  const isArtworkHidden = useIsArtworkHidden();
   const details = [
     store.distanceKm !== null && formatDistance(store.distanceKm),
     store.address.replace(POSTCODE_PATTERN, '$1') || t(`storeKindsLong.${store.kind}`),
@@ -26,7 +28,7 @@ export function StoreRow({ store, ...rowProps }: StoreRowProps) {
   ];
   return (
     <ListRow
-      leading={<IconTile icon={STORE_KIND_ICONS[store.kind]} />}
+      leading={!isArtworkHidden && <IconTile icon={STORE_KIND_ICONS[store.kind]} />}
       title={store.name}
       subtitle={details.filter(Boolean).join(' · ')}
       {...rowProps}

@@ -55,6 +55,7 @@ export const corrections: typeof french = {
     sent: 'Thank you! A moderator will review it.',
     queued: 'Suggestion saved. It will be sent once you’re back online.',
     track: 'Track',
+    invalid: 'Check the fields in red.',
     required: 'This field is required.',
     choiceRequired: 'Choose an option.',
     discard: {

@@ -11,9 +11,9 @@ export const restocks: typeof french = {
   confirmationCount_other: '{{count}} confirmations',
   card: {
     verifiedLink: 'verified link',
-    own: 'reported by you',
-    others_one: 'and {{count}} more',
-    others_other: 'and {{count}} more',
+    own: 'Your report',
+    others_one: 'and {{count}} more',
+    others_other: 'and {{count}} more',
     reportedAt: 'reported at {{time}}',
   },
   status: {
@@ -53,7 +53,7 @@ export const restocks: typeof french = {
     locate: 'Centre on my location',
     locationTitle: 'Location unavailable',
     locationFallback: 'The map is centred on {{areaName}}.',
-    credit: 'Stores © OpenStreetMap contributors',
+    credit: '© OpenStreetMap contributors',
     storeCount_one: '{{count, integer}} store',
     storeCount_other: '{{count, integer}} stores',
     restockCount_one: '{{count, integer}} restock',

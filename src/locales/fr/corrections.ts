@@ -53,6 +53,7 @@ export const corrections = {
     sent: 'Merci ! Un modérateur va l’examiner.',
     queued: 'Suggestion enregistrée. Elle partira dès le retour du réseau.',
     track: 'Suivre',
+    invalid: 'Vérifiez les champs en rouge.',
     required: 'Ce champ est obligatoire.',
     choiceRequired: 'Choisissez une option.',
     discard: {

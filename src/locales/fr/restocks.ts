@@ -9,9 +9,9 @@ export const restocks = {
   confirmationCount_other: '{{count}} confirmations',
   card: {
     verifiedLink: 'lien vérifié',
-    own: 'signalé par vous',
-    others_one: 'et {{count}} autre',
-    others_other: 'et {{count}} autres',
+    own: 'Votre signalement',
+    others_one: 'et {{count}} autre',
+    others_other: 'et {{count}} autres',
     reportedAt: 'signalé à {{time}}',
   },
   status: {
@@ -51,7 +51,7 @@ export const restocks = {
     locate: 'Centrer sur ma position',
     locationTitle: 'Position indisponible',
     locationFallback: 'Carte centrée sur {{areaName}}.',
-    credit: 'Magasins © contributeurs OpenStreetMap',
+    credit: '© contributeurs OpenStreetMap',
     storeCount_one: '{{count, integer}} magasin',
     storeCount_other: '{{count, integer}} magasins',
     restockCount_one: '{{count, integer}} arrivage',

@@ -7,6 +7,7 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useIsArtworkHidden } from '@/hooks/use-is-narrow';
 import { getStoreDistanceKm } from '@/lib/distance';
 import { describeProducts } from '@/services/alerts/alert-text';
 import { useCurrentUser } from '@/services/users/current-user';
@@ -26,10 +27,11 @@ export function getAvailabilityTone({ purchaseMode }: Restock): Tone {
 /** The content that the banner and an inbox row share. */
 export function AlertSummary({ restock, status, tone, trailing }: AlertSummaryProps) {
   const { formatDistance } = useFormat();
+  const isArtworkHidden = useIsArtworkHidden();
   const distanceKm = getStoreDistanceKm(restock.store, useCurrentUser().home.position);
   return (
     <Row gap="sm" style={styles.fill}>
-      <ProductArtwork type={restock.products[0]?.type ?? 'other'} size={48} />
+      {!isArtworkHidden && <ProductArtwork type={restock.products[0]?.type ?? 'other'} size={48} />}
       <View style={styles.fill}>
         <Row>
           <Text variant="overline" color={tone} style={styles.fill}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { FieldError } from '@/components/field-error';
 import { navigateBack, StackHeader } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
@@ -17,13 +18,15 @@ interface CorrectionLayoutProps {
   overline?: string;
   submission: CorrectionSubmission;
   hasInput: boolean;
+  /** For a long form, whose invalid field can be out of view. */
+  isInvalid?: boolean;
   onSubmit: () => void;
   children: ReactNode;
 }
 
 /** The page of a suggestion form. It closes once the suggestion is saved, and asks before losing input. */
 export function CorrectionLayout(props: CorrectionLayoutProps) {
-  const { title, overline, submission, hasInput, onSubmit, children } = props;
+  const { title, overline, submission, hasInput, isInvalid, onSubmit, children } = props;
   const { t } = useTranslation('corrections');
   const { data: outcome, isPending } = submission.mutation;
 
@@ -48,6 +51,7 @@ export function CorrectionLayout(props: CorrectionLayoutProps) {
       footer={
         <>
           {submission.formError && <Banner tone="danger" title={submission.formError} />}
+          <FieldError message={isInvalid ? t('form.invalid') : null} />
           <Button
             label={t('form.submit')}
             loading={isPending || outcome !== undefined}

@@ -12,6 +12,7 @@ import { StackHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { StaleBanner } from '@/components/stale-banner';
 import { SyncBadge } from '@/components/sync-badge';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { correctionsQuery } from '@/services/corrections/correction-queries';
@@ -62,6 +63,7 @@ export function CorrectionsScreen() {
       }
       onRefresh={query.refetch}
     >
+      <StaleBanner query={query} />
       {[...writes].reverse().map(({ id, payload, createdAt, failure }) => {
         const status = failure ? 'failed' : 'pending';
         return (
@@ -76,7 +78,7 @@ export function CorrectionsScreen() {
           />
         );
       })}
-      <QueryView query={query} compact={writes.length > 0}>
+      <QueryView query={query} compact={writes.length > 0} hideStaleBanner>
         {(corrections) =>
           corrections.length + writes.length === 0 ? (
             <EmptyState

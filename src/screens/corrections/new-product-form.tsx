@@ -33,12 +33,14 @@ export function NewProductForm({ initialName }: { initialName: string }) {
     },
   });
   const isDefaultValue = useStore(form.store, (state) => state.isDefaultValue);
+  const isFieldsValid = useStore(form.store, (state) => state.isFieldsValid);
 
   return (
     <CorrectionLayout
       title={t('newProduct.title')}
       submission={submission}
       hasInput={!isDefaultValue}
+      isInvalid={!isFieldsValid || submission.hasFieldError}
       onSubmit={() => void form.handleSubmit()}
     >
       <Panel title={t('newProduct.identity')}>

@@ -54,6 +54,7 @@ export function NewStoreForm({ initialName }: { initialName: string }) {
     (state) => state.values,
   );
   const isDefaultValue = useStore(form.store, (state) => state.isDefaultValue);
+  const isFieldsValid = useStore(form.store, (state) => state.isFieldsValid);
   const isOnline = kind === 'online';
 
   function renderTextField(name: TextFieldName, props: TextFieldProps, isRequired = true) {
@@ -82,6 +83,7 @@ export function NewStoreForm({ initialName }: { initialName: string }) {
       title={t('newStore.title')}
       submission={submission}
       hasInput={!isDefaultValue}
+      isInvalid={!isFieldsValid || submission.hasFieldError}
       onSubmit={() => void form.handleSubmit()}
     >
       <Panel title={t('newStore.identity')}>

@@ -28,6 +28,7 @@ export function useCorrectionSubmission(fieldNamesByCode: Record<string, string>
 
   return {
     mutation,
+    hasFieldError: refusedFieldName !== undefined,
     formError: error && !refusedFieldName ? getErrorMessage(error) : null,
     /** The props that connect a text input to a form field, with its own or the server's error. */
     bindField: ({ name, state, handleChange }: FormField) => ({

@@ -13,6 +13,7 @@ import { Row } from '@/components/row';
 import { ListSkeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsArtworkHidden } from '@/hooks/use-is-narrow';
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from '@/lib/money';
 import { useProducts } from '@/services/products/product-queries';
 import { useProductSearch } from '@/services/products/product-search';
@@ -30,11 +31,12 @@ interface EntryPriceProps {
 
 function EntryPrice({ entry, showsError, onChangeText }: EntryPriceProps) {
   const { t } = useTranslation(['report', 'common']);
+  const isArtworkHidden = useIsArtworkHidden();
   const [wasBlurred, setWasBlurred] = useState(false);
   const error = showsError || wasBlurred ? getPriceError(entry.priceText) : null;
   const limits = { minCents: MIN_PRICE_CENTS, maxCents: MAX_PRICE_CENTS };
   return (
-    <View style={styles.price}>
+    <View style={[styles.price, !isArtworkHidden && styles.indented]}>
       <Text variant="captionStrong" color="textSecondary" aria-hidden>
         {t('products.price')}
       </Text>
@@ -162,6 +164,8 @@ export function ProductsField({ value, onChange, showsPriceErrors, isSwiss }: Pr
 }
 
 const styles = StyleSheet.create({
-  price: { gap: spacing.xxs, marginLeft: sizes.touchTarget + spacing.sm, marginBottom: spacing.xs },
+  price: { gap: spacing.xxs, marginBottom: spacing.xs },
+  // Clears the artwork of the product's row.
+  indented: { marginLeft: sizes.touchTarget + spacing.sm },
   priceField: { flex: 1 },
 });

@@ -85,7 +85,7 @@ export function FeedList({ rows, productTypes, emptyState, footer, ...props }: F
     [rows, holdTime],
   );
   const heldRowCount = rows.length - visibleRows.length;
-  const slideOffset = useInsertionSlide(listRef, visibleRows);
+  const { slideOffset, startSlide } = useInsertionSlide(listRef, visibleRows);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     if (nativeEvent.contentOffset.y <= 0) setHoldTime(null);
@@ -119,6 +119,7 @@ export function FeedList({ rows, productTypes, emptyState, footer, ...props }: F
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}
+        onCommitLayoutEffect={startSlide}
         onScroll={handleScroll}
         onEndReached={props.onEndReached}
         onEndReachedThreshold={1}

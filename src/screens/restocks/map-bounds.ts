@@ -6,6 +6,7 @@ export const NEIGHBOURHOOD_RADIUS_KM = 3;
 
 const FRAMED_RESTOCK_COUNT = 4;
 const FRAME_MARGIN_RATIO = 1.15;
+const CARD_HEIGHT_RATIO = 0.25;
 const PREFETCH_MARGIN_RATIO = 0.15;
 const WIDTH_STEPS_PER_ZOOM_LEVEL = 4;
 
@@ -52,8 +53,9 @@ export function getMapArea(view: Bounds, previous?: MapArea): MapArea {
   return isCovered ? previous : { requestBounds: getRequestBounds(view), widthKm };
 }
 
-/** `restocks` are sorted newest first. */
-export function getNewestStoreId(restocks: Restock[], bounds: Bounds): string | undefined {
+/** Among the stores of `view` that their own card would not cover. `restocks` are newest first. */
+export function getNewestStoreId(restocks: Restock[], view: Bounds): string | undefined {
+  const bounds = { ...view, south: view.south + (view.north - view.south) * CARD_HEIGHT_RATIO };
   return restocks.find(
     ({ soldOut, store: { lat, lng } }) =>
       !soldOut && lat !== null && lng !== null && isWithinBounds({ lat, lng }, bounds),

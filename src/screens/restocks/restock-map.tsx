@@ -1,12 +1,13 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useAdapters } from '@/adapters/adapters-context';
 import type { PositionResult } from '@/adapters/location';
 import type { MapCircle, MapHandle } from '@/adapters/map';
 import { IconButton } from '@/components/icon-button';
+import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { mapColors } from '@/constants/map-colors';
 import { transitions } from '@/constants/motion';
@@ -40,6 +41,8 @@ import { useViewport } from './use-viewport';
 const POSITION_RADIUS_KM = 0.4;
 const CLUSTER_ZOOM_FACTOR = 3;
 const STREET_RADIUS_KM = 0.15;
+// In a shorter window, a restock's card covers most of the map.
+const MIN_PRESELECTION_HEIGHT = 640;
 
 function createCircles(home: Position, radiusKm: number, position: Position): MapCircle[] {
   return [
@@ -77,8 +80,11 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
   const { query, viewport } = useViewport(requestBounds, filters, feed.data);
 
   // The map opens on its newest restock.
+  const { height, fontScale } = useWindowDimensions();
   const [selectedId, setSelectedId] = useState(() =>
-    getNewestStoreId(feed.data ?? [], initialBounds),
+    height / fontScale < MIN_PRESELECTION_HEIGHT
+      ? undefined
+      : getNewestStoreId(feed.data ?? [], initialBounds),
   );
   const selectedStore = viewport.stores.find((store) => store.id === selectedId);
   const { markers, markersById, describeCluster } = useMapMarkers(viewport, selectedId, widthKm);
@@ -106,6 +112,7 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
     const center = result?.status === 'granted' ? result.position : null;
     setLocationStatus(result?.status);
     setPosition(center);
+    setSelectedId(undefined);
     mapRef.current?.fitBounds(
       center ? getBoundsAround(center, NEIGHBOURHOOD_RADIUS_KM) : initialBounds,
     );
@@ -128,21 +135,21 @@ export function RestockMap({ filters, radiusKm }: { filters: RestockFilters; rad
         onBoundsChange={(view) => setArea((area) => getMapArea(view, area))}
       />
       <View style={styles.topOverlay}>
-        <View style={styles.notices}>
+        <Row align="flex-start" justify="space-between" style={styles.controls}>
           <Text variant="tabLabel" color="textMuted" style={styles.credit}>
             {t('map.credit')}
           </Text>
-          <MapNotice
-            query={query}
-            isOnlineOnly={filters.channel === 'online'}
-            locationStatus={locationStatus}
-            onDismissLocation={() => setLocationStatus(undefined)}
+          <IconButton
+            icon="locate-outline"
+            accessibilityLabel={t('map.locate')}
+            onPress={() => void centerMap()}
           />
-        </View>
-        <IconButton
-          icon="locate-outline"
-          accessibilityLabel={t('map.locate')}
-          onPress={() => void centerMap()}
+        </Row>
+        <MapNotice
+          query={query}
+          isOnlineOnly={filters.channel === 'online'}
+          locationStatus={locationStatus}
+          onDismissLocation={() => setLocationStatus(undefined)}
         />
       </View>
       {selectedStore && (
@@ -164,16 +171,14 @@ const styles = StyleSheet.create({
   },
   topOverlay: {
     pointerEvents: 'box-none',
-    flexDirection: 'row',
-    alignItems: 'flex-start',
     gap: spacing.xs,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  notices: { pointerEvents: 'box-none', flex: 1, gap: spacing.xs },
+  controls: { pointerEvents: 'box-none' },
   credit: {
     pointerEvents: 'none',
-    alignSelf: 'flex-start',
+    flexShrink: 1,
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.thumbnail,
     fontFamily: fontFamilies.regular,

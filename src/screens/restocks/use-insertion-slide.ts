@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type RefObject } from 'react';
+import { useRef, type RefObject } from 'react';
 import { Easing, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
 import { durationsMs } from '@/constants/motion';
@@ -21,7 +21,8 @@ export function useInsertionSlide(
   const offset = useSharedValue(0);
   const firstIdRef = useRef<string>(undefined);
 
-  useLayoutEffect(() => {
+  /** For `onCommitLayoutEffect`: before it, the height of a new row is an estimate. */
+  function startSlide() {
     const insertedRowCount = rows.findIndex(({ restock }) => restock.id === firstIdRef.current);
     firstIdRef.current = rows[0]?.restock.id;
     if (insertedRowCount < 1 || insertedRowCount > MAX_INSERTED_ROW_COUNT) return;
@@ -29,7 +30,7 @@ export function useInsertionSlide(
     offset.set(
       withSequence(withTiming(-insertedHeight, { duration: 0 }), withTiming(0, SLIDE_TIMING)),
     );
-  }, [listRef, offset, rows]);
+  }
 
-  return offset;
+  return { slideOffset: offset, startSlide };
 }

@@ -11,9 +11,8 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { useProductSearch } from '@/services/products/product-search';
 import { useStoreSearch } from '@/services/stores/store-search';
 
+import { guessSearchScope, type SearchScope } from './search-scope';
 import { StoreResults } from './store-results';
-
-type Scope = 'stores' | 'products';
 
 function openProduct({ id }: CatalogueProduct) {
   router.push(`/products/${id}`);
@@ -22,14 +21,11 @@ function openProduct({ id }: CatalogueProduct) {
 export function SearchScreen() {
   const { t } = useTranslation('stores');
   const [text, setText] = useState('');
-  const [chosenScope, setChosenScope] = useState<Scope | null>(null);
+  const [chosenScope, setChosenScope] = useState<SearchScope | null>(null);
   const query = text.trim();
   const storeSearch = useStoreSearch(query);
-  const productCount = useProductSearch(query).length;
-
-  // Until the user chooses, a query that only products match shows the products.
-  const matchesProductsOnly = query !== '' && storeSearch.stores.length === 0 && productCount > 0;
-  const scope = chosenScope ?? (matchesProductsOnly ? 'products' : 'stores');
+  const products = useProductSearch(query);
+  const scope = chosenScope ?? guessSearchScope(query, storeSearch.stores, products);
 
   return (
     <Screen
@@ -37,7 +33,7 @@ export function SearchScreen() {
         <>
           <StackHeader overline={t('search.overline')} title={t('search.title')} />
           <SearchField autoFocus label={t('search.field')} value={text} onChangeText={setText} />
-          <SegmentedControl<Scope>
+          <SegmentedControl<SearchScope>
             accessibilityLabel={t('search.scope')}
             options={[
               { value: 'stores', label: t('search.stores'), icon: 'storefront-outline' },

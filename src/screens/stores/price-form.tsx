@@ -17,6 +17,7 @@ import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFormat } from '@/hooks/use-format';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import {
   convertCentsToDecimal,
   convertDecimalToCents,
@@ -44,6 +45,8 @@ export function PriceForm({ store, item, onSaved }: PriceFormProps) {
   const { t } = useTranslation(['stores', 'common']);
   const { formatMoney, formatInteger } = useFormat();
   const getErrorMessage = useErrorMessage();
+  // A second line of shortcuts would push the last keys out of view.
+  const labelLength = useIsNarrow() ? 'short' : 'long';
   const { outbox } = useAccount();
   const [entry, setEntry] = useState('');
   const [shortcutLabel, setShortcutLabel] = useState<string | null>(null);
@@ -76,8 +79,8 @@ export function PriceForm({ store, item, onSaved }: PriceFormProps) {
   const lastCents =
     queuedWrite?.payload.priceCents ?? convertDecimalToCents(statistics?.latestPriceEur);
   const shortcuts = [
-    { label: t('pad.rrp'), cents: convertDecimalToCents(product.rrpEur) },
-    { label: t('pad.last', { price: formatMoney(lastCents) }), cents: lastCents },
+    { label: t(`pad.rrp.${labelLength}`), cents: convertDecimalToCents(product.rrpEur) },
+    { label: t(`pad.last.${labelLength}`, { price: formatMoney(lastCents) }), cents: lastCents },
   ];
   const [euroDigits, centDigits] = entry.split('.');
   const decimals = centDigits === undefined ? '' : t('pad.separatorSymbol') + centDigits;

@@ -28,13 +28,13 @@ const MAX_PAST_RESTOCK_COUNT = 5;
 function StoreHeader({ store }: { store: StoreDetail | undefined }) {
   const { t } = useTranslation(['stores', 'common']);
   const { formatDistance } = useFormat();
-  // In a narrow header, the long name of the kind would push the distance out of view.
-  const kindLabels = useIsNarrow() ? 'storeKinds' : 'storeKindsLong';
+  const isNarrow = useIsNarrow();
   if (!store) return <StackHeader title={t('store.title')} />;
-  const overline = [
-    t(`common:${kindLabels}.${store.kind}`),
-    store.distanceKm !== null && formatDistance(store.distanceKm),
-  ];
+  const distance = store.distanceKm !== null && formatDistance(store.distanceKm);
+  // A narrow header truncates its end, which must not be the distance.
+  const overline = isNarrow
+    ? [distance, t(`common:storeKinds.${store.kind}`)]
+    : [t(`common:storeKindsLong.${store.kind}`), distance];
   return (
     <StackHeader
       title={store.name}
