@@ -38,7 +38,7 @@ test('cached data is shown offline with its age', () => {
   renderQuery({ data: 'cached', dataUpdatedAt: Date.now() - 150 * 60_000 }, { isOnline: false });
 
   expect(screen.getByText('cached')).toBeTruthy();
-  expect(screen.getByText('Actualisé il y a 2 h')).toBeTruthy();
+  expect(screen.getByText('Dernière mise à jour il y a 2 h')).toBeTruthy();
 });
 
 test('a failed refresh keeps the data under a banner', () => {
@@ -50,5 +50,5 @@ test('a failed refresh keeps the data under a banner', () => {
 
 test('fresh data has no banner', () => {
   renderQuery({ data: 'fresh' });
-  expect(screen.queryByText(/Actualisé/)).toBeNull();
+  expect(screen.queryByText(/Dernière mise à jour/)).toBeNull();
 });

@@ -84,7 +84,10 @@ export function HomePicker({ canUseGeolocation, value, onChange }: HomePickerPro
     lookUpPostcode(nextCountry, isSameFormat ? postcode : '');
   }
 
-  const places = postcodeLookup.data ?? [];
+  // One rural postcode can have dozens of places.
+  const placeNames = (postcodeLookup.data ?? [])
+    .map(({ name }) => name)
+    .sort((first, second) => first.localeCompare(second, 'fr'));
   const positionStatus = positionLookup.data?.status;
   const { error: postcodeError } = postcodeLookup;
   const isPostcodeUnknown =
@@ -138,10 +141,11 @@ export function HomePicker({ canUseGeolocation, value, onChange }: HomePickerPro
           }}
         />
       )}
-      {places.length > 1 && (
+      {placeNames.length > 1 && (
         <ChipGroup
+          showLabel
           accessibilityLabel={t('home.place')}
-          options={places.map(({ name }) => ({ value: name, label: name }))}
+          options={placeNames.map((name) => ({ value: name, label: name }))}
           value={value?.name}
           onChange={(name) => onChange({ input: { place: { country, postcode, name } }, name })}
         />

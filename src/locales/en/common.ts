@@ -55,7 +55,7 @@ export const common: typeof french = {
     offlineMessage: 'This page will load as soon as you’re back online.',
     staleOffline: 'Offline',
     staleError: 'Couldn’t refresh',
-    staleMessage: 'Updated {{age}}',
+    staleMessage: 'Last updated {{age}}',
   },
   crash: {
     title: 'Something went wrong',

@@ -53,7 +53,7 @@ export const common = {
     offlineMessage: 'Cette page s’affichera dès le retour du réseau.',
     staleOffline: 'Hors ligne',
     staleError: 'Actualisation impossible',
-    staleMessage: 'Actualisé {{age}}',
+    staleMessage: 'Dernière mise à jour {{age}}',
   },
   crash: {
     title: 'Un problème est survenu',
