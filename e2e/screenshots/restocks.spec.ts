@@ -142,25 +142,33 @@ test('report form', async ({ createUser, openApp }) => {
   await captureScreen(page, 'store-pending-restock');
 });
 
-test('empty, loading and error', async ({ createUser, openApp }) => {
-  const page = await openApp(await createUser(), '/restocks/unknown');
-  await expect(page.getByText('Cet arrivage n’est plus disponible')).toBeVisible();
-  await captureScreen(page, 'restock-not-found');
-
-  // Online restocks reach every feed, so the empty state needs a stubbed response.
+test('loading, error, empty and not found', async ({ createUser, openApp }) => {
+  // The app starts after the feed is intercepted, so that it has no cached rows.
+  const page = await openApp(await createUser(), 'about:blank');
   const feedPattern = /\/restocks\?/;
   const headers = { 'Access-Control-Allow-Origin': '*' };
-  await page.route(feedPattern, (route) => route.fulfill({ status: 500, headers }));
+  const heldRoutes = [];
+  await page.route(feedPattern, (route) => void heldRoutes.push(route));
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Arrivages' })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'restocks-loading');
-  await expect(page.getByText(/impossible/)).toBeVisible();
+
+  const failRequest = (route) => route.fulfill({ status: 500, headers });
+  await page.route(feedPattern, failRequest);
+  await Promise.allSettled(heldRoutes.map(failRequest));
+  await expect(page.getByText('Chargement impossible')).toBeVisible();
   await captureScreen(page, 'restocks-error');
 
+  // Online restocks reach every feed, so the empty state needs a stubbed response.
   await page.route(feedPattern, (route) =>
     route.fulfill({ json: { items: [], nextCursor: null }, headers }),
   );
   await page.getByRole('button', { name: 'Réessayer' }).click();
   await expect(page.getByText(/^Pas encore d’arrivage/)).toBeVisible();
   await captureScreen(page, 'restocks-empty');
+
+  await page.goto('/restocks/unknown');
+  await expect(page.getByText('Cet arrivage n’est plus disponible')).toBeVisible();
+  await captureScreen(page, 'restock-not-found');
 });
