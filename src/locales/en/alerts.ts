@@ -42,7 +42,7 @@ export const alerts: typeof french = {
     maxGap: 'Maximum price',
     maxGapOff: 'At any price',
     maxGapZero: 'No more than the recommended price',
-    maxGapOn: 'Up to {{gap}} on the recommended price',
+    maxGapOn: 'At most {{gap}} versus the recommended price',
     quietHours: 'Quiet hours',
     quietHoursOff: 'Alerts at any time',
     quietHoursOn: 'From {{start}} to {{end}}',

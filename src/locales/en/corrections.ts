@@ -82,7 +82,7 @@ export const corrections: typeof french = {
     placedHint: 'Tap to move it',
     title: 'Pin the store',
     zoomHint: 'Zoom in to the store’s street.',
-    moveHint: 'Move the store under the pin.',
+    moveHint: 'Move the map to put the pin on the store.',
     confirm: 'The store is here',
   },
   newProduct: {

@@ -53,7 +53,7 @@ export const alerts = {
     emailHint: 'Quand l’application est fermée',
     followedStores: 'Magasins suivis',
     followStore: 'Suivre un magasin',
-    followStoreHint: 'Ses arrivages vous parviennent même hors de votre rayon',
+    followStoreHint: 'Recevez ses alertes, même hors de votre rayon',
     writeTitle: 'Réglages des alertes',
     writeDetail: 'Rayon de {{radiusKm}} km',
   },

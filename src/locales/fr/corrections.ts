@@ -80,7 +80,7 @@ export const corrections = {
     placedHint: 'Touchez pour le déplacer',
     title: 'Placer le magasin',
     zoomHint: 'Zoomez jusqu’à la rue du magasin.',
-    moveHint: 'Amenez le magasin sous le repère.',
+    moveHint: 'Déplacez la carte pour placer le repère sur le magasin.',
     confirm: 'Le magasin est ici',
   },
   newProduct: {

@@ -13,7 +13,7 @@ export const stores = {
     following: 'Suivi',
     add: 'Suivre ce magasin',
     remove: 'Ne plus suivre ce magasin',
-    added: 'Ses arrivages vous parviendront, même hors de votre rayon.',
+    added: 'Vous recevrez ses alertes, même hors de votre rayon.',
   },
   store: {
     title: 'Magasin',

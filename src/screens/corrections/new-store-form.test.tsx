@@ -62,3 +62,12 @@ test('a new postcode removes the pin', async () => {
 
   expect(await submitForm()).toMatchObject({ postcode: '69007', position: null });
 });
+
+test('another country removes the pin', async () => {
+  const { pinStore, submitForm } = await openMap();
+  await pinStore();
+
+  await pressControl('Belgique');
+
+  expect(await submitForm()).toMatchObject({ country: 'BE', position: null });
+});

@@ -2,7 +2,7 @@ import { useForm, useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/adapters-context';
-import type { StoreKind } from '@/api';
+import type { Country, StoreKind } from '@/api';
 import { zCountry, zStoreKind } from '@/api/zod.gen';
 import { ChipGroup } from '@/components/chip-group';
 import { Panel } from '@/components/panel';
@@ -70,6 +70,17 @@ export function NewStoreForm({ initialName }: { initialName: string }) {
     );
   }
 
+  // Neither `position` nor `country` has a `form.Field`, so their changes reach no listener.
+  function changePosition(nextPosition: Position | null) {
+    form.setFieldValue('position', nextPosition);
+    submission.mutation.reset();
+  }
+
+  function selectCountry(nextCountry: Country) {
+    if (nextCountry !== country) changePosition(null);
+    form.setFieldValue('country', nextCountry);
+  }
+
   function selectKind(nextKind: StoreKind) {
     form.setFieldValue('kind', nextKind);
     // The kind decides which fields are required, so their earlier errors no longer apply.
@@ -107,7 +118,7 @@ export function NewStoreForm({ initialName }: { initialName: string }) {
             label: t(`common:countries.${value}`),
           }))}
           value={country}
-          onChange={(value) => form.setFieldValue('country', value)}
+          onChange={selectCountry}
         />
         {!isOnline &&
           renderTextField('street', { ...INPUT_PROPS.address, label: t('newStore.street') })}
@@ -125,7 +136,7 @@ export function NewStoreForm({ initialName }: { initialName: string }) {
             street={street}
             postcode={postcode}
             value={position}
-            onChange={(value) => form.setFieldValue('position', value)}
+            onChange={changePosition}
             onPostcodeMissing={() => void form.validateField('postcode', 'submit')}
           />
         )}

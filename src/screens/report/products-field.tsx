@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -63,28 +63,24 @@ interface EntryRowProps {
   product: CatalogueProduct;
   entry: ProductEntry | undefined;
   showsError: boolean;
-  onToggle: (entry: ProductEntry) => void;
+  onToggle: (product: CatalogueProduct) => void;
   onChangePrice: (entry: ProductEntry) => void;
 }
 
 const EntryRow = memo(function EntryRow({ product, entry, ...props }: EntryRowProps) {
-  // A product that is unchecked by mistake gets its typed price back.
-  const [lastPriceText, setLastPriceText] = useState('');
-
-  function changePrice(priceText: string) {
-    setLastPriceText(priceText);
-    props.onChangePrice({ product, priceText });
-  }
-
   return (
     <View>
       <ProductRow
         product={product}
         selected={entry !== undefined}
-        onPress={() => props.onToggle({ product, priceText: lastPriceText })}
+        onPress={() => props.onToggle(product)}
       />
       {entry && (
-        <EntryPrice entry={entry} showsError={props.showsError} onChangeText={changePrice} />
+        <EntryPrice
+          entry={entry}
+          showsError={props.showsError}
+          onChangeText={(priceText) => props.onChangePrice({ product, priceText })}
+        />
       )}
     </View>
   );
@@ -103,6 +99,8 @@ export function ProductsField({ value, onChange, showsPriceErrors, isSwiss }: Pr
   const { t } = useTranslation('report');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [pickedProducts, setPickedProducts] = useState<CatalogueProduct[]>([]);
+  // A product that is unchecked by mistake gets its typed price back.
+  const priceTextsByIdRef = useRef(new Map<string, string>());
   const { isLoading } = useProducts();
   const suggestions = useProductSearch('').slice(0, SUGGESTED_PRODUCT_COUNT);
   const products = [...suggestions, ...pickedProducts].filter(
@@ -110,10 +108,11 @@ export function ProductsField({ value, onChange, showsPriceErrors, isSwiss }: Pr
   );
 
   const toggleEntry = useCallback(
-    (entry: ProductEntry) => {
-      setPickedProducts((picked) => [...picked, entry.product]);
+    (product: CatalogueProduct) => {
+      const entry = { product, priceText: priceTextsByIdRef.current.get(product.id) ?? '' };
+      setPickedProducts((picked) => [...picked, product]);
       onChange((entries) => {
-        const otherEntries = entries.filter(({ product }) => product.id !== entry.product.id);
+        const otherEntries = entries.filter((other) => other.product.id !== product.id);
         if (otherEntries.length < entries.length) return otherEntries;
         if (entries.length < MAX_PRODUCT_COUNT) return [...entries, entry];
         showToast({ tone: 'warning', message: t('products.limit', { count: MAX_PRODUCT_COUNT }) });
@@ -123,10 +122,12 @@ export function ProductsField({ value, onChange, showsPriceErrors, isSwiss }: Pr
     [onChange, t],
   );
   const changePrice = useCallback(
-    (entry: ProductEntry) =>
+    (entry: ProductEntry) => {
+      priceTextsByIdRef.current.set(entry.product.id, entry.priceText);
       onChange((entries) =>
         entries.map((other) => (other.product.id === entry.product.id ? entry : other)),
-      ),
+      );
+    },
     [onChange],
   );
 
@@ -156,7 +157,7 @@ export function ProductsField({ value, onChange, showsPriceErrors, isSwiss }: Pr
         onClose={() => setIsPickerVisible(false)}
         onSelect={(product) => {
           setIsPickerVisible(false);
-          toggleEntry({ product, priceText: '' });
+          toggleEntry(product);
         }}
       />
     </View>

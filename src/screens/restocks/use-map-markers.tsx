@@ -100,7 +100,7 @@ export function useMapMarkers(
     ];
     const markers = [
       ...groups.map((group) => createGroupMarker(group, true)),
-      ...otherMarkers.filter(({ position }) => !isCovered(position)),
+      ...otherMarkers.filter(({ id, position }) => id === selectedId || !isCovered(position)),
     ];
     const markersById = new Map(markers.map((marker) => [marker.id, marker]));
 

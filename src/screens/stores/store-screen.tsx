@@ -53,7 +53,10 @@ export function StoreScreen() {
   const restocksQuery = useStoreRestocks(id);
   const queuedRestocks = useQueuedRestocks().filter(({ restock }) => restock.store.id === id);
 
-  const restocks = restocksQuery.data ?? [];
+  // A report's socket event can arrive while it is still in the outbox.
+  const restocks = (restocksQuery.data ?? []).filter(
+    (sent) => !queuedRestocks.some(({ restock }) => restock.id === sent.id),
+  );
   // A sold-out restock stays on top until it expires: that is news to someone about to set off.
   const currentRestocks = restocks.filter(({ expiresAt }) => Date.parse(expiresAt) > now);
   const pastRestocks = restocks.filter((restock) => !currentRestocks.includes(restock));

@@ -43,7 +43,7 @@ export const storeCountsQuery = queryOptions({
   staleTime: 0,
 });
 
-export function measureFrom<Store extends NearbyStore>(
+export function applyDistanceFrom<Store extends NearbyStore>(
   origin: Position | null,
   store: Store,
 ): Store {
@@ -56,7 +56,7 @@ export function useNearbyStores() {
   const sortByDistance = useCallback(
     (stores: NearbyStore[]) =>
       stores
-        .map((store) => measureFrom(origin, store))
+        .map((store) => applyDistanceFrom(origin, store))
         .sort((first, second) => (first.distanceKm ?? 0) - (second.distanceKm ?? 0)),
     [origin],
   );
@@ -96,6 +96,6 @@ export function useStore(storeId: string) {
     initialData: () => findListedStore(queryClient, storeId)?.detail,
     initialDataUpdatedAt: () => findListedStore(queryClient, storeId)?.updatedAt,
     staleTime: 0,
-    select: useCallback((store: StoreDetail) => measureFrom(origin, store), [origin]),
+    select: useCallback((store: StoreDetail) => applyDistanceFrom(origin, store), [origin]),
   });
 }

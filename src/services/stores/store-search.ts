@@ -5,7 +5,12 @@ import { searchStores, type NearbyStore } from '@/api';
 import { createFuzzySearch } from '@/lib/fuzzy-search';
 
 import { useOrigin } from './origin';
-import { measureFrom, useFollowedStores, useNearbyStores, useOnlineStores } from './store-queries';
+import {
+  applyDistanceFrom,
+  useFollowedStores,
+  useNearbyStores,
+  useOnlineStores,
+} from './store-queries';
 
 export const MAX_STORE_RESULT_COUNT = 30;
 
@@ -55,10 +60,10 @@ export function useStoreSearch(text: string): StoreSearch {
   );
 
   const response = remote.isPlaceholderData ? undefined : remote.data;
-  const isAwaited = query !== '' && !response;
-  const isPartial = isAwaited && (remote.isPaused || remote.isError);
+  const isResponsePending = query !== '' && !response;
+  const isPartial = isResponsePending && (remote.isPaused || remote.isError);
   const stores = (response ?? searchKnownStores(query))
     .slice(0, MAX_STORE_RESULT_COUNT)
-    .map((store) => measureFrom(origin, store));
-  return { stores, isSearching: isAwaited && !isPartial, isPartial };
+    .map((store) => applyDistanceFrom(origin, store));
+  return { stores, isSearching: isResponsePending && !isPartial, isPartial };
 }
