@@ -31,6 +31,8 @@ export function PinnedOffer({ offer, onPress }: { offer: OfferView; onPress: () 
   const summary = useTermsText(name).formatTerms(offer.terms);
   const isTall = height / fontScale >= MIN_HEIGHT_FOR_THUMBNAILS;
   const stepIndex = STEP_INDEXES[offer.status];
+  // The binder prompt needs the room.
+  if (!isTall && offer.isBinderUpdateDue) return null;
 
   return (
     <Panel
