@@ -32,7 +32,7 @@ const config: ExpoConfig = {
   name: 'Arrivage',
   slug: 'arrivage',
   scheme: 'arrivage',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
