@@ -246,7 +246,7 @@ export const moderation: typeof french = {
   },
   store: {
     open: 'Details',
-    openMap: 'Locate',
+    openMap: 'Map',
     edit: 'Edit store',
     verification: 'Verification',
     pending: 'Awaiting confirmation',

@@ -201,7 +201,7 @@ export const trades = {
     request: 'Demander',
     requestLabel: 'Demander la vérification de {{name}}, {{address}}',
     requested: 'Demandé',
-    noResult: 'Aucun magasin à vérifier trouvé à moins de 30 km.',
+    noResult: 'Aucun magasin ne correspond à moins de 30 km.',
     suggestStore: 'Ajouter un magasin',
   },
   abuse: {
@@ -264,7 +264,7 @@ export const trades = {
     meeting_time_invalid: 'Choisissez un horaire dans les {{maxDays}} prochains jours.',
     offer_action_forbidden: 'Cette action revient à l’autre collectionneur.',
     offer_copy_reserved:
-      'Une carte est déjà promise dans un autre échange : faites une contre-offre sans elle.',
+      'Une carte est déjà promise dans un échange accepté : faites une contre-offre sans elle.',
     offer_copy_unavailable: 'Une carte de cette offre n’est plus disponible à l’échange.',
     offer_empty: 'Choisissez au moins une carte ou une somme.',
     offer_revision_stale: 'L’offre a changé entre-temps. Consultez sa dernière version.',

@@ -22,7 +22,7 @@ const ICONS = {
   meeting: 'calendar-outline',
 } satisfies Record<Exclude<MessageKind, 'text' | 'revision' | 'completed'>, IconName>;
 
-function Notice({ icon, text }: { icon?: IconName; text: string }) {
+function ChangeCaption({ icon, text }: { icon?: IconName; text: string }) {
   return (
     <Row gap="xxs" justify="center" style={styles.notice}>
       {icon && <Icon name={icon} size="sm" color="accent" />}
@@ -68,11 +68,13 @@ export function OfferChange({ message, collectorName: name, ...props }: OfferCha
   if (kind === 'completed') return <CompletionNotice text={text} />;
   return (
     <View style={styles.change}>
-      <Notice icon={ICONS[kind]} text={text} />
+      <ChangeCaption icon={ICONS[kind]} text={text} />
       {props.currentMeeting ? (
         <MeetingCard meeting={props.currentMeeting} />
       ) : (
-        meeting && <Notice text={`${formatDateTime(meeting.startsAt)} · ${meeting.store.name}`} />
+        meeting && (
+          <ChangeCaption text={`${formatDateTime(meeting.startsAt)} · ${meeting.store.name}`} />
+        )
       )}
     </View>
   );
