@@ -18,13 +18,13 @@ from arrivage.scans.recognition.geometry import (
 Box = tuple[float, float, float, float]
 
 # Divisors of the card size at which the alignment runs, from coarse to fine.
-_ALIGNMENT_DIVISORS = (4, 2)
-_ALIGNMENT_CRITERIA = (cv2.TERM_CRITERIA_COUNT | cv2.TERM_CRITERIA_EPS, 12, 2e-3)
-_MIN_CORRELATION = 0.18
-_ARTWORK_BOX = (0.09, 0.13, 0.91, 0.5)
-_SUBJECT_BOX = (0.25, 0.18, 0.75, 0.48)
-_SUBJECT_TOLERANCE = 0.1
-_CARD_BOX = (0.04, 0.03, 0.96, 0.97)
+ALIGNMENT_DIVISORS = (4, 2)
+ALIGNMENT_CRITERIA = (cv2.TERM_CRITERIA_COUNT | cv2.TERM_CRITERIA_EPS, 12, 2e-3)
+MIN_CORRELATION = 0.18
+ARTWORK_BOX = (0.09, 0.13, 0.91, 0.5)
+SUBJECT_BOX = (0.25, 0.18, 0.75, 0.48)
+SUBJECT_TOLERANCE = 0.1
+CARD_BOX = (0.04, 0.03, 0.96, 0.97)
 
 
 class PhotoPyramid:
@@ -65,24 +65,24 @@ class Alignment:
 def align_reference(photo: PhotoPyramid, reference: Array, homography: Array) -> Alignment | None:
     """Refine `homography` on the pixels. Return None if the photo does not show `reference`."""
     rectified = photo.rectify_card(homography)
-    for divisor in _ALIGNMENT_DIVISORS:
+    for divisor in ALIGNMENT_DIVISORS:
         expected, observed = compute_texture(reference, divisor), compute_texture(rectified, divisor)
         correction = _estimate_correction(expected, observed)
         refined = homography @ build_scaling(divisor) @ correction @ build_scaling(1 / divisor)
         if is_plausible_outline(get_outline(refined)):
             homography, rectified = refined, photo.rectify_card(refined)
             observed = compute_texture(rectified, divisor)
-        if correlate_images(expected, observed, _CARD_BOX) < _MIN_CORRELATION:
+        if correlate_images(expected, observed, CARD_BOX) < MIN_CORRELATION:
             return None
     return Alignment(
         homography=homography,
         # Different cards can share a background, so the subject must match too.
         artwork_correlation=min(
-            correlate_images(expected, observed, _ARTWORK_BOX),
-            correlate_images(expected, observed, _SUBJECT_BOX) + _SUBJECT_TOLERANCE,
+            correlate_images(expected, observed, ARTWORK_BOX),
+            correlate_images(expected, observed, SUBJECT_BOX) + SUBJECT_TOLERANCE,
         ),
-        color_correlation=correlate_images(_compute_chroma(reference), _compute_chroma(rectified), _CARD_BOX),
-        card_correlation=correlate_images(expected, observed, _CARD_BOX),
+        color_correlation=correlate_images(_compute_chroma(reference), _compute_chroma(rectified), CARD_BOX),
+        card_correlation=correlate_images(expected, observed, CARD_BOX),
     )
 
 
@@ -95,7 +95,7 @@ def _estimate_correction(expected: Array, observed: Array) -> Array:
             observed,
             identity.copy(),
             cv2.MOTION_HOMOGRAPHY,
-            _ALIGNMENT_CRITERIA,
+            ALIGNMENT_CRITERIA,
             np.ones(observed.shape, np.uint8),
             3,
         )

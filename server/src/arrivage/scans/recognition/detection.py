@@ -17,18 +17,18 @@ from arrivage.scans.recognition.page_grid import predict_missing_pockets
 from arrivage.scans.recognition.voting import Hypothesis, estimate_homography, find_hypotheses
 
 # From this score the artwork is known, and only a rival with similar support is still verified.
-_CONCLUSIVE_SCORE = 0.62
-_MIN_RIVAL_SUPPORT_RATIO = 0.4
-_MIN_ARTWORK_CORRELATION = 0.4
-_SAME_CARD_OVERLAP = 0.35
-_MIN_VISIBLE_SHARE = 0.6
-_REGION_FEATURE_COUNT = 256
-_REGION_HYPOTHESIS_COUNT = 6
-_DIRECT_MATCH_COUNT = 4
-_DIRECT_FEATURE_COUNT = 800
-_MIN_DIRECT_SUPPORT = 2
+CONCLUSIVE_SCORE = 0.62
+MIN_RIVAL_SUPPORT_RATIO = 0.4
+MIN_ARTWORK_CORRELATION = 0.4
+SAME_CARD_OVERLAP = 0.35
+MIN_VISIBLE_SHARE = 0.6
+REGION_FEATURE_COUNT = 256
+REGION_HYPOTHESIS_COUNT = 6
+DIRECT_MATCH_COUNT = 4
+DIRECT_FEATURE_COUNT = 800
+MIN_DIRECT_SUPPORT = 2
 # Cards at least this tall in a pass gain nothing from a higher resolution.
-_SUFFICIENT_CARD_HEIGHT = 150
+SUFFICIENT_CARD_HEIGHT = 150
 
 
 @dataclass(frozen=True)
@@ -83,12 +83,12 @@ class CardDetector:
             self._run_pass(search_pass, max_count)
             heights = [np.linalg.norm(item[3] - item[0]) for item in self._get_resolved_outlines()]
             scale = search_pass.long_side / max(self._gray.shape)
-            if len(heights) >= max_count or (heights and min(heights) * scale >= _SUFFICIENT_CARD_HEIGHT):
+            if len(heights) >= max_count or (heights and min(heights) * scale >= SUFFICIENT_CARD_HEIGHT):
                 break
         return [
             group
             for group in self._groups
-            if group[0].alignment.artwork_correlation >= _MIN_ARTWORK_CORRELATION
+            if group[0].alignment.artwork_correlation >= MIN_ARTWORK_CORRELATION
         ]
 
     def _run_pass(self, search_pass: SearchPass, max_count: int) -> None:
@@ -100,8 +100,8 @@ class CardDetector:
                 self._search_region(group[0].alignment.homography)
             if len(self._get_resolved_outlines()) >= max_count:
                 return
-        for hypothesis in hypotheses[:_DIRECT_MATCH_COUNT]:
-            if hypothesis.support >= _MIN_DIRECT_SUPPORT and len(self._get_resolved_outlines()) < max_count:
+        for hypothesis in hypotheses[:DIRECT_MATCH_COUNT]:
+            if hypothesis.support >= MIN_DIRECT_SUPPORT and len(self._get_resolved_outlines()) < max_count:
                 card_id = self._index.get_card_id(hypothesis.slot)
                 self._verify_directly(self._drop_resolved_features(features), card_id)
         if max_count > 1:
@@ -113,7 +113,7 @@ class CardDetector:
         reference = self._index.read_image(card_id)
         if reference is None:
             return
-        matches = match_directly(features, extract_card_features(reference, _DIRECT_FEATURE_COUNT))
+        matches = match_directly(features, extract_card_features(reference, DIRECT_FEATURE_COUNT))
         for hypothesis in find_hypotheses(matches, 1):
             self._verify_hypothesis(card_id, hypothesis, np.eye(3))
 
@@ -129,8 +129,8 @@ class CardDetector:
             return
         self._searched_outlines.append(outline)
         region = self._photo.rectify_card(homography)
-        features = extract_card_features(region, _REGION_FEATURE_COUNT)
-        self._verify_features(features, homography, _REGION_HYPOTHESIS_COUNT)
+        features = extract_card_features(region, REGION_FEATURE_COUNT)
+        self._verify_features(features, homography, REGION_HYPOTHESIS_COUNT)
 
     def _verify_features(self, features: Features, to_photo: Array, limit: int) -> list[Hypothesis]:
         hypotheses = find_hypotheses(self._index.match_features(features), limit)
@@ -145,7 +145,7 @@ class CardDetector:
         homography = to_photo @ estimate
         resolved = self._find_resolved_candidate(get_outline(homography))
         if resolved and (
-            resolved.card_id == card_id or hypothesis.support < resolved.support * _MIN_RIVAL_SUPPORT_RATIO
+            resolved.card_id == card_id or hypothesis.support < resolved.support * MIN_RIVAL_SUPPORT_RATIO
         ):
             return
         candidate = align_card(self._index, self._photo, card_id, homography, hypothesis.support)
@@ -164,16 +164,16 @@ class CardDetector:
 
     def _find_group(self, outline: Array) -> list[Candidate] | None:
         for group in self._groups:
-            if measure_overlap(outline, group[0].outline) > _SAME_CARD_OVERLAP:
+            if measure_overlap(outline, group[0].outline) > SAME_CARD_OVERLAP:
                 return group
         return None
 
     def _find_resolved_candidate(self, outline: Array) -> Candidate | None:
         group = self._find_group(outline)
-        return group[0] if group and group[0].alignment.score >= _CONCLUSIVE_SCORE else None
+        return group[0] if group and group[0].alignment.score >= CONCLUSIVE_SCORE else None
 
     def _get_resolved_outlines(self) -> list[Array]:
-        return [group[0].outline for group in self._groups if group[0].alignment.score >= _CONCLUSIVE_SCORE]
+        return [group[0].outline for group in self._groups if group[0].alignment.score >= CONCLUSIVE_SCORE]
 
     def _drop_resolved_features(self, features: Features) -> Features:
         is_free = np.ones(self._gray.shape, np.uint8)
@@ -185,4 +185,4 @@ class CardDetector:
 
     def _is_visible(self, outline: Array) -> bool:
         area, _ = cv2.intersectConvexConvex(outline, self._frame)
-        return area > _MIN_VISIBLE_SHARE * cv2.contourArea(outline)
+        return area > MIN_VISIBLE_SHARE * cv2.contourArea(outline)

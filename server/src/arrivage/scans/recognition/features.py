@@ -10,7 +10,7 @@ from arrivage.scans.recognition.geometry import CARD_HEIGHT, CARD_SIZE, CARD_WID
 
 FEATURES_PER_CARD = 256
 DESCRIPTOR_LENGTH = 128
-_SELECTION_CELL_COUNT = 6
+SELECTION_CELL_COUNT = 6
 
 
 @dataclass(frozen=True)
@@ -52,8 +52,8 @@ def extract_photo_features(gray: Array, long_side: int, count: int) -> Features:
     resized = cv2.resize(gray, None, fx=scale, fy=scale, interpolation=interpolation)
     features, strength = _detect_features(resized, count)
     # Dividing by the local level keeps features on a card in shadow or beside a busy background.
-    cells = (features.keypoints[:, :2] * _SELECTION_CELL_COUNT / long_side).astype(int)
-    cell_ids = cells[:, 0] * (_SELECTION_CELL_COUNT + 1) + cells[:, 1]
+    cells = (features.keypoints[:, :2] * SELECTION_CELL_COUNT / long_side).astype(int)
+    cell_ids = cells[:, 0] * (SELECTION_CELL_COUNT + 1) + cells[:, 1]
     levels = np.bincount(cell_ids, strength)[cell_ids] / np.bincount(cell_ids)[cell_ids]
     features.keypoints[:, :2] += 0.5 - scale / 2
     features.keypoints[:, :3] /= scale

@@ -21,8 +21,8 @@ MANIFEST_FILE_NAME = "manifest.json"
 DESCRIPTORS_FILE_NAME = "descriptors.faiss"
 KEYPOINTS_FILE_NAME = "keypoints.npy"
 
-_NEIGHBOR_COUNT = 12
-_PROBED_LIST_COUNT = 8
+NEIGHBOR_COUNT = 12
+PROBED_LIST_COUNT = 8
 
 
 class ReferenceCard(BaseModel):
@@ -93,7 +93,7 @@ class CardIndex:
         self._descriptors = faiss.read_index(
             str(generation_directory / DESCRIPTORS_FILE_NAME), faiss.IO_FLAG_MMAP_IFC
         )
-        faiss.extract_index_ivf(self._descriptors).nprobe = _PROBED_LIST_COUNT
+        faiss.extract_index_ivf(self._descriptors).nprobe = PROBED_LIST_COUNT
 
     def get_card_id(self, slot: int) -> str:
         return self._card_ids[slot]
@@ -112,9 +112,7 @@ class CardIndex:
         return sorted({sibling_id for group in groups for sibling_id in group} - {card_id})
 
     def match_features(self, features: Features) -> Matches:
-        distances, ids = self._descriptors.search(
-            normalize_descriptors(features.descriptors), _NEIGHBOR_COUNT
-        )
+        distances, ids = self._descriptors.search(normalize_descriptors(features.descriptors), NEIGHBOR_COUNT)
         # A feature of the shared frame is as close to its last neighbour as to its first,
         # so it gets almost no weight.
         weights = 1 - np.sqrt(distances / np.maximum(distances[:, -1:], 1e-6))

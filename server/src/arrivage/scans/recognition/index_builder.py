@@ -34,12 +34,12 @@ from arrivage.scans.recognition.index import (
     read_manifest,
 )
 
-_REDUCED_DESCRIPTOR_LENGTH = 48
-_MAX_LIST_COUNT = 8192
-_TRAINING_POINTS_PER_LIST = 40
-_RETRAINING_GROWTH_FACTOR = 3
-_ADD_BATCH_SIZE = 256
-_IMAGES_PER_THREAD = 1000
+REDUCED_DESCRIPTOR_LENGTH = 48
+MAX_LIST_COUNT = 8192
+TRAINING_POINTS_PER_LIST = 40
+RETRAINING_GROWTH_FACTOR = 3
+ADD_BATCH_SIZE = 256
+IMAGES_PER_THREAD = 1000
 
 
 @dataclass(frozen=True)
@@ -63,7 +63,7 @@ def update_index(
     with _lock_directory(index_directory):
         previous = find_current_generation(index_directory)
         manifest = read_manifest(previous) if previous else None
-        if manifest and len(images) > manifest.training_image_count * _RETRAINING_GROWTH_FACTOR:
+        if manifest and len(images) > manifest.training_image_count * RETRAINING_GROWTH_FACTOR:
             manifest = None
         slots = [
             image if image and images.get(image.card_id) == image else None
@@ -75,7 +75,7 @@ def update_index(
         update = IndexUpdate(len(kept_ids) + len(extracted), len(extracted))
         features = [item for _, item in extracted]
         # Idle OpenMP threads spin, which makes a small build many times slower on a busy host.
-        faiss.omp_set_num_threads(min(1 + len(features) // _IMAGES_PER_THREAD, os.cpu_count() or 1))
+        faiss.omp_set_num_threads(min(1 + len(features) // IMAGES_PER_THREAD, os.cpu_count() or 1))
 
         if previous and manifest:
             updated = Manifest(
@@ -140,11 +140,11 @@ def _extract_features(
 
 def _train_descriptor_index(features: list[Features]) -> faiss.Index:
     descriptors = np.concatenate([item.descriptors for item in features])
-    list_count = min(max(len(descriptors) // FEATURES_PER_CARD, 1), _MAX_LIST_COUNT)
-    sample_size = max(list_count * _TRAINING_POINTS_PER_LIST, 4096)
+    list_count = min(max(len(descriptors) // FEATURES_PER_CARD, 1), MAX_LIST_COUNT)
+    sample_size = max(list_count * TRAINING_POINTS_PER_LIST, 4096)
     sample = descriptors[np.random.default_rng(0).integers(len(descriptors), size=sample_size)]
     # faiss can memory-map scalar-quantized lists, but not the fast-scan product-quantized ones.
-    index = faiss.index_factory(DESCRIPTOR_LENGTH, f"PCA{_REDUCED_DESCRIPTOR_LENGTH},IVF{list_count},SQ8")
+    index = faiss.index_factory(DESCRIPTOR_LENGTH, f"PCA{REDUCED_DESCRIPTOR_LENGTH},IVF{list_count},SQ8")
     index.train(normalize_descriptors(sample))
     return index
 
@@ -158,8 +158,8 @@ def _append_features(descriptors: faiss.Index, keypoints: Array, features: list[
     """Add `features` to `descriptors` in new slots, and return `keypoints` extended to match."""
     first_slot = len(keypoints)
     keypoints = np.pad(keypoints, ((0, len(features)), (0, 0), (0, 0)))
-    for start in range(0, len(features), _ADD_BATCH_SIZE):
-        batch = features[start : start + _ADD_BATCH_SIZE]
+    for start in range(0, len(features), ADD_BATCH_SIZE):
+        batch = features[start : start + ADD_BATCH_SIZE]
         ids = []
         for slot, item in enumerate(batch, first_slot + start):
             keypoints[slot, : len(item.keypoints)] = item.keypoints

@@ -11,22 +11,22 @@ from arrivage.scans.recognition.detection import Candidate
 from arrivage.scans.recognition.geometry import Array
 
 # Where the collector number and set symbol are printed, by the last release date of each layout.
-_RIGHT_BOX = (0.72, 0.935, 0.96, 0.978)
-_NUMBER_BOXES: tuple[tuple[date, Box], ...] = (
-    (date(2002, 8, 31), _RIGHT_BOX),
+RIGHT_BOX = (0.72, 0.935, 0.96, 0.978)
+NUMBER_BOXES: tuple[tuple[date, Box], ...] = (
+    (date(2002, 8, 31), RIGHT_BOX),
     (date(2003, 5, 31), (0.74, 0.905, 0.92, 0.94)),  # e-Card sets, above their dot code
-    (date(2016, 11, 15), _RIGHT_BOX),
+    (date(2016, 11, 15), RIGHT_BOX),
     (date.max, (0.05, 0.93, 0.37, 0.975)),
 )
-_SHIFT_MARGIN = 3
-_BLUR_SIGMAS = (0.6, 1.0, 1.5)
-_MAX_NUMBER_EVIDENCE = 8
+SHIFT_MARGIN = 3
+BLUR_SIGMAS = (0.6, 1.0, 1.5)
+MAX_NUMBER_EVIDENCE = 8
 
 # Evidence per unit of difference in correlation. The whole card counts little, because its
 # text matches whichever reference happens to be in the photographed language.
-_ARTWORK_WEIGHT = 25
-_CARD_WEIGHT = 4
-_COLOR_WEIGHT = 8
+ARTWORK_WEIGHT = 25
+CARD_WEIGHT = 4
+COLOR_WEIGHT = 8
 
 
 @dataclass(frozen=True)
@@ -50,9 +50,9 @@ def compare_prints(photo: PhotoPyramid, first: Candidate, second: Candidate) -> 
     """Return the evidence for `first` against `second`."""
     ours, theirs = first.alignment, second.alignment
     picture = (
-        _ARTWORK_WEIGHT * (ours.artwork_correlation - theirs.artwork_correlation)
-        + _CARD_WEIGHT * (ours.card_correlation - theirs.card_correlation)
-        + _COLOR_WEIGHT * (ours.color_correlation - theirs.color_correlation)
+        ARTWORK_WEIGHT * (ours.artwork_correlation - theirs.artwork_correlation)
+        + CARD_WEIGHT * (ours.card_correlation - theirs.card_correlation)
+        + COLOR_WEIGHT * (ours.color_correlation - theirs.color_correlation)
     )
     rectified = photo.rectify_card(ours.homography)
     boxes = {_get_number_box(first), _get_number_box(second)}
@@ -61,14 +61,14 @@ def compare_prints(photo: PhotoPyramid, first: Candidate, second: Candidate) -> 
 
 
 def _get_number_box(candidate: Candidate) -> Box:
-    return next(box for last_date, box in _NUMBER_BOXES if candidate.card.release_date <= last_date)
+    return next(box for last_date, box in NUMBER_BOXES if candidate.card.release_date <= last_date)
 
 
 def _compare_numbers(rectified: Array, first: Array, second: Array, box: Box) -> float:
     """Regress the photo on the references' difference, and return that term's t-statistic."""
-    photo_band = _filter_band(rectified, _BLUR_SIGMAS[0])
+    photo_band = _filter_band(rectified, BLUR_SIGMAS[0])
     fits = []
-    for sigma in _BLUR_SIGMAS:
+    for sigma in BLUR_SIGMAS:
         first_patch = crop_box(_filter_band(first, sigma), box)
         second_patch, _ = _locate_patch(_filter_band(second, sigma), first_patch, box)
         observed, correlation = _locate_patch(photo_band, first_patch + second_patch, box)
@@ -95,7 +95,7 @@ def _compare_numbers(rectified: Array, first: Array, second: Array, box: Box) ->
     sample_count = weights.sum() ** 2 / (weights**2).sum() / (4 * np.pi * (sigma**2 + 0.5))
     sample_count *= weights.sum() / contrast.sum()
     statistic = partial_correlation * np.sqrt(sample_count / (1.001 - partial_correlation**2))
-    return float(np.clip(statistic, -_MAX_NUMBER_EVIDENCE, _MAX_NUMBER_EVIDENCE))
+    return float(np.clip(statistic, -MAX_NUMBER_EVIDENCE, MAX_NUMBER_EVIDENCE))
 
 
 def _filter_band(image: Array, sigma: float) -> Array:
@@ -108,8 +108,8 @@ def _locate_patch(image: Array, patch: Array, box: Box) -> tuple[Array, float]:
     """Return the pixels of `image` near `box` that best match `patch`, and their correlation."""
     height, width = patch.shape
     left, top = int(box[0] * image.shape[1]), int(box[1] * image.shape[0])
-    padded = np.pad(image, _SHIFT_MARGIN, mode="edge")
-    window = padded[top : top + height + 2 * _SHIFT_MARGIN, left : left + width + 2 * _SHIFT_MARGIN]
+    padded = np.pad(image, SHIFT_MARGIN, mode="edge")
+    window = padded[top : top + height + 2 * SHIFT_MARGIN, left : left + width + 2 * SHIFT_MARGIN]
     scores = cv2.matchTemplate(window, patch, cv2.TM_CCOEFF_NORMED)
     upsampled = cv2.resize(scores, None, fx=5, fy=5, interpolation=cv2.INTER_CUBIC)
     _, correlation, _, (x, y) = cv2.minMaxLoc(upsampled)

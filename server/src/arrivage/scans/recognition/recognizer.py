@@ -23,24 +23,24 @@ class ScanMode(StrEnum):
 CONFIDENCE_THRESHOLD = 0.6
 MAX_CARD_COUNTS = {ScanMode.SINGLE: 1, ScanMode.PAGE: 9}
 
-_SEARCH_PASSES = {
+SEARCH_PASSES = {
     ScanMode.SINGLE: (SearchPass(440, 300, 900, 8), SearchPass(860, 1000, 2500, 16)),
     ScanMode.PAGE: (SearchPass(860, 1500, 4000, 60), SearchPass(1200, 2500, 6000, 60)),
 }
 # Both libraries default to every core of the host, which starves the other processes for little gain.
 THREAD_COUNT = 2
-_MIN_PHOTO_SIDE = 48
-_MAX_PHOTO_ASPECT_RATIO = 12
-_MAX_ALTERNATIVE_COUNT = 8
-_MAX_ALIGNED_SIBLING_COUNT = 24
+MIN_PHOTO_SIDE = 48
+MAX_PHOTO_ASPECT_RATIO = 12
+MAX_ALTERNATIVE_COUNT = 8
+MAX_ALIGNED_SIBLING_COUNT = 24
 # A candidate this far below the best score shows another artwork.
-_RIVAL_SCORE_MARGIN = 0.2
-_UNSEEN_SIBLING_CONFIDENCE = 0.55
+RIVAL_SCORE_MARGIN = 0.2
+UNSEEN_SIBLING_CONFIDENCE = 0.55
 # Piecewise linear maps to a confidence; the middle point of each is the threshold.
-_ARTWORK_CONFIDENCE = ((0.3, 0.63, 0.9), (0.1, CONFIDENCE_THRESHOLD, 0.99))
-_PRINT_CONFIDENCE = ((0, 3, 8), (0.4, CONFIDENCE_THRESHOLD, 0.99))
+ARTWORK_CONFIDENCE = ((0.3, 0.63, 0.9), (0.1, CONFIDENCE_THRESHOLD, 0.99))
+PRINT_CONFIDENCE = ((0, 3, 8), (0.4, CONFIDENCE_THRESHOLD, 0.99))
 # Evidence granted, for ranking only, to a print from the set that dominates its page.
-_PAGE_SET_EVIDENCE = 2
+PAGE_SET_EVIDENCE = 2
 
 
 @dataclass(frozen=True)
@@ -54,13 +54,13 @@ class RecognizedCard:
 
 def recognize_cards(index: CardIndex, image: Array, mode: ScanMode) -> list[RecognizedCard]:
     """Return the cards of the BGR `image` in reading order."""
-    if min(image.shape[:2]) < max(_MIN_PHOTO_SIDE, max(image.shape) / _MAX_PHOTO_ASPECT_RATIO):
+    if min(image.shape[:2]) < max(MIN_PHOTO_SIDE, max(image.shape) / MAX_PHOTO_ASPECT_RATIO):
         return []
     cv2.setNumThreads(THREAD_COUNT)
     faiss.omp_set_num_threads(THREAD_COUNT)
     photo = PhotoPyramid(image)
     max_count = MAX_CARD_COUNTS[mode]
-    groups = CardDetector(index, image, photo).detect_cards(_SEARCH_PASSES[mode], max_count)
+    groups = CardDetector(index, image, photo).detect_cards(SEARCH_PASSES[mode], max_count)
     groups = _select_main_groups(groups, image, max_count)
     rivals = [_collect_rivals(index, photo, group) for group in groups]
     set_counts = Counter(group[0].card.set_id for group in rivals if len(group) == 1)
@@ -92,12 +92,12 @@ def _collect_rivals(index: CardIndex, photo: PhotoPyramid, group: list[Candidate
     card_ids += filter(index.has_image, index.get_sibling_ids(best.card_id))
     aligned = (
         align_card(index, photo, card_id, best.alignment.homography)
-        for card_id in list(dict.fromkeys(card_ids))[:_MAX_ALIGNED_SIBLING_COUNT]
+        for card_id in list(dict.fromkeys(card_ids))[:MAX_ALIGNED_SIBLING_COUNT]
     )
     candidates = sorted([*group, *filter(None, aligned)], key=lambda item: -item.alignment.score)
     rivals: dict[str, Candidate] = {}
     for item in candidates:
-        if item.alignment.score > candidates[0].alignment.score - _RIVAL_SCORE_MARGIN:
+        if item.alignment.score > candidates[0].alignment.score - RIVAL_SCORE_MARGIN:
             rivals.setdefault(item.card_id, item)
     return list(rivals.values())
 
@@ -110,7 +110,7 @@ def _identify_print(
     page_set_ids: set[str],
 ) -> RecognizedCard:
     def get_prior(candidate: Candidate) -> float:
-        return _PAGE_SET_EVIDENCE * (candidate.card.set_id in page_set_ids)
+        return PAGE_SET_EVIDENCE * (candidate.card.set_id in page_set_ids)
 
     winner = rivals[0]
     for rival in rivals[1:]:
@@ -123,11 +123,11 @@ def _identify_print(
     }
     sibling_ids = index.get_sibling_ids(winner.card_id)
     unseen_ids = [card_id for card_id in sibling_ids if not index.has_image(card_id)]
-    has_unchecked_sibling = bool(unseen_ids) or len(sibling_ids) > _MAX_ALIGNED_SIBLING_COUNT
+    has_unchecked_sibling = bool(unseen_ids) or len(sibling_ids) > MAX_ALIGNED_SIBLING_COUNT
     confidence = min(
-        np.interp(winner.alignment.score, *_ARTWORK_CONFIDENCE),
-        np.interp(min(margins.values(), default=np.inf), *_PRINT_CONFIDENCE),
-        _UNSEEN_SIBLING_CONFIDENCE if has_unchecked_sibling else 1,
+        np.interp(winner.alignment.score, *ARTWORK_CONFIDENCE),
+        np.interp(min(margins.values(), default=np.inf), *PRINT_CONFIDENCE),
+        UNSEEN_SIBLING_CONFIDENCE if has_unchecked_sibling else 1,
     )
     alternative_ids = [*sorted(margins, key=margins.__getitem__), *unseen_ids, *sibling_ids]
     outline = (winner.outline / image.shape[1::-1]).round(4)
@@ -135,5 +135,5 @@ def _identify_print(
         card_id=winner.card_id,
         confidence=float(np.floor(confidence * 100) / 100),
         outline=[(float(x), float(y)) for x, y in outline],
-        alternative_ids=list(dict.fromkeys(alternative_ids))[:_MAX_ALTERNATIVE_COUNT],
+        alternative_ids=list(dict.fromkeys(alternative_ids))[:MAX_ALTERNATIVE_COUNT],
     )

@@ -13,11 +13,11 @@ from arrivage.scans.recognition.geometry import (
 )
 from arrivage.scans.recognition.index import Matches
 
-_MIN_MATCH_COUNT = 3
-_MAX_MATCHES_PER_CARD = 400
-_MAX_ANGLE_DIFFERENCE = np.radians(35)
-_MAX_SCALE_RATIO = 1.6
-_MIN_HOMOGRAPHY_MATCH_COUNT = 10
+MIN_MATCH_COUNT = 3
+MAX_MATCHES_PER_CARD = 400
+MAX_ANGLE_DIFFERENCE = np.radians(35)
+MAX_SCALE_RATIO = 1.6
+MIN_HOMOGRAPHY_MATCH_COUNT = 10
 
 
 @dataclass(frozen=True)
@@ -34,7 +34,7 @@ def find_hypotheses(matches: Matches, limit: int) -> list[Hypothesis]:
     starts = np.flatnonzero(np.diff(matches.slots[order], prepend=-1))
     counts = np.diff(starts, append=len(order))
     ranks = np.arange(len(order)) - np.repeat(starts, counts)
-    order = order[(np.repeat(counts, counts) >= _MIN_MATCH_COUNT) & (ranks < _MAX_MATCHES_PER_CARD)]
+    order = order[(np.repeat(counts, counts) >= MIN_MATCH_COUNT) & (ranks < MAX_MATCHES_PER_CARD)]
     slots, weights = matches.slots[order], matches.weights[order]
     card_keypoints, photo_keypoints = matches.card_keypoints[order], matches.photo_keypoints[order]
 
@@ -43,7 +43,7 @@ def find_hypotheses(matches: Matches, limit: int) -> list[Hypothesis]:
     votes = np.sqrt(weights)
     supports = np.bincount(seeds, votes[members], len(slots)) + votes
     boundaries = np.searchsorted(seeds, np.arange(len(slots) + 1))
-    supports[np.diff(boundaries) < _MIN_MATCH_COUNT - 1] = 0
+    supports[np.diff(boundaries) < MIN_MATCH_COUNT - 1] = 0
 
     hypotheses: list[Hypothesis] = []
     is_used = np.zeros(len(slots), bool)
@@ -70,9 +70,9 @@ def estimate_homography(hypothesis: Hypothesis) -> Array | None:
     source, target = hypothesis.card_points, hypothesis.photo_points
     scale = np.linalg.norm(target.std(axis=0)) / (np.linalg.norm(source.std(axis=0)) + 1)
     tolerance = float(scale * CARD_HEIGHT * 0.012)
-    if len(source) >= _MIN_HOMOGRAPHY_MATCH_COUNT:
+    if len(source) >= MIN_HOMOGRAPHY_MATCH_COUNT:
         homography, inliers = cv2.findHomography(source, target, cv2.RANSAC, tolerance, None, 300)
-        if _is_acceptable(homography, inliers, _MIN_HOMOGRAPHY_MATCH_COUNT):
+        if _is_acceptable(homography, inliers, MIN_HOMOGRAPHY_MATCH_COUNT):
             return homography
     for estimate, min_inlier_count in ((cv2.estimateAffine2D, 5), (cv2.estimateAffinePartial2D, 3)):
         affine, inliers = estimate(source, target, ransacReprojThreshold=2 * tolerance, maxIters=200)
@@ -108,8 +108,8 @@ def _find_consistent_pairs(
         1j * (photo_keypoints[:, 3] - card_keypoints[:, 3])
     )
     ratios = similarities[second] / similarities[first]
-    is_similar = (np.abs(np.angle(ratios)) < _MAX_ANGLE_DIFFERENCE) & (
-        np.abs(np.log(np.abs(ratios))) < np.log(_MAX_SCALE_RATIO)
+    is_similar = (np.abs(np.angle(ratios)) < MAX_ANGLE_DIFFERENCE) & (
+        np.abs(np.log(np.abs(ratios))) < np.log(MAX_SCALE_RATIO)
     )
     first, second = first[is_similar], second[is_similar]
 
