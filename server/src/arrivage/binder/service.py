@@ -1,16 +1,12 @@
 from collections import ChainMap
-from collections.abc import Collection, Iterable, MutableMapping, Sequence
+from collections.abc import Collection, MutableMapping, Sequence
 from datetime import date
 from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
-    ColumnElement,
     Select,
-    SQLColumnExpression,
-    Text,
-    any_,
     delete,
     func,
     literal,
@@ -23,6 +19,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from arrivage.binder.models import MAX_QUANTITY, BinderItem, BinderRevision, BinderTombstone, WantItem
 from arrivage.binder.schemas import BinderChanged, CopyAttributes, ItemChange, WantChange
 from arrivage.cards.models import Card
+from arrivage.core.database import match_any
 from arrivage.core.errors import InvalidRequestError
 from arrivage.core.unit_of_work import UnitOfWork
 
@@ -71,11 +68,6 @@ async def apply_changes(
 
 def collect_card_ids(items: Sequence[ItemChange], wants: Sequence[WantChange]) -> set[str]:
     return {change.card_id for change in items} | {change.card_id for change in wants}
-
-
-def match_any(column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:
-    """`column = ANY(values)`, which takes one parameter where IN takes one per value."""
-    return column == any_(literal(list(values), ARRAY(Text)))
 
 
 async def _ensure_cards_exist(work: UnitOfWork, card_ids: set[str]) -> None:

@@ -11,10 +11,10 @@ from sqlalchemy import Select, func, select, tuple_, union, union_all
 
 from arrivage.binder.models import BinderItem, BinderRevision, BinderTombstone, WantItem
 from arrivage.binder.schemas import BinderEntry, BinderSyncPage, BinderUpdate, CardValues, OwnedItem, Want
-from arrivage.binder.service import match_any
 from arrivage.cards.catalogue import CatalogueVersion, get_catalogue_version, select_changed_card_ids
 from arrivage.cards.models import CardVariant
 from arrivage.cards.service import list_card_summaries
+from arrivage.core.database import match_any
 from arrivage.core.pagination import decode_cursor
 from arrivage.core.unit_of_work import UnitOfWork
 

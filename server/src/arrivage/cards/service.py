@@ -2,12 +2,13 @@ from collections.abc import Iterable
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import CompoundSelect, Select, Text, any_, bindparam, select, true
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import CompoundSelect, Select, select, true
+from sqlalchemy.dialects.postgresql import insert
 
 from arrivage.cards.images import ImageSize, build_image_url_path
 from arrivage.cards.models import Card, CardSet, CardValuePoint, CardVariant
 from arrivage.cards.schemas import CardDetail, CardSummary, SetDetail, SetSummary, ValuePoint, VariantSummary
+from arrivage.core.database import match_any_parameter
 from arrivage.core.errors import NotFoundError
 from arrivage.core.unit_of_work import UnitOfWork
 
@@ -39,7 +40,7 @@ SUMMARY_STATEMENT = (
     .select_from(Card)
     .join(Card.card_set)
     .join(VARIANTS_OF_CARD, true())
-    .where(Card.id == any_(bindparam("card_ids", type_=ARRAY(Text))))
+    .where(match_any_parameter(Card.id, "card_ids"))
     .order_by(VARIANTS_OF_CARD.c.position)
 )
 

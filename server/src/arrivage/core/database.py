@@ -1,12 +1,29 @@
+from collections.abc import Iterable
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Double, Enum, Executable, MetaData, Numeric, Text
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Double,
+    Enum,
+    Executable,
+    MetaData,
+    Numeric,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    literal,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.types import TypeEngine
 
 from arrivage.core.settings import Settings
 
@@ -18,6 +35,9 @@ CONNECTION_SETTINGS = {
 }
 # Shorter than the app's request timeout. Migrations, commands and jobs have no limit.
 API_STATEMENT_TIMEOUT = "10s"
+
+# For `match_any`, with UUIDs that are already strings.
+UUID_STRING = Uuid(as_uuid=False)
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 
@@ -58,6 +78,20 @@ def create_engine(settings: Settings, statement_timeout: str = "0") -> AsyncEngi
         pool_use_lifo=True,
         hide_parameters=True,
     )
+
+
+def match_any(
+    column: SQLColumnExpression[Any],
+    values: Iterable[str],
+    value_type: TypeEngine[str] | type[TypeEngine[str]] = Text,
+) -> ColumnElement[bool]:
+    """`column = ANY(values)`, which takes one parameter where IN takes one per value."""
+    return column == any_(literal(list(values), ARRAY(value_type)))
+
+
+def match_any_parameter(column: SQLColumnExpression[Any], parameter_name: str) -> ColumnElement[bool]:
+    """`match_any` for a statement that is built once, and receives its strings at execution."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(Text)))
 
 
 async def fetch_dicts(

@@ -7,10 +7,8 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Select,
-    SQLColumnExpression,
     Text,
     any_,
     bindparam,
@@ -18,6 +16,7 @@ from sqlalchemy import (
     select,
 )
 
+from arrivage.core.database import match_any_parameter
 from arrivage.products.models import Product
 from arrivage.restocks.items import VIEWER_ID
 from arrivage.restocks.models import RestockProduct, RestockReport
@@ -25,10 +24,6 @@ from arrivage.restocks.schemas import Channel, RestockFilters
 from arrivage.stores.models import Store, StoreFollow, StoreKind
 
 Condition = ColumnElement[bool]
-
-
-def _match_any(column: SQLColumnExpression[Any], parameter_name: str) -> Condition:
-    return column == any_(bindparam(parameter_name, type_=ARRAY(Text)))
 
 
 def build_lookup_condition(statement: Select[UUID]) -> Condition:
@@ -40,15 +35,15 @@ PRODUCTS_OF_REPORT = select(RestockProduct.product_id).where(RestockProduct.repo
 FOLLOWED_STORE_IDS = select(StoreFollow.store_id).where(StoreFollow.user_id == VIEWER_ID)
 # An array makes the planner start from these few stores.
 IS_FOLLOWED = Store.id == any_(func.array(FOLLOWED_STORE_IDS.scalar_subquery()))
-PRODUCT_IDS_OF_TYPES = select(Product.id).where(_match_any(Product.type, "product_types"))
+PRODUCT_IDS_OF_TYPES = select(Product.id).where(match_any_parameter(Product.type, "product_types"))
 
 STORE_FILTERS: dict[str, Condition] = {
-    "store_kinds": _match_any(Store.kind, "store_kinds"),
+    "store_kinds": match_any_parameter(Store.kind, "store_kinds"),
     "followed_only": IS_FOLLOWED,
     "channel": (Store.kind == StoreKind.ONLINE) == (bindparam("channel", type_=Text) == Channel.ONLINE),
 }
 REPORT_FILTERS: dict[str, Condition] = {
-    "purchase_modes": _match_any(RestockReport.purchase_mode, "purchase_modes"),
+    "purchase_modes": match_any_parameter(RestockReport.purchase_mode, "purchase_modes"),
     # IS TRUE keeps this a hashed subplan; as a join, it reads the products once per report.
     "product_types": build_lookup_condition(
         PRODUCTS_OF_REPORT.where(RestockProduct.product_id.in_(PRODUCT_IDS_OF_TYPES).is_(True))
