@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 // Only iOS has events before the animation.
 const PHASE = Platform.OS === 'ios' ? 'Will' : 'Did';
 
-/** Returns the height of the on-screen keyboard in points, or 0 while it is hidden. */
+/** Returns the keyboard's height from the bottom of the window, in points, or 0 while hidden. */
 export function useKeyboardHeight(): number {
+  const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   useEffect(() => {
     const subscriptions = [
@@ -16,5 +18,6 @@ export function useKeyboardHeight(): number {
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
-  return height;
+  // Android's event excludes the navigation bar, which is under the keyboard.
+  return height > 0 && Platform.OS === 'android' ? height + insets.bottom : height;
 }
