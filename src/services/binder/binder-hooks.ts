@@ -37,6 +37,10 @@ export function useBinder() {
   return { data: isUnknown ? undefined : binder, error, dataUpdatedAt, isPaused, refetch };
 }
 
+function showErrorToast(error: unknown): void {
+  showToast({ message: translateError(error), tone: 'danger' });
+}
+
 /** The returned function resolves to false, after showing the error, if the edits were not stored. */
 export function useEditBinder() {
   const { outbox } = useAccount();
@@ -46,7 +50,7 @@ export function useEditBinder() {
         await enqueueEdits(outbox, edits);
         return true;
       } catch (error) {
-        showToast({ message: translateError(error), tone: 'danger' });
+        showErrorToast(error);
         return false;
       }
     },
@@ -62,7 +66,9 @@ export function useAddItems() {
   const account = useAccount();
   const editBinder = useEditBinder();
   return async (items: ItemEdit[]): Promise<WantEdit[] | null> => {
-    const satisfiedWants = listSatisfiedWants(await readBinder(account), items);
+    const binder = await readBinder(account).catch(showErrorToast);
+    if (!binder) return null;
+    const satisfiedWants = listSatisfiedWants(binder, items);
     const wants = satisfiedWants.map(({ card }) => buildWantEdit(card, null));
     return (await editBinder({ items, wants })) ? satisfiedWants : null;
   };
