@@ -1,13 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { clickButton } from '../support/onboarding';
-
-async function closeSheet(page: Page) {
-  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
+import { closeSheet } from '../support/sheets';
 
 test('binder tab', async ({ getTestLogin, openApp }) => {
   const page = await openApp(getTestLogin('adult'), '/binder');

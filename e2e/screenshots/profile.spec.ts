@@ -4,14 +4,10 @@ import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { suspendUser } from '../support/moderation';
 import { clickButton, enterCode, enterPostcode, requestCode } from '../support/onboarding';
+import { closeSheet } from '../support/sheets';
 
 async function openRow(page: Page, name: string) {
   await page.getByRole('button', { name }).click();
-}
-
-async function closeSheet(page: Page) {
-  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 test('profile', async ({ getTestLogin, openApp }) => {

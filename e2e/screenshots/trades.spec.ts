@@ -3,16 +3,12 @@ import type { Page } from '@playwright/test';
 import { answerConfirmation, captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { captureLoadingAndError } from '../support/query-states';
+import { closeSheet } from '../support/sheets';
 import { createTraders, getButton } from '../support/trades';
 
 async function captureWithText(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).last()).toBeVisible();
   await captureScreen(page, `trades-${name}`);
-}
-
-async function closeSheet(page: Page) {
-  await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 test('matches and propose', async ({ getTestLogin, openApp }) => {

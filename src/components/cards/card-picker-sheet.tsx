@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CardSummary } from '@/api';
 import { useFormat } from '@/hooks/use-format';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 import { getDefaultVariant } from '@/services/cards/card-values';
 
 import { SearchField } from '../search-field';
@@ -11,7 +12,6 @@ import { Text } from '../text';
 
 import { CardRow } from './card-row';
 import { CardSearchResults } from './card-search-results';
-import { memoizeRow } from './memoize-row';
 
 interface CardPickerProps {
   onSelect: (card: CardSummary) => void;
@@ -20,7 +20,7 @@ interface CardPickerProps {
   suggestions?: readonly CardSummary[];
 }
 
-const PickerRow = memoizeRow(function PickerRow({
+const PickerRow = memoizeByValue(function PickerRow({
   card,
   onSelect,
 }: { card: CardSummary } & Pick<CardPickerProps, 'onSelect'>) {

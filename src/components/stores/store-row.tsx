@@ -1,12 +1,12 @@
-import { memo, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallow } from 'zustand/shallow';
 
 import type { NearbyStore } from '@/api';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { useFormat } from '@/hooks/use-format';
 import { useIsArtworkHidden } from '@/hooks/use-is-narrow';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 
 import { STORE_KIND_ICONS } from './store-kind-icons';
 
@@ -42,10 +42,10 @@ interface StoreOptionProps {
   onSelect: (store: NearbyStore) => void;
 }
 
-/** A search result. Each response has its own store objects, so they are compared by value. */
-export const StoreOption = memo(
-  function StoreOption({ store, onSelect }: StoreOptionProps) {
-    return <StoreRow store={store} onPress={() => onSelect(store)} />;
-  },
-  (previous, next) => previous.onSelect === next.onSelect && shallow(previous.store, next.store),
-);
+/** A search result. */
+export const StoreOption = memoizeByValue(function StoreOption({
+  store,
+  onSelect,
+}: StoreOptionProps) {
+  return <StoreRow store={store} onPress={() => onSelect(store)} />;
+});

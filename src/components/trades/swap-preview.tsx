@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TradeCopy } from '@/api';
 import { applyOpacity, iconSizes, opacities, radii, sizes, spacing } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 import { getCopyKey } from '@/services/trades/offer-values';
 
 import { CardImage } from '../cards/card-image';
@@ -11,8 +12,6 @@ import { useCardText } from '../cards/use-card-text';
 import { Icon } from '../icon';
 import { Row } from '../row';
 import { Text } from '../text';
-
-import { memoizeByValue } from './memoize-by-value';
 
 export interface PreviewSide {
   label: string;

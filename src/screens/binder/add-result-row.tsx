@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { CardSummary } from '@/api';
 import { Badge } from '@/components/badge';
 import { CardRow } from '@/components/cards/card-row';
-import { memoizeRow } from '@/components/cards/memoize-row';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { useFormat } from '@/hooks/use-format';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 import { countCopies, type HeldCard } from '@/services/binder/binder';
 import { getDefaultVariant } from '@/services/cards/card-values';
 
@@ -19,7 +19,7 @@ interface AddResultRowProps {
   onPress: (card: CardSummary) => void;
 }
 
-export const AddResultRow = memoizeRow(function AddResultRow({
+export const AddResultRow = memoizeByValue(function AddResultRow({
   card,
   held,
   target,

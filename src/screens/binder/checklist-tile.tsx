@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CardSummary } from '@/api';
 import { CardImage } from '@/components/cards/card-image';
-import { memoizeRow } from '@/components/cards/memoize-row';
 import { useCardText } from '@/components/cards/use-card-text';
 import { CheckMark } from '@/components/checkbox';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { colors, opacities, radii, spacing } from '@/constants/theme';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 
 interface ChecklistTileProps {
   card: CardSummary;
@@ -16,7 +16,7 @@ interface ChecklistTileProps {
   onChange: (cards: CardSummary[], isChecked: boolean) => void;
 }
 
-export const ChecklistTile = memoizeRow(function ChecklistTile({
+export const ChecklistTile = memoizeByValue(function ChecklistTile({
   card,
   width,
   isChecked,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { memoizeRow } from '@/components/cards/memoize-row';
 import { useCardText } from '@/components/cards/use-card-text';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 import type { BinderLine } from '@/services/binder/binder-lines';
 import { getDefaultVariant } from '@/services/cards/card-values';
 
@@ -12,7 +12,7 @@ interface LineTileProps {
   width: number;
 }
 
-export const LineTile = memoizeRow(function LineTile({ line, width }: LineTileProps) {
+export const LineTile = memoizeByValue(function LineTile({ line, width }: LineTileProps) {
   const { t } = useTranslation('binder');
   const { formatAttributes, getVariantLabel } = useCardText();
   const { item, value } = line;

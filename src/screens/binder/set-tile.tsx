@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CardSummary } from '@/api';
-import { memoizeRow } from '@/components/cards/memoize-row';
 import { useCardText } from '@/components/cards/use-card-text';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 import { countCopies, type HeldCard } from '@/services/binder/binder';
 import { buildItemEdit, getDefaultAttributes } from '@/services/binder/binder-edits';
 import { getCardValue } from '@/services/cards/card-values';
@@ -20,7 +20,7 @@ interface SetTileProps {
   width: number;
 }
 
-export const SetTile = memoizeRow(function SetTile({ card, held, width }: SetTileProps) {
+export const SetTile = memoizeByValue(function SetTile({ card, held, width }: SetTileProps) {
   const { t } = useTranslation('binder');
   const { getName } = useCardText();
   const { addCopies } = useBinderActions();

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import type { Meeting, Terms } from '@/api';
 import { LabeledDivider } from '@/components/labeled-divider';
 import { Text } from '@/components/text';
-import { memoizeByValue } from '@/components/trades/memoize-by-value';
 import { QueuedWriteStatus } from '@/components/trades/queued-write-status';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useNowSelector } from '@/hooks/use-now';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 
 import { MessageBubble } from './message-bubble';
 import { OfferChange } from './offer-change';

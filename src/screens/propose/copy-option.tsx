@@ -11,9 +11,9 @@ import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { CopySummary } from '@/components/trades/copy-summary';
-import { memoizeByValue } from '@/components/trades/memoize-by-value';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 import { getCopyCents, MAX_CARDS_PER_SIDE } from '@/services/trades/offer-values';
 
 interface CopyOptionProps {

@@ -6,12 +6,12 @@ import type { Match } from '@/api';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/icon-button';
 import { Panel } from '@/components/panel';
-import { memoizeByValue } from '@/components/trades/memoize-by-value';
 import type { SafetySubject } from '@/components/trades/safety-menu';
 import { SwapPreview } from '@/components/trades/swap-preview';
 import { useCollectorText } from '@/components/trades/use-collector-text';
 import { useTermsText } from '@/components/trades/use-terms-text';
 import { sizes, spacing } from '@/constants/theme';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 
 import { CollectorHeading } from './collector-heading';
 

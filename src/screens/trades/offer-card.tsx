@@ -5,7 +5,6 @@ import type { OfferView } from '@/api';
 import { Badge } from '@/components/badge';
 import { Panel } from '@/components/panel';
 import { MeetingLine } from '@/components/trades/meeting-line';
-import { memoizeByValue } from '@/components/trades/memoize-by-value';
 import { QueuedWriteStatus } from '@/components/trades/queued-write-status';
 import { TermsPreview } from '@/components/trades/terms-preview';
 import { useCollectorText } from '@/components/trades/use-collector-text';
@@ -14,6 +13,7 @@ import { useTermsText } from '@/components/trades/use-terms-text';
 import type { StoredWrite } from '@/database/outbox-table';
 import { useFormat } from '@/hooks/use-format';
 import { useNowSelector } from '@/hooks/use-now';
+import { memoizeByValue } from '@/lib/memoize-by-value';
 import type { NewOfferPayload } from '@/services/trades/trade-writes';
 
 import { CollectorHeading } from './collector-heading';
