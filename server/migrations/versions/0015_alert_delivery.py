@@ -8,6 +8,7 @@ down_revision = "0014"
 
 
 def upgrade() -> None:
+    op.drop_constraint("alerts_report_id_fkey", "alerts")
     op.drop_index("alerts_report_id_idx", "alerts")
     op.drop_constraint("alerts_pkey", "alerts")
     op.create_primary_key(op.f("alerts_pkey"), "alerts", ["report_id", "user_id"])

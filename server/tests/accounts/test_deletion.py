@@ -12,7 +12,12 @@ from tests.support.fakes import START_TIME
 from tests.support.servers import serve_app
 
 # UUID columns that hold something other than a user's id, and so need no foreign key.
-UNCONSTRAINED_UUID_COLUMNS = {"audit_entries.subject_id", "corrections.target_id", "messages.client_id"}
+UNCONSTRAINED_UUID_COLUMNS = {
+    "alerts.report_id",
+    "audit_entries.subject_id",
+    "corrections.target_id",
+    "messages.client_id",
+}
 
 ALL_COLUMNS = [column for table in metadata.sorted_tables for column in table.columns]
 

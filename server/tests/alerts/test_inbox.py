@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import update
+from sqlalchemy import delete, update
 
 from arrivage.restocks.models import RestockReport
 from tests.factories.alerts import count_alerts
@@ -47,3 +47,12 @@ async def test_alerts_are_deleted_after_14_days(collector, reports, clock, job_q
     await job_queue.run_job("alerts.delete_old_alerts")
 
     assert await count_alerts(collector) == 1
+
+
+async def test_alert_of_deleted_report_is_not_counted(collector, report_restock, fetch_all):
+    await report_restock()
+    await fetch_all(delete(RestockReport).returning(RestockReport.id))
+
+    inbox = (await collector.get("/alerts")).json()
+
+    assert (inbox["items"], inbox["unreadCount"]) == ([], 0)

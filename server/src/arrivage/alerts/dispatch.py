@@ -2,13 +2,11 @@ import asyncio
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     CTE,
     ColumnElement,
     Insert,
     Text,
     Uuid,
-    any_,
     cast,
     func,
     insert,
@@ -20,6 +18,7 @@ from arrivage.alerts.eligibility import select_recipient_ids
 from arrivage.alerts.emails import enqueue_alert_emails
 from arrivage.alerts.models import Alert
 from arrivage.alerts.schemas import InboxAlert, RestockNewEvent
+from arrivage.core.database import UUID_STRING, match_any
 from arrivage.core.presence import list_present_user_ids
 from arrivage.core.resources import Resources
 from arrivage.core.unit_of_work import UnitOfWork, open_unit_of_work
@@ -85,7 +84,7 @@ async def _alert_present_users(
     resources: Resources, restock: Restock, reporter_id: UUID | None, user_ids: set[str]
 ) -> None:
     """They come first, so that their delay does not grow with the number of other recipients."""
-    is_present = User.id == any_(literal(list(user_ids), ARRAY(Uuid(as_uuid=False))))
+    is_present = match_any(User.id, user_ids, UUID_STRING)
     async with open_unit_of_work(resources) as work:
         await work.session.execute(_insert_alerts(work, restock, reporter_id, is_present))
         # Includes the alerts that an interrupted dispatch stored and did not publish.

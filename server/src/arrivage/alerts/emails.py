@@ -4,11 +4,12 @@ from email.message import EmailMessage
 from uuid import UUID
 
 import structlog
-from sqlalchemy import ARRAY, Uuid, any_, literal, not_, select, update
+from sqlalchemy import not_, select, update
 
 from arrivage.alerts.email_texts import EMAIL_TEXTS, format_product_line
 from arrivage.alerts.models import Alert, AlertPreference
 from arrivage.alerts.unsubscribe import build_unsubscribe_url
+from arrivage.core.database import UUID_STRING, match_any
 from arrivage.core.mail import MailUnavailableError, MessageRefusedError, build_email
 from arrivage.core.resources import Resources
 from arrivage.core.settings import Settings
@@ -31,7 +32,7 @@ logger = structlog.get_logger()
 async def enqueue_alert_emails(work: UnitOfWork, report_id: UUID, present_user_ids: set[str]) -> None:
     """A due email is marked on its alert, so that it survives an outage of Redis or SMTP."""
     subscriber_ids = select(AlertPreference.user_id).where(AlertPreference.email_enabled)
-    is_present = Alert.user_id == any_(literal(list(present_user_ids), ARRAY(Uuid(as_uuid=False))))
+    is_present = match_any(Alert.user_id, present_user_ids, UUID_STRING)
     user_ids = await work.session.scalars(
         update(Alert)
         .where(Alert.report_id == report_id, Alert.user_id.in_(subscriber_ids), not_(is_present))

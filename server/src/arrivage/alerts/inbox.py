@@ -12,7 +12,11 @@ from arrivage.users.models import User
 
 ALERT_RETENTION = timedelta(days=14)
 
-SELECT_VISIBLE_ALERTS = select(Alert).join(RestockReport).where(RestockReport.hidden_at.is_(None))
+SELECT_VISIBLE_ALERTS = (
+    select(Alert)
+    .join(RestockReport, RestockReport.id == Alert.report_id)
+    .where(RestockReport.hidden_at.is_(None))
+)
 
 
 async def list_alerts(work: UnitOfWork, user: User, *, limit: int, cursor: str | None) -> AlertInbox:

@@ -32,9 +32,9 @@ class Alert(Base):
 
     # A fan-out appends to the primary key. It touches every page of the index on user_id, which is small
     # because PostgreSQL stores each user's id once.
-    report_id: Mapped[UUID] = mapped_column(
-        ForeignKey("restock_reports.id", ondelete="CASCADE"), primary_key=True
-    )
+    # report_id has no foreign key, whose check per row takes a third of a fan-out. Reads join the report,
+    # so the alerts of a deleted one are invisible until their retention ends.
+    report_id: Mapped[UUID] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
