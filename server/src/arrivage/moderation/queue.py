@@ -42,17 +42,31 @@ STORE_LINK_PROPOSED_AT = (
 FIRST_REPORTED_AT = (
     select(func.min(RestockReport.created_at)).filter_by(store_id=Store.id, hidden_at=None).scalar_subquery()
 )
-FIRST_REQUESTED_AT = (
-    select(func.min(MeetingPlaceRequest.created_at)).filter_by(store_id=Store.id).scalar_subquery()
+FIRST_REQUESTS = (
+    select(MeetingPlaceRequest.store_id, func.min(MeetingPlaceRequest.created_at).label("created_at"))
+    .group_by(MeetingPlaceRequest.store_id)
+    .subquery()
+)
+IS_PROPOSED = or_(FIRST_REQUESTS.c.store_id.is_not(None), IS_USER_STORE)
+UNREVIEWED_PLACES = (
+    select(
+        Store.id,
+        Store.created_at,
+        IS_PROPOSED.label("is_proposed"),
+        func.least(FIRST_REQUESTS.c.created_at, FIRST_REPORTED_AT).label("first_activity_at"),
+    )
+    .outerjoin(FIRST_REQUESTS, FIRST_REQUESTS.c.store_id == Store.id)
+    .where(IS_UNREVIEWED_PLACE, or_(IS_PROPOSED, Store.kind == StoreKind.SPECIALIST))
+    # Keeps PostgreSQL from inlining the subquery, which would look up each first report twice.
+    .offset(0)
+    .subquery()
+    .c
 )
 # A store that a collector requested or added, or a card shop that one has visited.
+IS_QUEUED_PLACE = or_(UNREVIEWED_PLACES.is_proposed, UNREVIEWED_PLACES.first_activity_at.is_not(None))
+# The first condition is checked again after a wait for the row's lock; the subquery is not.
 IS_MEETING_CANDIDATE = and_(
-    IS_UNREVIEWED_PLACE,
-    or_(
-        Store.id.in_(select(MeetingPlaceRequest.store_id)),
-        IS_USER_STORE,
-        and_(Store.kind == StoreKind.SPECIALIST, FIRST_REPORTED_AT.is_not(None)),
-    ),
+    IS_UNREVIEWED_PLACE, Store.id.in_(select(UNREVIEWED_PLACES.id).where(IS_QUEUED_PLACE))
 )
 
 
@@ -76,9 +90,9 @@ def _build_queue(moderator: User, now: datetime) -> Subquery:
         _select_keys(
             QueueSection.STORES,
             QueueItemKind.MEETING_PLACE,
-            Store.id,
-            func.coalesce(func.least(FIRST_REQUESTED_AT, FIRST_REPORTED_AT), Store.created_at),
-            IS_MEETING_CANDIDATE,
+            UNREVIEWED_PLACES.id,
+            func.coalesce(UNREVIEWED_PLACES.first_activity_at, UNREVIEWED_PLACES.created_at),
+            IS_QUEUED_PLACE,
         ),
         _select_keys(
             QueueSection.LINKS,
