@@ -7,12 +7,13 @@ is deleted as soon as a worker takes it or the request ends, and expires if the 
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, cast
 from uuid import UUID, uuid4
 
 from fastapi import Request, Response
 from kombu.exceptions import OperationalError as BrokerError
 from pydantic import BaseModel
+from pydantic_core import to_json
 from redis.exceptions import RedisError
 
 from arrivage.core.error_responses import build_error_response
@@ -39,10 +40,11 @@ class UploadQueue:
     timeout_error: type[UnavailableError] = UnavailableError
 
 
-class StoredResponse(BaseModel):
+class ResponseHead(BaseModel):
+    """Stored as one line before the body."""
+
     status_code: int = 200
     headers: dict[str, str] = {}
-    body: str
 
 
 def define_upload_job(name: str) -> Callable[[UploadHandler], UploadHandler]:
@@ -57,12 +59,12 @@ def define_upload_job(name: str) -> Callable[[UploadHandler], UploadHandler]:
             try:
                 result = await handler(resources, content, **arguments)
             except ApiError as error:
-                await _store_response(resources, upload_id, _describe_error(error))
+                await _store_error(resources, upload_id, error)
             except Exception:
-                await _store_response(resources, upload_id, _describe_error(ApiError(f"{name} failed")))
+                await _store_error(resources, upload_id, ApiError(f"{name} failed"))
                 raise
             else:
-                await _store_response(resources, upload_id, StoredResponse(body=result.model_dump_json()))
+                await _store_response(resources, upload_id, ResponseHead(), to_json(result))
 
         return handler
 
@@ -80,7 +82,7 @@ async def run_upload_job(
         await _reserve_slot(resources, queue, uploader_id, upload_id)
         await resources.redis.set(content_key, content, ex=queue.timeout_seconds)
         await resources.send_job(name, {"upload_id": upload_id, **arguments})
-        response = await _wait_for_response(request, resources, queue, upload_id)
+        return await _wait_for_response(request, resources, queue, upload_id)
     except (RedisError, BrokerError, OSError) as error:
         raise UnavailableError("Cannot reach Redis at REDIS_URL", retry_after_seconds=5) from error
     finally:
@@ -88,22 +90,21 @@ async def run_upload_job(
         with suppress(RedisError, OSError):
             await resources.redis.delete(content_key)
             await resources.redis.zrem(_build_key(resources, "pending", queue.name), upload_id)
-    return Response(response.body, response.status_code, response.headers, "application/json")
 
 
 def _build_key(resources: Resources, kind: str, identifier: str) -> str:
     return resources.build_redis_key(f"uploads:{kind}:{identifier}")
 
 
-def _describe_error(error: ApiError) -> StoredResponse:
-    body = bytes(build_error_response(error).body).decode()
-    return StoredResponse(status_code=error.status_code, headers=error.headers, body=body)
+async def _store_error(resources: Resources, upload_id: str, error: ApiError) -> None:
+    head = ResponseHead(status_code=error.status_code, headers=error.headers)
+    await _store_response(resources, upload_id, head, bytes(build_error_response(error).body))
 
 
-async def _store_response(resources: Resources, upload_id: str, response: StoredResponse) -> None:
+async def _store_response(resources: Resources, upload_id: str, head: ResponseHead, body: bytes) -> None:
     key = _build_key(resources, "response", upload_id)
     async with resources.redis.pipeline() as pipeline:
-        pipeline.rpush(key, response.model_dump_json())
+        pipeline.rpush(key, to_json(head) + b"\n" + body)
         pipeline.expire(key, RESPONSE_LIFETIME_SECONDS)
         await pipeline.execute()
 
@@ -123,11 +124,13 @@ async def _reserve_slot(resources: Resources, queue: UploadQueue, uploader_id: U
 
 async def _wait_for_response(
     request: Request, resources: Resources, queue: UploadQueue, upload_id: str
-) -> StoredResponse:
+) -> Response:
     key = _build_key(resources, "response", upload_id)
-    for _ in range(queue.timeout_seconds // POLL_INTERVAL_SECONDS):
+    for _poll_index in range(queue.timeout_seconds // POLL_INTERVAL_SECONDS):
         if entry := await resources.redis.blpop([key], POLL_INTERVAL_SECONDS):
-            return StoredResponse.model_validate_json(entry[1])
+            head_json, _, body = cast(bytes, entry[1]).partition(b"\n")
+            head = ResponseHead.model_validate_json(head_json)
+            return Response(body, head.status_code, head.headers, "application/json")
         if await request.is_disconnected():
             break
     raise queue.timeout_error(
