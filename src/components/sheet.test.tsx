@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AdaptersContext } from '@/adapters/adapters-context';
 
 import { Button } from './button';
-import { Sheet, useCloseConfirmation } from './sheet';
+import { Sheet, useCloseConfirmation, useRequestClose } from './sheet';
 import { SheetFooter } from './sheet-body';
 import { TextField } from './text-field';
 
@@ -38,12 +38,18 @@ function NoteForm({ onSubmit }) {
   );
 }
 
+function Link({ onFollow }) {
+  const requestClose = useRequestClose();
+  return <Button label="Link" onPress={async () => (await requestClose()) && onFollow()} />;
+}
+
 function renderSheet({ isConfirmed = false } = {}) {
-  const handlers = { onClose: jest.fn(), onSubmit: jest.fn() };
+  const handlers = { onClose: jest.fn(), onSubmit: jest.fn(), onFollow: jest.fn() };
   render(
     <AdaptersContext value={{ dialogs: { confirm: async () => isConfirmed } }}>
       <Sheet visible title="Title" onClose={handlers.onClose}>
         <NoteForm onSubmit={handlers.onSubmit} />
+        <Link onFollow={handlers.onFollow} />
       </Sheet>
     </AdaptersContext>,
   );
@@ -114,6 +120,18 @@ describe('close confirmation', () => {
       expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
     },
   );
+
+  test.each([
+    { isConfirmed: false, expectedCallCount: 0 },
+    { isConfirmed: true, expectedCallCount: 1 },
+  ])('a link follows the answer $isConfirmed', async ({ expectedCallCount, ...options }) => {
+    const { onFollow } = renderSheet(options);
+    typeNote();
+
+    await act(async () => fireEvent.press(screen.getByText('Link')));
+
+    expect(onFollow).toHaveBeenCalledTimes(expectedCallCount);
+  });
 
   test('the Android back button keeps unsaved input', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');

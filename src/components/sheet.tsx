@@ -40,6 +40,13 @@ export function useCloseConfirmation(hasUnsavedInput: boolean): void {
   }, [hasUnsavedInput, setHasUnsavedInput]);
 }
 
+const RequestCloseContext = createContext(async () => true);
+
+/** For a link that leaves the enclosing `Sheet`. Resolves to false if the user keeps their input. */
+export function useRequestClose(): () => Promise<boolean> {
+  return useContext(RequestCloseContext);
+}
+
 interface SheetProps {
   visible: boolean;
   onClose: () => void;
@@ -93,7 +100,9 @@ export function Sheet({ visible, onClose, fullHeight = false, ...props }: SheetP
   const confirmDismissal = useCallback(async () => {
     Keyboard.dismiss();
     const text = t('discardInput', { returnObjects: true });
-    if (await dialogs.confirm({ ...text, isDestructive: true })) modalRef.current?.dismiss();
+    const isConfirmed = await dialogs.confirm({ ...text, isDestructive: true });
+    if (isConfirmed) modalRef.current?.dismiss();
+    return isConfirmed;
   }, [dialogs, t]);
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -101,7 +110,11 @@ export function Sheet({ visible, onClose, fullHeight = false, ...props }: SheetP
     ),
     [hasUnsavedInput, confirmDismissal],
   );
-  const requestClose = hasUnsavedInput ? confirmDismissal : onClose;
+  const requestClose = useCallback(async () => {
+    if (hasUnsavedInput) return confirmDismissal();
+    onClose();
+    return true;
+  }, [hasUnsavedInput, confirmDismissal, onClose]);
   useAndroidBack(visible, requestClose);
   useBackgroundHiding(visible);
 
@@ -159,27 +172,29 @@ export function Sheet({ visible, onClose, fullHeight = false, ...props }: SheetP
         onAccessibilityEscape={requestClose}
         style={styles.fill}
       >
-        <SheetBody>
-          <Row>
-            <View style={styles.fill}>
-              {content.header ?? (
-                <Text variant="sectionTitle" role="heading">
-                  {content.title}
-                </Text>
-              )}
-            </View>
-            <IconButton
-              variant="plain"
-              icon="close"
-              accessibilityLabel={t('actions.close')}
-              onPress={requestClose}
-              style={styles.closeButton}
-            />
-          </Row>
-          <SetHasUnsavedInputContext value={setHasUnsavedInput}>
-            {content.children}
-          </SetHasUnsavedInputContext>
-        </SheetBody>
+        <RequestCloseContext value={requestClose}>
+          <SheetBody>
+            <Row>
+              <View style={styles.fill}>
+                {content.header ?? (
+                  <Text variant="sectionTitle" role="heading">
+                    {content.title}
+                  </Text>
+                )}
+              </View>
+              <IconButton
+                variant="plain"
+                icon="close"
+                accessibilityLabel={t('actions.close')}
+                onPress={requestClose}
+                style={styles.closeButton}
+              />
+            </Row>
+            <SetHasUnsavedInputContext value={setHasUnsavedInput}>
+              {content.children}
+            </SetHasUnsavedInputContext>
+          </SheetBody>
+        </RequestCloseContext>
       </View>
     </BottomSheetModal>
   );

@@ -10,6 +10,7 @@ import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { SegmentedControl } from '@/components/segmented-control';
+import { useRequestClose } from '@/components/sheet';
 import { useBinder } from '@/services/binder/binder-hooks';
 
 import { AddCopySheet } from './add-copy-sheet';
@@ -17,6 +18,17 @@ import { AddResultRow } from './add-result-row';
 import { openCard } from './card-tile';
 import { CopyDefaultsChip } from './copy-defaults-chip';
 import { RefusedEditsBanner } from './sync-banner';
+
+function CardLink({ card }: { card: CardSummary }) {
+  const { t } = useTranslation('binder');
+  const requestClose = useRequestClose();
+
+  async function leaveForCard() {
+    if (await requestClose()) openCard(card);
+  }
+
+  return <Button variant="text" label={t('add.openCard')} onPress={() => void leaveForCard()} />;
+}
 
 export function AddCardsScreen() {
   const { t } = useTranslation('binder');
@@ -27,11 +39,6 @@ export function AddCardsScreen() {
 
   const [query, setQuery] = useState('');
   const [selectedCard, setSelectedCard] = useState<CardSummary | null>(null);
-
-  function openSelectedCard() {
-    setSelectedCard(null);
-    if (selectedCard) openCard(selectedCard);
-  }
 
   const header = (
     <>
@@ -69,7 +76,7 @@ export function AddCardsScreen() {
         )}
       />
       <AddCopySheet card={selectedCard} onClose={() => setSelectedCard(null)}>
-        <Button variant="text" label={t('add.openCard')} onPress={openSelectedCard} />
+        {selectedCard && <CardLink card={selectedCard} />}
       </AddCopySheet>
     </Screen>
   );

@@ -3,10 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import type { StoreSummary } from '@/api';
 import { ProductRow } from '@/components/products/product-row';
-import { Sheet } from '@/components/sheet';
+import { Sheet, useRequestClose } from '@/components/sheet';
 import type { ShelfItem } from '@/services/prices/shelf-items';
 
 import { PriceForm } from './price-form';
+
+function ProductLink({ product }: Pick<ShelfItem, 'product'>) {
+  const requestClose = useRequestClose();
+
+  async function openProduct() {
+    if (await requestClose()) router.push(`/products/${product.id}`);
+  }
+
+  return <ProductRow product={product} onPress={() => void openProduct()} />;
+}
 
 interface PriceSheetProps {
   store: StoreSummary;
@@ -17,20 +27,12 @@ interface PriceSheetProps {
 
 export function PriceSheet({ store, item, onClose }: PriceSheetProps) {
   const { t } = useTranslation('stores');
-
-  function openProduct(productId: string) {
-    onClose();
-    router.push(`/products/${productId}`);
-  }
-
   return (
     <Sheet
       visible={item !== null}
       onClose={onClose}
       title={t('pad.title', { name: item?.product.name })}
-      header={
-        item && <ProductRow product={item.product} onPress={() => openProduct(item.product.id)} />
-      }
+      header={item && <ProductLink product={item.product} />}
     >
       {item && <PriceForm key={item.product.id} store={store} item={item} onSaved={onClose} />}
     </Sheet>
