@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type RefObject } from 'react';
-import { Easing, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
 import { durationsMs } from '@/constants/motion';
 
@@ -8,7 +8,17 @@ import type { FeedRow } from './use-feed-rows';
 
 // Beyond this, the list is replaced rather than extended.
 const MAX_INSERTED_ROW_COUNT = 3;
-const SLIDE_TIMING = { duration: durationsMs.long, easing: Easing.out(Easing.cubic) };
+
+/**
+ * Cubic ease-out. After a slow render, the first frame's timestamp precedes the start of the
+ * animation, so `progress` is negative and an unclamped curve would move the rows backwards.
+ */
+function easeOutClamped(progress: number): number {
+  'worklet';
+  return 1 - (1 - Math.max(0, progress)) ** 3;
+}
+
+const SLIDE_TIMING = { duration: durationsMs.long, easing: easeOutClamped };
 
 /**
  * The vertical offset of every row, which slides them down when rows are inserted at the top. All
