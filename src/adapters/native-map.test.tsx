@@ -72,6 +72,23 @@ test('zooming in splits a cluster', () => {
   expect(listPinTexts()).toEqual(['a', 'b', 'c']);
 });
 
+test('a pin that leaves its cluster to become prominent is drawn once', () => {
+  const props = renderMap();
+
+  const markers = [buildMarker('a', 45.75, true), buildMarker('b', 45.752)];
+  screen.rerender(<nativeMap.View {...props} markers={markers} />);
+
+  expect(listPinTexts()).toEqual(['a', 'b']);
+});
+
+test('a map without markers reports its bounds', () => {
+  const { onBoundsChange } = renderMap({ markers: [] });
+
+  moveMap(0.5);
+
+  expect(onBoundsChange).toHaveBeenCalledWith(CITY_BOUNDS);
+});
+
 test('a move reports the bounds of the region', () => {
   const { onBoundsChange } = renderMap();
 
