@@ -65,6 +65,27 @@ export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
   );
 }
 
+export function CardSkeleton({ imageWidth }: { imageWidth: number }) {
+  return (
+    <Skeleton>
+      <View style={styles.centered}>
+        <SkeletonBlock
+          width={imageWidth}
+          aspectRatio={CARD_ASPECT_RATIO}
+          borderRadius={radii.control}
+        />
+        <SkeletonBlock width="40%" height={spacing.xl} />
+        <SkeletonBlock width="50%" height={spacing.sm} />
+      </View>
+      <Panel>
+        <SkeletonBlock width="40%" height={spacing.sm} />
+        <SkeletonBlock width="30%" height={spacing.xxl} />
+        <SkeletonBlock width="85%" height={spacing.sm} />
+      </Panel>
+    </Skeleton>
+  );
+}
+
 export function CardGridSkeleton({ rowCount = 2 }: { rowCount?: number }) {
   return (
     <Skeleton>
@@ -85,5 +106,6 @@ export function CardGridSkeleton({ rowCount = 2 }: { rowCount?: number }) {
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.panelGap },
   block: { borderRadius: radii.thumbnail, backgroundColor: colors.surfaceRaised },
+  centered: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xs },
   column: { flex: 1, gap: spacing.xs },
 });

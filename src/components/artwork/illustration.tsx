@@ -41,7 +41,7 @@ const VIEW_WIDTH = 290;
 const VIEW_HEIGHT = 272;
 const VIEW_BOX = `${-VIEW_WIDTH / 2} ${-VIEW_HEIGHT / 2} ${VIEW_WIDTH} ${VIEW_HEIGHT}`;
 
-const RINGS = [
+export const RINGS = [
   { radius: 70, opacity: 0.6 },
   { radius: 102, opacity: 0.38 },
   { radius: 134, opacity: 0.2 },

@@ -3,7 +3,7 @@ import type { common as french } from '../fr/common';
 export const common: typeof french = {
   appName: 'Arrivage',
   nonAffiliation:
-    'Arrivage is an independent app, not affiliated with Nintendo, Creatures, Game Freak or The Pokémon Company.',
+    'Arrivage is an independent app, not affiliated with Nintendo, Creatures, Game Freak or The Pokémon Company.',
   actions: {
     back: 'Back',
     cancel: 'Cancel',

@@ -1,7 +1,7 @@
 export const common = {
   appName: 'Arrivage',
   nonAffiliation:
-    'Arrivage est une application indépendante, sans lien avec Nintendo, Creatures, Game Freak ni The Pokémon Company.',
+    'Arrivage est une application indépendante, sans lien avec Nintendo, Creatures, Game Freak ni The Pokémon Company.',
   actions: {
     back: 'Retour',
     cancel: 'Annuler',

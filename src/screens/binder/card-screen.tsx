@@ -14,6 +14,7 @@ import { QueryView } from '@/components/query-view';
 import { Row } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
+import { CardSkeleton } from '@/components/skeleton';
 import { SyncBadge } from '@/components/sync-badge';
 import { Text } from '@/components/text';
 import { NearbyCollectors } from '@/components/trades/nearby-collectors';
@@ -86,7 +87,11 @@ export function CardScreen() {
 
   return (
     <Screen header={header} footer={footer} onRefresh={cardQuery.refetch}>
-      <QueryView hideStaleBanner query={cardQuery}>
+      <QueryView
+        hideStaleBanner
+        query={cardQuery}
+        skeleton={<CardSkeleton imageWidth={IMAGE_WIDTH} />}
+      >
         {(card) => (
           <>
             <SyncBanner />

@@ -53,7 +53,6 @@ function EmptyWants() {
   const { t } = useTranslation('binder');
   return (
     <EmptyState
-      compact
       illustration="search"
       title={t('empty.wantsTitle')}
       message={t('empty.wantsMessage')}

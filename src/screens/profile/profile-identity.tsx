@@ -11,6 +11,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { spacing } from '@/constants/theme';
 
+import { AvatarRings } from './avatar-rings';
 import { DisplayNameForm } from './display-name-form';
 import { HomeForm } from './home-form';
 
@@ -20,7 +21,10 @@ export function ProfileIdentity({ user }: { user: Profile }) {
   const closeSheet = () => setEditedField(null);
   return (
     <View style={styles.identity}>
-      <Avatar large name={user.displayName} />
+      <View style={styles.portrait}>
+        <AvatarRings />
+        <Avatar large name={user.displayName} />
+      </View>
       <Touchable
         accessibilityLabel={t('name.edit', { name: user.displayName })}
         onPress={() => setEditedField('name')}
@@ -50,6 +54,7 @@ export function ProfileIdentity({ user }: { user: Profile }) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingTop: spacing.sm },
+  portrait: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   nameButton: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Panel } from '@/components/panel';
@@ -88,24 +88,28 @@ export function CodeStep({ email, onResolved, onBack }: CodeStepProps) {
           disabled={code.length < CODE_LENGTH}
           onPress={() => submitCode(code)}
         />
-        {remainingSeconds > 0 ? (
-          <Text variant="caption" align="center" style={styles.countdown}>
-            {t('code.resendIn', { seconds: remainingSeconds })}
-          </Text>
-        ) : (
-          <Button
-            variant="text"
-            label={t('code.resend')}
-            loading={codeRequest.isPending}
-            onPress={resendCode}
-          />
-        )}
+        <View style={styles.resend}>
+          {remainingSeconds > 0 ? (
+            <Text variant="caption" align="center" style={styles.countdown}>
+              {t('code.resendIn', { seconds: remainingSeconds })}
+            </Text>
+          ) : (
+            <Button
+              variant="text"
+              label={t('code.resend')}
+              loading={codeRequest.isPending}
+              onPress={resendCode}
+            />
+          )}
+        </View>
       </Panel>
     </SignInLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  // The touch target already has the height of a margin.
+  resend: { marginVertical: -spacing.xs },
   // As tall as the button that replaces it.
   countdown: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
 });
