@@ -1,6 +1,7 @@
 import { changeAlertSettings, findStore, getAlertBanner, pushOnlineAlert } from '../support/alerts';
 import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { captureLoadingAndError } from '../support/query-states';
 
 test('alert settings', async ({ createUser, openApp }) => {
   const user = await createUser();
@@ -56,3 +57,13 @@ test('empty inbox and banner', async ({ createUser, openApp }) => {
   await expect(getAlertBanner(page)).toBeVisible();
   await captureScreen(page, 'alert-banner');
 });
+
+for (const [name, route, path] of [
+  ['alert-inbox', '/alerts', '/alerts'],
+  ['alert-settings', '/alert-settings', '/me/alert-settings'],
+] as const) {
+  test(`${name} loading and error states`, async ({ createUser, openApp, stack }) => {
+    const page = await openApp(await createUser(), 'about:blank');
+    await captureLoadingAndError(page, { route, pattern: `${stack.apiUrl}${path}*`, name });
+  });
+}

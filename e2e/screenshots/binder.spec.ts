@@ -1,6 +1,7 @@
 import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { clickButton } from '../support/onboarding';
+import { captureLoadingAndError } from '../support/query-states';
 import { closeSheet } from '../support/sheets';
 
 test('binder tab', async ({ getTestLogin, openApp }) => {
@@ -132,4 +133,14 @@ test('binder failures', async ({ createUser, openApp }) => {
   await page.goto('/binder?view=sets');
   await expect(page.getByText('Vous êtes hors ligne')).toBeVisible();
   await captureScreen(page, 'binder-sets-offline');
+});
+
+test('loading and error states', async ({ createUser, openApp, stack }) => {
+  const page = await openApp(await createUser(), 'about:blank');
+  for (const [name, route, path] of [
+    ['binder-sets', '/binder?view=sets', '/sets'],
+    ['card', '/cards/demo2-001', '/cards/demo2-001'],
+  ] as const) {
+    await captureLoadingAndError(page, { route, pattern: `${stack.apiUrl}${path}*`, name });
+  }
 });

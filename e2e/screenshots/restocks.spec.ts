@@ -1,4 +1,4 @@
-import { waitForSocket } from '../support/alerts';
+import { findStore, waitForSocket } from '../support/alerts';
 import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getRow } from '../support/prices';
@@ -65,6 +65,28 @@ test('live and own restocks', async ({ createUser, openApp }) => {
   await page.getByRole('button', { name: 'Suggérer une correction' }).click();
   await page.getByRole('radio', { name: 'Signalement erroné' }).click();
   await captureScreen(page, 'correction-restock');
+});
+
+test('expired restock', async ({ getTestLogin, openApp }) => {
+  const user = getTestLogin('adult');
+  const store = await findStore(user, 'Jouets Bellecour');
+  const { items } = await user.api.listStoreRestocks({ path: { store_id: store.id } });
+  const expired = items.find(
+    ({ expiresAt, soldOut }) => !soldOut && Date.parse(expiresAt) < Date.now(),
+  );
+  const page = await openApp(user, `/restocks/${expired?.id}`);
+  await page.getByText('Arrivage terminé').waitFor();
+  await captureScreen(page, 'restock-expired');
+});
+
+test('map of online restocks', async ({ getTestLogin, openApp }) => {
+  const page = await openApp(getTestLogin('adult'));
+  await page.getByRole('button', { name: 'Filtres' }).click();
+  await page.getByRole('radio', { name: 'En ligne' }).click();
+  await page.getByRole('button', { name: 'Voir les arrivages' }).click();
+  await page.getByRole('tab', { name: 'Carte' }).click();
+  await page.getByText('ne sont pas sur la carte').waitFor();
+  await captureScreen(page, 'restocks-map-online-only');
 });
 
 test('map without a provider', async ({ getTestLogin, openApp }) => {

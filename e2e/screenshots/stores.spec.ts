@@ -1,7 +1,10 @@
-import { findStore } from '../support/alerts';
+import { findStore, findUnreportedProduct, submitReport } from '../support/alerts';
 import { captureScreen, setOffline } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { getRow, submitPrice, typePrice } from '../support/prices';
+import { createStore } from '../support/moderation';
+import { getRow, PRODUCT_AT_50, submitPrice, typePrice } from '../support/prices';
+import { captureLoadingAndError } from '../support/query-states';
+import { getRestockCards, sendReport } from '../support/restocks';
 
 test('store and price sheet', async ({ getTestLogin, openApp }) => {
   const user = getTestLogin('adult');
@@ -63,6 +66,61 @@ test('other stores', async ({ getTestLogin, openApp, stack }) => {
   await page.goto('/stores/00000000-0000-4000-8000-000000000000');
   await page.getByText('Page introuvable').waitFor();
   await captureScreen(page, 'store-not-found');
+});
+
+test('closed store and refused report', async ({ createUser, getTestLogin, openApp }) => {
+  const user = await createUser();
+  const moderator = getTestLogin('moderator');
+  const store = await createStore(user, moderator);
+  const product = await findUnreportedProduct(user, store.id, 'etb');
+  const page = await openApp(user, `/report?storeId=${store.id}`);
+  await page.getByText(store.name).waitFor();
+
+  await moderator.api.editStore({ path: { store_id: store.id }, body: { status: 'closed' } });
+  await submitReport(page, product.name);
+  await page.getByText('Signalement non envoyé').waitFor();
+  await captureScreen(page, 'report-refused');
+
+  await setOffline(page, true);
+  await sendReport(page);
+  await getRestockCards(page, 'En attente').waitFor();
+  await setOffline(page, false);
+  await expect(page.getByRole('button', { name: 'Voir', exact: true })).toBeVisible();
+  await expect(getRestockCards(page, store.name)).toBeVisible();
+  await captureScreen(page, 'restocks-refused-report');
+  await getRestockCards(page, store.name).click();
+  await page.getByTestId('outbox-item').waitFor();
+  await captureScreen(page, 'outbox-refused-report');
+
+  const otherPage = await openApp(await createUser(), `/stores/${store.id}`);
+  await otherPage.getByText('Magasin fermé').waitFor();
+  await captureScreen(otherPage, 'store-closed');
+});
+
+test('loading and error states', async ({ createUser, openApp, stack }) => {
+  const page = await openApp(await createUser(), 'about:blank');
+  const id = crypto.randomUUID();
+  for (const [name, route] of [
+    ['store', `/stores/${id}`],
+    ['product', `/products/${id}`],
+    ['restock', `/restocks/${id}`],
+    ['corrections', '/corrections'],
+  ] as const) {
+    await captureLoadingAndError(page, { route, pattern: `${stack.apiUrl}${route}**`, name });
+  }
+});
+
+test('product without prices', async ({ createUser, openApp }) => {
+  const user = await createUser();
+  const product = (await user.api.listProducts()).find(({ name }) => name === PRODUCT_AT_50);
+  const page = await openApp(user, `/products/${product?.id}`);
+  await page.getByText('Aucun prix relevé').waitFor();
+  await captureScreen(page, 'product-without-prices');
+
+  await page.goto('/search');
+  await page.getByRole('searchbox').fill('zzzz');
+  await page.getByRole('tab', { name: 'Produits' }).click();
+  await captureScreen(page, 'search-products-empty');
 });
 
 test('search and product', async ({ getTestLogin, openApp }) => {
