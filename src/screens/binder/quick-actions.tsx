@@ -22,9 +22,15 @@ interface QuickActionProps {
 export function QuickAddButtons({ card, held }: QuickActionProps) {
   const { t } = useTranslation('binder');
   const name = useCardText().getName(card);
-  const { addCopies, removeCopies } = useBinderActions();
+  const editBinder = useEditBinder();
+  const { removeCopies } = useBinderActions();
   const attributes = { ...getDefaultAttributes(card), ...useCopyDefaultsStore() };
   const item = held && findItem(held.items, attributes);
+
+  function addCopy() {
+    void selectionAsync();
+    void editBinder({ items: [buildItemEdit(card, attributes)] });
+  }
 
   return (
     <Row gap="xxs">
@@ -40,7 +46,7 @@ export function QuickAddButtons({ card, held }: QuickActionProps) {
         variant={item ? 'primary' : 'outlined'}
         icon="add"
         accessibilityLabel={t('add.addCard', { name })}
-        onPress={() => addCopies([buildItemEdit(card, attributes)], { isQuiet: true })}
+        onPress={addCopy}
       />
     </Row>
   );

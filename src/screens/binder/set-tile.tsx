@@ -8,7 +8,7 @@ import { Touchable } from '@/components/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { memoizeByValue } from '@/lib/memoize-by-value';
 import { countCopies, type HeldCard } from '@/services/binder/binder';
-import { buildItemEdit, getDefaultAttributes } from '@/services/binder/binder-edits';
+import { getDefaultAttributes } from '@/services/binder/binder-edits';
 import { getCardValue } from '@/services/cards/card-values';
 
 import { CardTile } from './card-tile';
@@ -23,7 +23,7 @@ interface SetTileProps {
 export const SetTile = memoizeByValue(function SetTile({ card, held, width }: SetTileProps) {
   const { t } = useTranslation('binder');
   const { getName } = useCardText();
-  const { addCopies } = useBinderActions();
+  const { addCopy } = useBinderActions();
   const quantity = countCopies(held?.items);
   return (
     <View>
@@ -40,7 +40,7 @@ export const SetTile = memoizeByValue(function SetTile({ card, held, width }: Se
       />
       <Touchable
         accessibilityLabel={t('add.addCard', { name: getName(card) })}
-        onPress={() => addCopies([buildItemEdit(card, getDefaultAttributes(card))])}
+        onPress={() => addCopy(card, getDefaultAttributes(card))}
         style={styles.addTarget}
       >
         <View style={styles.addButton}>

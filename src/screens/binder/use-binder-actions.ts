@@ -1,11 +1,12 @@
-import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import type { CardSummary, OwnedItem, Want } from '@/api';
 import { useCardText } from '@/components/cards/use-card-text';
-import type { BinderEdits, HeldCard, ItemEdit } from '@/services/binder/binder';
+import type { BinderEdits, CopyAttributes, HeldCard, ItemEdit } from '@/services/binder/binder';
 import {
   buildDuplicateEdits,
+  buildItemEdit,
   buildRemovalEdit,
   buildWantEdit,
   invertItemEdit,
@@ -45,19 +46,23 @@ export function useBinderActions() {
   }
 
   return {
-    /** Resolves to whether `items` were stored. With `isQuiet`, only a removed want shows a toast. */
-    async addCopies(items: ItemEdit[], { isQuiet = false } = {}): Promise<boolean> {
+    /** For a single tap, which can be a mistake: the card's want is kept. */
+    addCopy(card: CardSummary, attributes: CopyAttributes) {
+      applyItemEdits(t('toasts.added', { count: 1, name: getName(card) }), [
+        buildItemEdit(card, attributes),
+      ]);
+    },
+
+    /** For a submitted form: also removes the satisfied wants. Resolves to whether `items` were stored. */
+    async addCopies(items: ItemEdit[]): Promise<boolean> {
       const wants = await addItems(items);
       if (!wants) return false;
       const messages = [
         t('toasts.added', { count: items.length, name: items[0] && getName(items[0].card) }),
         wants.length > 0 && t('toasts.satisfied', { count: wants.length }),
       ];
-      if (isQuiet && wants.length === 0) void selectionAsync();
-      else {
-        const inverse = { items: items.map(invertItemEdit), wants };
-        showUndoToast(messages.filter(Boolean).join('\n'), inverse);
-      }
+      const inverse = { items: items.map(invertItemEdit), wants };
+      showUndoToast(messages.filter(Boolean).join('\n'), inverse);
       return true;
     },
 

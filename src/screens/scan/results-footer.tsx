@@ -6,7 +6,7 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { useFormat } from '@/hooks/use-format';
 import { buildItemEdit, buildWantEdit } from '@/services/binder/binder-edits';
-import { useAddItems, useBinder, useEditBinder } from '@/services/binder/binder-hooks';
+import { useBinder, useEditBinder } from '@/services/binder/binder-hooks';
 import { getCardValue, sumValues } from '@/services/cards/card-values';
 
 import type { ScanResult } from './scan-results';
@@ -14,7 +14,6 @@ import type { ScanResult } from './scan-results';
 export interface Addition {
   target: 'binder' | 'wants';
   count: number;
-  satisfiedWantCount?: number;
 }
 
 interface ResultsFooterProps {
@@ -27,7 +26,6 @@ export function ResultsFooter({ results, onAdded }: ResultsFooterProps) {
   const { formatDate, formatMoney } = useFormat();
   const binder = useBinder().data;
   const editBinder = useEditBinder();
-  const addItems = useAddItems();
   const [isSaving, setIsSaving] = useState(false);
 
   const selected = results.filter((result) => result.isSelected);
@@ -43,10 +41,8 @@ export function ResultsFooter({ results, onAdded }: ResultsFooterProps) {
   const isDisabled = selected.length === 0 || isSaving;
 
   async function addToBinder(): Promise<Addition | null> {
-    const wants = await addItems(
-      selected.map(({ card, attributes }) => buildItemEdit(card, attributes)),
-    );
-    return wants && { target: 'binder', count: selected.length, satisfiedWantCount: wants.length };
+    const items = selected.map(({ card, attributes }) => buildItemEdit(card, attributes));
+    return (await editBinder({ items })) ? { target: 'binder', count: items.length } : null;
   }
 
   async function addToWants(): Promise<Addition | null> {

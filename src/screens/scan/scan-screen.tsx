@@ -16,7 +16,7 @@ import { UploadView } from './upload-view';
 const ADDITION_ROUTES = { binder: '/binder', wants: '/binder?view=wants' } as const;
 
 export function ScanScreen() {
-  const { t } = useTranslation(['scan', 'binder']);
+  const { t } = useTranslation('scan');
   const [mode, setMode] = useState<ScanMode>('page');
   const [reviewedRequest, setReviewedRequest] = useState<ScanRequest | null>(null);
   const [results, setResults] = useState<ScanResult[]>([]);
@@ -63,11 +63,6 @@ export function ScanScreen() {
           tone="success"
           icon="checkmark-circle-outline"
           title={t(`added.${addition.target}`, { count: addition.count })}
-          message={
-            addition.satisfiedWantCount
-              ? t('binder:toasts.satisfied', { count: addition.satisfiedWantCount })
-              : undefined
-          }
           action={{
             label: t('added.view'),
             onPress: () => router.dismissTo(ADDITION_ROUTES[addition.target]),
