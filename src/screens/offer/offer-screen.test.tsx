@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { tradesFeature } from '@/services/trades/trades-feature';
-import { pressControl, renderSignedIn } from '@/testing/render-signed-in';
+import { advanceTime, pressControl, renderSignedIn } from '@/testing/render-signed-in';
 import { buildCollector, buildOffer } from '@/testing/trades';
 
 import { OfferScreen } from './offer-screen';
@@ -17,11 +17,11 @@ jest.mock('expo-router', () => ({
 
 async function renderOffer() {
   const responses = { [`/offers/${mockOffer.id}`]: mockOffer };
-  return (await renderSignedIn(<OfferScreen />, { responses, features: [tradesFeature] })).respond;
+  return renderSignedIn(<OfferScreen />, { responses, features: [tradesFeature] });
 }
 
 test('a refused acceptance names the card that is reserved', async () => {
-  const respond = await renderOffer();
+  const { respond } = await renderOffer();
   const data = { code: 'offer_copy_reserved', details: { cardId: 'Pikachu' } };
   respond.mockReturnValueOnce({ status: 409, data });
 
@@ -30,8 +30,8 @@ test('a refused acceptance names the card that is reserved', async () => {
   expect(screen.getByText(/déjà promise.*Pikachu/)).toBeTruthy();
 });
 
-test('the buttons stay disabled until the accepted offer has reloaded', async () => {
-  const respond = await renderOffer();
+test('the buttons are disabled when the accepted offer starts to reload', async () => {
+  const { respond } = await renderOffer();
   respond.mockReturnValueOnce({
     data: { id: mockOffer.id, status: 'accepted', revisionNumber: 1 },
   });
@@ -40,4 +40,14 @@ test('the buttons stay disabled until the accepted offer has reloaded', async ()
   await pressControl('Accepter');
 
   expect(screen.getByLabelText('Refuser')).toBeDisabled();
+});
+
+test('a slow reload does not keep the buttons disabled', async () => {
+  const { respond, receiveEvent } = await renderOffer();
+  respond.mockReturnValue(new Promise(() => {}));
+  await receiveEvent({ type: 'offer:updated', offerId: mockOffer.id, status: mockOffer.status });
+
+  await advanceTime(2_000);
+
+  expect(screen.getByLabelText('Refuser')).toBeEnabled();
 });

@@ -11,6 +11,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { SafetyMenu, type MenuActions } from '@/components/trades/safety-menu';
 import { useCollectorText } from '@/components/trades/use-collector-text';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useQueuedWrites } from '@/services/outbox/outbox-hooks';
 import { useIsOfferReloading } from '@/services/trades/offer-queries';
@@ -25,6 +26,9 @@ import { PinnedOffer } from './pinned-offer';
 import { TermsDetails } from './terms-details';
 import { ThreadList } from './thread-list';
 import { useOfferAction } from './use-offer-action';
+
+// A reload disables the outdated actions for this long at most, so a slow network can still queue one.
+const RELOAD_TIMEOUT_MS = 1_500;
 
 export function OfferThread({ offer, banner }: { offer: OfferView; banner: ReactNode }) {
   const { t } = useTranslation('trades');
@@ -45,7 +49,9 @@ export function OfferThread({ offer, banner }: { offer: OfferView; banner: React
     ({ payload, failure }) => 'action' in payload && !failure,
   );
   const isReloading = useIsOfferReloading(offer.id);
-  const isBusy = hasPendingAction || action.pendingAction !== null || isReloading;
+  const hasReloadTimedOut = useDebouncedValue(isReloading, RELOAD_TIMEOUT_MS);
+  const isBusy =
+    hasPendingAction || action.pendingAction !== null || (isReloading && !hasReloadTimedOut);
   const pickMeeting = () => setIsPickingMeeting(true);
 
   function listMenuActions(): MenuActions {
