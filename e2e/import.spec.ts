@@ -61,7 +61,7 @@ test('an unmatched row is fixed from its suggestions', async ({ createUser, open
   await page.getByRole('dialog').getByRole('button', { name: 'Phénix du pôle' }).click();
   await clickButton(page, 'Importer 1 carte');
 
-  await expect(page.getByRole('heading', { name: '1 carte ajoutée' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '1 ligne importée' })).toBeVisible();
   expect(await listItems(user)).toEqual(['demo1-009 2 fr']);
 });
 

@@ -157,6 +157,9 @@ export const imports = {
     unmatched_other: '{{count, integer}} non reconnues',
     allAdded_one: '{{count, integer}} carte ajoutée',
     allAdded_other: '{{count, integer}} cartes ajoutées',
+    rowsImported_one: '{{count, integer}} ligne importée',
+    rowsImported_other: '{{count, integer}} lignes importées',
+    completeWithWantsMessage: 'Les cartes du fichier sont dans votre classeur ou vos recherchées.',
     completeMessage: 'Toutes les cartes du fichier sont dans votre classeur.',
     partialMessage:
       'Exportez les lignes restantes pour les corriger, puis importez-les à leur tour.',

@@ -33,8 +33,15 @@ export function SummaryView({ result, cards }: { result: ImportResult; cards: Im
     { key: 'wants', count: counts.wantCount },
     { key: 'skipped', count: counts.skippedCount },
   ] as const;
-  const isTitleSufficient =
-    counts.copyCount === counts.matchedCount && counts.wantCount + counts.skippedCount === 0;
+  // `matchedCount` counts rows, and a row can hold several copies or a want.
+  const isOneCopyPerRow = counts.copyCount === counts.matchedCount && counts.wantCount === 0;
+  const isTitleSufficient = isOneCopyPerRow && counts.skippedCount === 0;
+  const completeTitle = t(isOneCopyPerRow ? 'summary.allAdded' : 'summary.rowsImported', {
+    count: counts.matchedCount,
+  });
+  const completeMessage = t(
+    counts.wantCount > 0 ? 'summary.completeWithWantsMessage' : 'summary.completeMessage',
+  );
 
   return (
     <Screen
@@ -67,9 +74,9 @@ export function SummaryView({ result, cards }: { result: ImportResult; cards: Im
               title={
                 hasUnmatchedRows
                   ? `${t('summary.added', { count: counts.matchedCount })}, ${t('summary.unmatched', { count: counts.unmatchedCount })}`
-                  : t('summary.allAdded', { count: counts.matchedCount })
+                  : completeTitle
               }
-              message={t(hasUnmatchedRows ? 'summary.partialMessage' : 'summary.completeMessage')}
+              message={hasUnmatchedRows ? t('summary.partialMessage') : completeMessage}
             />
             {!hasUnmatchedRows && (
               <Row gap="xs" justify="center">
