@@ -52,3 +52,10 @@ test('fresh data has no banner', () => {
   renderQuery({ data: 'fresh' });
   expect(screen.queryByText(/Dernière mise à jour/)).toBeNull();
 });
+
+test('a paused search hides the results of the previous search', () => {
+  renderQuery({ data: 'previous', isPlaceholderData: true, isPaused: true }, { isOnline: false });
+
+  expect(screen.queryByText('previous')).toBeNull();
+  expect(screen.getByText('Vous êtes hors ligne')).toBeTruthy();
+});

@@ -28,8 +28,10 @@ export function QueryView<Data>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const retryQuery = () => void query.refetch();
+  // Offline, the results of the previous search would pass for those of the new one.
+  const isOutdated = query.isPlaceholderData && query.isPaused;
 
-  if (query.data !== undefined) {
+  if (query.data !== undefined && !isOutdated) {
     return (
       <>
         {!hideStaleBanner && <StaleBanner query={query} />}

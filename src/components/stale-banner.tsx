@@ -11,6 +11,7 @@ import { Banner } from './banner';
 export type QueryState<Data> = Pick<UseQueryResult<Data, unknown>, 'error' | 'dataUpdatedAt'> & {
   data: Data | undefined;
   isPaused: boolean;
+  isPlaceholderData?: boolean;
   refetch: () => unknown;
 };
 

@@ -58,8 +58,6 @@ export function MeetingCandidates({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('trades');
   const [searchText, setSearchText] = useState('');
   const query = useMeetingCandidates(useDebouncedValue(searchText.trim()));
-  // Offline, the previous results would pass for those of the new search.
-  const isOutdated = query.isPlaceholderData && query.isPaused;
 
   function suggestStore() {
     onClose();
@@ -74,7 +72,7 @@ export function MeetingCandidates({ onClose }: { onClose: () => void }) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <QueryView compact query={isOutdated ? { ...query, data: undefined } : query}>
+      <QueryView compact query={query}>
         {(stores) => (
           <View>
             {stores.map((store) => (

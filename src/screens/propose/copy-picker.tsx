@@ -35,13 +35,12 @@ export function CopyPicker({
   const { t } = useTranslation('trades');
   const [searchText, setSearchText] = useState('');
   const query = useAvailableCopies(collectorId, direction, useDebouncedValue(searchText.trim()));
-  const isOutdated = query.isPlaceholderData && query.isPaused;
   const copies = listPageItems(query.data);
 
   return (
     <>
       <SearchField label={t('propose.search')} value={searchText} onChangeText={setSearchText} />
-      <QueryView compact query={isOutdated ? { ...query, data: undefined } : query}>
+      <QueryView compact query={query}>
         {() => (
           <View>
             {copies.map((copy) => (
