@@ -45,7 +45,7 @@ export function SetChecklist({ setName, cards, onClose }: SetChecklistProps) {
   const count = checkedCards.size;
 
   const discardText = t('checklist.discard', { returnObjects: true });
-  useLeaveConfirmation(count > 0, discardText);
+  useLeaveConfirmation(count > 0, discardText, requestClose);
   useAndroidBack(useIsFocused(), requestClose);
 
   async function requestClose() {
