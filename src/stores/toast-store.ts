@@ -8,7 +8,7 @@ interface Toast {
 
 interface ToastState {
   toast: Toast | null;
-  /** The mounted pinned footers, which a toast must not cover. */
+  /** The visible pinned footers, which a toast must not cover. */
   footers: { height: number }[];
 }
 
