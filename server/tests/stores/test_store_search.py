@@ -40,6 +40,19 @@ async def test_town_selects_a_distant_branch(collector, save_rows):
     assert await search_stores(collector, "fnac lille", "address") == ["59000 Lille"]
 
 
+@pytest.mark.parametrize("query", ["carrefour rennes", "carefour rennes"])
+async def test_word_start_match_precedes_a_nearer_infix_match(collector, save_rows, query):
+    await save_rows(build_store(5, "Carrefour", "Varennes"), build_store(550, "Carrefour", "Rennes"))
+
+    assert await search_stores(collector, query, "address") == ["Rennes", "Varennes"]
+
+
+async def test_name_written_as_one_word_ranks_by_distance(collector, save_rows):
+    await save_rows(build_store(1, "JouéClub"), build_store(300, "Joué Club"))
+
+    assert await search_stores(collector, "joue club") == ["JouéClub", "Joué Club"]
+
+
 async def test_distant_exact_match_does_not_hide_a_nearby_close_spelling(collector, save_rows):
     await save_rows(build_store(400, "Carefour"), build_store(1, "Carrefour"))
 

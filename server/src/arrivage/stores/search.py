@@ -26,11 +26,26 @@ class FuzzyMatch(NamedTuple):
     typo_count: ColumnElement[int]
 
 
+def build_word_start_condition(word: str) -> ColumnElement[bool]:
+    return Store.search_text.like(f"{word}%") | Store.search_text.like(f"% {word}%")
+
+
 def build_exact_condition(word: str) -> ColumnElement[bool]:
     """`word` is normalized, so it holds no LIKE wildcard."""
     if len(word) >= MIN_FUZZY_WORD_LENGTH:
         return Store.search_text.like(f"%{word}%")
-    return Store.search_text.like(f"{word}%") | Store.search_text.like(f"% {word}%")
+    return build_word_start_condition(word)
+
+
+def build_infix_count(words: list[str]) -> ColumnElement[int]:
+    """The number of `words` that start no word. One joined to its predecessor ("joueclub") does not count."""
+    infix_count: ColumnElement[int] = literal(0)
+    for index, word in enumerate(words):
+        is_word_start = build_word_start_condition(word)
+        if index > 0:
+            is_word_start |= Store.search_text.like(f"%{words[index - 1]}{word}%")
+        infix_count += case((is_word_start, 0), else_=1)
+    return infix_count
 
 
 def build_any_word_condition(words: Iterable[str]) -> ColumnElement[bool]:
@@ -90,16 +105,21 @@ async def search_stores(
     limit: int,
     statuses: Collection[StoreStatus] = (StoreStatus.ACTIVE,),
 ) -> list[NearbyStore]:
-    """Stores whose name or address has every word, nearest first, then close spellings if none is near."""
+    """Stores whose name or address has every word, then close spellings if none is near.
+
+    Matches at the start of words come first, then the nearest.
+    """
     words = normalize_text(query).split()[:MAX_WORD_COUNT]
     if not words:
         return []
     rank_distance = func.coalesce(build_store_distance(origin), ONLINE_RANK_DISTANCE_KM)
+    ordering = (build_infix_count(words), rank_distance, Store.id)
     candidates = select_stores_from(origin).where(Store.status.in_(statuses)).limit(limit)
     stores = await fetch_stores(
-        work, candidates.where(*map(build_exact_condition, words)).order_by(rank_distance, Store.id)
+        work, candidates.where(*map(build_exact_condition, words)).order_by(*ordering)
     )
-    is_sufficient = stores and (len(stores) == limit or (stores[0].distance_km or 0) <= NEARBY_RADIUS_KM)
+    has_nearby_store = any((store.distance_km or 0) <= NEARBY_RADIUS_KM for store in stores)
+    is_sufficient = len(stores) == limit or has_nearby_store
     if is_sufficient or not any(map(get_max_typo_count, words)):
         return stores
     vocabulary = await fetch_vocabulary(work)
@@ -107,7 +127,5 @@ async def search_stores(
     typo_count = sum((match.typo_count for match in matches), literal(0))
     return await fetch_stores(
         work,
-        candidates.where(*(match.condition for match in matches)).order_by(
-            typo_count, rank_distance, Store.id
-        ),
+        candidates.where(*(match.condition for match in matches)).order_by(typo_count, *ordering),
     )
