@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { radii, sizes, spacing, type Tone } from '@/constants/theme';
+import { useScaledWidth } from '@/hooks/use-is-narrow';
 
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -22,8 +23,7 @@ const MIN_TRAILING_ACTION_WIDTH = 300;
 
 /** The layout that a banner and a toast share. With large text, the action moves under the text. */
 export function Notice({ icon, tone, action, children, style, ...props }: NoticeProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_TRAILING_ACTION_WIDTH;
+  const isStacked = useScaledWidth() < MIN_TRAILING_ACTION_WIDTH;
   const button = action && (
     <Button
       variant="text"

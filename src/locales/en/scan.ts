@@ -5,7 +5,7 @@ export const scan: typeof french = {
   title: 'Scan',
   modes: { single: 'Single card', page: 'Binder page' },
   searchByName: 'Search by name',
-  status: { recognized: '{{confidence}}', check: 'Check · {{confidence}}', confirmed: 'Confirmed' },
+  status: { check: 'Check · {{confidence}}', confirmed: 'Confirmed' },
   capture: {
     modeLabel: 'What are you scanning?',
     guide: { single: 'Frame the whole card', page: 'Frame the whole page' },

@@ -4,7 +4,6 @@ export const scan = {
   modes: { single: 'Une carte', page: 'Page de classeur' },
   searchByName: 'Chercher par nom',
   status: {
-    recognized: '{{confidence}}',
     check: 'À vérifier · {{confidence}}',
     confirmed: 'Confirmée',
   },

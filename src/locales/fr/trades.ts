@@ -128,7 +128,7 @@ export const trades = {
     declined: { mine: 'Vous avez refusé l’offre', theirs: '{{name}} a refusé l’offre' },
     cancelled: { mine: 'Vous avez annulé l’offre', theirs: '{{name}} a annulé l’offre' },
     meeting: { mine: 'Vous avez fixé un rendez-vous', theirs: '{{name}} a fixé un rendez-vous' },
-    completedTitle: 'Échange conclu',
+    completedTitle: 'Échange terminé',
     completed: { mine: 'Confirmé par vous', theirs: 'Confirmé par {{name}}' },
     unavailable: 'Offre annulée : cet échange n’est plus possible',
   },

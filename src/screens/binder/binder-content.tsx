@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { Row } from '@/components/row';
 import { SegmentedControl } from '@/components/segmented-control';
 import { spacing } from '@/constants/theme';
+import { useIsVeryNarrow } from '@/hooks/use-is-narrow';
 import type { Binder } from '@/services/binder/binder';
 import {
   listOwnedLines,
@@ -20,7 +21,6 @@ import { LinesView } from './lines-view';
 import { SetsView } from './sets-view';
 import { SyncBanner } from './sync-banner';
 import { TotalValuePanel } from './total-value-panel';
-import { useIsVeryNarrow } from './use-is-very-narrow';
 
 export const BINDER_VIEWS = ['owned', 'wants', 'sets'] as const;
 type BinderView = (typeof BINDER_VIEWS)[number];

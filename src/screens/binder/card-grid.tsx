@@ -4,8 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RecyclingList } from '@/components/recycling-list';
 import { RefreshControl } from '@/components/refresh-control';
 import { spacing } from '@/constants/theme';
-
-import { useIsVeryNarrow } from './use-is-very-narrow';
+import { useIsVeryNarrow } from '@/hooks/use-is-narrow';
 
 const COLUMN_GAP = spacing.xs;
 

@@ -18,7 +18,9 @@ export function useResultText() {
     formatValue: ({ card, attributes }: ScanResult) =>
       formatMoney(getCardValue(card, attributes.variant)?.cents),
     formatStatus: (result: ScanResult) =>
-      t(`status.${result.status}`, { confidence: formatConfidence(result) }),
+      result.status === 'recognized'
+        ? formatConfidence(result)
+        : t(`status.${result.status}`, { confidence: formatConfidence(result) }),
   };
 }
 

@@ -5,25 +5,18 @@ import { MINUTE_MS } from '@/lib/date-format';
 import { OfferScreen } from '@/screens/offer/offer-screen';
 import { ProposeScreen } from '@/screens/propose/propose-screen';
 import { tradesFeature } from '@/services/trades/trades-feature';
+import { listRenderedRows } from '@/testing/profiled-touchable';
 import { advanceTime, pressControl, renderSignedIn, typeText } from '@/testing/render-signed-in';
 import { buildCollector, buildCopy, buildMessage, buildOffer } from '@/testing/trades';
 
 import { TradesScreen } from './trades-screen';
 
-const mockCommittedRows = new Set();
 let mockParams = {};
 
 /** Each row renders one `name` component that is not memoized, so both commit together. */
 function mockProfiledModule(path, name, getRowId) {
-  const { Profiler } = jest.requireActual('react');
-  const Component = jest.requireActual(path)[name];
-  return {
-    [name]: (props) => (
-      <Profiler id={getRowId(props)} onRender={(rowId) => mockCommittedRows.add(rowId)}>
-        <Component {...props} />
-      </Profiler>
-    ),
-  };
+  const { profileComponent } = jest.requireActual('@/testing/profiled-touchable');
+  return { [name]: profileComponent(jest.requireActual(path)[name], getRowId) };
 }
 
 jest.mock('@/components/avatar', () =>
@@ -46,11 +39,7 @@ const [ALEX, CAMILLE, SACHA] = ['Alex', 'Camille', 'Sacha'].map((name, index) =>
   buildCollector(index + 1, name),
 );
 
-async function listCommittedRows(action) {
-  mockCommittedRows.clear();
-  await action();
-  return [...mockCommittedRows];
-}
+const listCommittedRows = (action) => listRenderedRows(/.+/, action);
 
 function renderScreen(element, params, responses) {
   mockParams = params;
