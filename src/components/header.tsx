@@ -39,7 +39,7 @@ function HeaderTitle({
       <Text
         variant={variant}
         role="heading"
-        numberOfLines={isTabTitle ? 1 : 2}
+        numberOfLines={isTabTitle ? 1 : 3}
         adjustsFontSizeToFit={isTabTitle}
       >
         {title}

@@ -31,9 +31,8 @@ export function CardRow({ card, detail, trailing, onPress }: CardRowProps) {
         <Text variant="rowTitle" numberOfLines={2}>
           {getName(card)}
         </Text>
-        <Text variant="caption" numberOfLines={2}>
-          {formatReference(card)}
-        </Text>
+        {/* Never truncated: it ends with the number, which tells two prints apart. */}
+        <Text variant="caption">{formatReference(card)}</Text>
         {detail}
       </View>
     </>

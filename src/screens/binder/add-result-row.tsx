@@ -29,6 +29,7 @@ export const AddResultRow = memoizeByValue(function AddResultRow({
   const { formatMoney } = useFormat();
   const QuickAction = target === 'binder' ? QuickAddButtons : QuickWantButton;
   const ownedCount = countCopies(held?.items);
+  const hasVariants = card.variants.length > 1;
   return (
     <CardRow
       card={card}
@@ -37,9 +38,10 @@ export const AddResultRow = memoizeByValue(function AddResultRow({
         <Row wrap gap="xxs">
           <Text variant="captionStrong" color="accent">
             {formatMoney(getDefaultVariant(card).valueEur)}
+            {hasVariants && <Text variant="caption"> ·</Text>}
           </Text>
-          {card.variants.length > 1 && (
-            <Text variant="caption">{`· ${t('add.variantCount', { count: card.variants.length })}`}</Text>
+          {hasVariants && (
+            <Text variant="caption">{t('add.variantCount', { count: card.variants.length })}</Text>
           )}
           {ownedCount > 0 && <Badge tone="success" label={t('add.owned', { count: ownedCount })} />}
         </Row>
