@@ -85,3 +85,12 @@ test('import failures', async ({ createUser, openApp }) => {
   await expect(page.getByText('Vous êtes hors ligne')).toBeVisible();
   await captureScreen(page, 'import-offline');
 });
+
+test('import that fails after its preview', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/import');
+  await pickFile(page, [GENERIC_HEADER, ...KNOWN_LINES]);
+  await page.route('**/imports', (route) => route.abort());
+  await clickButton(page, 'Importer 8 cartes');
+  await expect(page.getByText('L’import n’a pas abouti')).toBeVisible();
+  await captureScreen(page, 'import-failed');
+});

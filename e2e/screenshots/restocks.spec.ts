@@ -194,3 +194,13 @@ test('loading, error, empty and not found', async ({ createUser, openApp }) => {
   await expect(page.getByText('Cet arrivage n’est plus disponible')).toBeVisible();
   await captureScreen(page, 'restock-not-found');
 });
+
+test('map of an area without stores', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser());
+  await page.route('**/map?*', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { stores: [], clusters: [] } }),
+  );
+  await page.getByRole('tab', { name: 'Carte' }).click();
+  await expect(page.getByText('Aucun magasin dans cette zone')).toBeVisible();
+  await captureScreen(page, 'restocks-map-no-stores');
+});

@@ -65,3 +65,13 @@ test('scan problems', async ({ createUser, openApp }) => {
   await clickButton(page, 'Changer de photo');
   await captureScreen(page, 'scan-offline');
 });
+
+test('photo that cannot be opened', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/scan');
+  const chooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Choisir dans mes photos');
+  const corruptPhoto = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
+  await (await chooser).setFiles(corruptPhoto);
+  await expect(page.getByText('Photo impossible à ouvrir')).toBeVisible();
+  await captureScreen(page, 'scan-photo-unreadable');
+});
